@@ -1,0 +1,3 @@
+export function evaluateAchievements(achievements) {
+  return achievements;
+}

@@ -1,0 +1,98 @@
+// A day is an integer dayIndex: the number of calendar days since 1970-01-01. Day arithmetic is
+// integer arithmetic, so time zones and daylight saving cannot affect it.
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
+
+const EPOCH_WEEKDAY = 4;
+
+/** Returns the device zone's offset at `date`, in minutes east of UTC. */
+export function getUtcOffsetMin(date) {
+  // Unary negation would return -0 in UTC.
+  return 0 - date.getTimezoneOffset();
+}
+
+/** Returns the session's wall-clock start, as milliseconds since 1970-01-01 00:00 on that clock. */
+export function getSessionWallClockMs(session) {
+  return Date.parse(session.startedAt) + session.utcOffsetMin * MINUTE_MS;
+}
+
+export function getWallClockDayIndex(wallClockMs, dayStartHour) {
+  return Math.floor((wallClockMs - dayStartHour * HOUR_MS) / DAY_MS);
+}
+
+export function getWallClockHour(wallClockMs) {
+  return Math.floor((wallClockMs % DAY_MS) / HOUR_MS);
+}
+
+/** Returns the day of `date` in the device zone. With `dayStartHour` 0 it is the calendar date. */
+export function getDayIndex(date, dayStartHour = 0) {
+  return getWallClockDayIndex(date.getTime() + getUtcOffsetMin(date) * MINUTE_MS, dayStartHour);
+}
+
+export function getSessionDayIndex(session, dayStartHour) {
+  return getWallClockDayIndex(getSessionWallClockMs(session), dayStartHour);
+}
+
+export function getSessionHour(session) {
+  return getWallClockHour(getSessionWallClockMs(session));
+}
+
+export function getSessionMinuteOfDay(session) {
+  return Math.floor((getSessionWallClockMs(session) % DAY_MS) / MINUTE_MS);
+}
+
+/** Returns the minutes since midnight that the device's clock shows at `date`. */
+export function getMinuteOfDay(date) {
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(dayIndex) {
+  return (dayIndex + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+}
+
+export function getWeekStartIndex(dayIndex, firstWeekday) {
+  return dayIndex - ((getWeekday(dayIndex) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}
+
+/** Returns the first day of the month that is `monthOffset` months after the month of `dayIndex`. */
+export function getMonthStartIndex(dayIndex, monthOffset = 0) {
+  const date = new Date(dayIndex * DAY_MS);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset, 1) / DAY_MS;
+}
+
+/** Returns the `dayCount` days that end with `lastDayIndex`, in ascending order. */
+export function listRecentDayIndexes(lastDayIndex, dayCount) {
+  return Array.from({ length: dayCount }, (_, offset) => lastDayIndex - dayCount + 1 + offset);
+}
+
+/** Returns `YYYY-MM-DD`, with ASCII digits in every language. */
+export function formatIsoDate(dayIndex) {
+  return new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the dayIndex of a `YYYY-MM-DD` date. */
+export function parseIsoDate(isoDate) {
+  return Date.parse(isoDate) / DAY_MS;
+}
+
+/** Returns `HH:mm`, with ASCII digits in every language. */
+export function formatIsoTime(minuteOfDay) {
+  return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** Returns the minutes since midnight of an `HH:mm` time. */
+export function parseIsoTime(isoTime) {
+  const [hour, minute] = isoTime.split(':').map(Number);
+  return hour * 60 + minute;
+}
+
+/** Returns the instant at which the device's clock shows `minuteOfDay` on `dayIndex`. */
+export function createLocalDate(dayIndex, minuteOfDay = 12 * 60) {
+  const date = new Date(dayIndex * DAY_MS);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 0, minuteOfDay);
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { defineObjectCollection } from './defineCollection';
+import { AREA_COUNT } from '../../domain/areas';
+import { FACE_WEIGHTS } from '../../domain/pacing';
+import { AGE_BANDS, DEFAULT_PLAN, TARGET_SEC_RANGE } from '../../domain/plan';
+import { TIMES_OF_DAY } from '../../domain/timesOfDay';
+
+export const plan = defineObjectCollection({
+  defaultValue: DEFAULT_PLAN,
+  fieldSchemas: {
+    targetSec: z.int().min(TARGET_SEC_RANGE.minimum).max(TARGET_SEC_RANGE.maximum),
+    pacing: z.enum(['even', 'custom']),
+    areaWeights: z.array(z.literal(Object.values(FACE_WEIGHTS))).length(AREA_COUNT),
+    ageBand: z.enum(AGE_BANDS),
+    braces: z.boolean(),
+    sensitiveGums: z.boolean(),
+    flossGoal: z.enum(['none', 'daily']),
+    brushingTimes: z.array(z.enum(TIMES_OF_DAY)).min(1),
+  },
+});

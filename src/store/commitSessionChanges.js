@@ -1,0 +1,20 @@
+import { selectStatistics } from './selectors';
+import { evaluateAchievements } from '../domain/achievements';
+import { getCrossedMilestone } from '../domain/streaks';
+
+/**
+ * Applies `changes` to the state and evaluates achievements, in one update. Every change that
+ * affects statistics goes through here. Returns the streak milestone that it crossed, or null.
+ */
+export function commitSessionChanges(store, changes) {
+  const now = new Date();
+  const previousState = { ...store.getState(), nowMs: now.getTime() };
+  const previousStreak = selectStatistics(previousState).currentStreak;
+
+  const nextState = { ...previousState, ...changes };
+  const statistics = selectStatistics(nextState);
+  const achievements = evaluateAchievements(nextState.achievements, statistics, now);
+  store.setState({ ...nextState, achievements });
+
+  return getCrossedMilestone(previousStreak, statistics.currentStreak);
+}

@@ -1,0 +1,7 @@
+export function getHealthChangesOnSave() {
+  return {};
+}
+
+export function getHealthChangesOnDelete() {
+  return {};
+}

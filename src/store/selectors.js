@@ -1,0 +1,54 @@
+import memoizeOne from 'memoize-one';
+
+import { createLocalDate, getDayIndex } from '../domain/days';
+import { hasProAccess, isItemLocked } from '../domain/entitlement';
+import { DEFAULT_PREFERENCES, findSupportedLanguage } from '../domain/preferences';
+import { computeStatistics } from '../domain/statistics';
+
+const computeStatisticsOnce = memoizeOne((sessions, todayIndex, firstWeekday, dayStartHour) =>
+  computeStatistics(sessions, { now: createLocalDate(todayIndex), firstWeekday, dayStartHour }),
+);
+
+/** Selects the day that a session started now belongs to. */
+export function selectTodayIndex(state) {
+  return getDayIndex(new Date(state.nowMs), state.preferences.dayStartHour);
+}
+
+/** Selects the calendar date, which ignores `dayStartHour`. */
+export function selectCalendarDayIndex(state) {
+  return getDayIndex(new Date(state.nowMs));
+}
+
+/** Selects the statistics, which are computed once per change of sessions, day or calendar. */
+export function selectStatistics(state) {
+  return computeStatisticsOnce(
+    state.sessions,
+    selectTodayIndex(state),
+    state.deviceSettings.firstWeekday,
+    state.preferences.dayStartHour,
+  );
+}
+
+export function selectLanguage(state) {
+  return state.preferences.language ?? findSupportedLanguage(state.deviceSettings.languageCodes);
+}
+
+export function selectIsPro(state) {
+  return hasProAccess(state.entitlement, state.nowMs);
+}
+
+/** Selects the sound in effect. The stored choice is kept, so it returns with Pro. */
+export function selectSoundId(state) {
+  const { soundId } = state.preferences;
+  return isItemLocked('sound', soundId, selectIsPro(state)) ? DEFAULT_PREFERENCES.soundId : soundId;
+}
+
+/** Selects the app icon in effect. The stored choice is kept, so it returns with Pro. */
+export function selectIconId(state) {
+  const { iconId } = state.preferences;
+  return isItemLocked('icon', iconId, selectIsPro(state)) ? DEFAULT_PREFERENCES.iconId : iconId;
+}
+
+export function selectHour(state) {
+  return new Date(state.nowMs).getHours();
+}

@@ -1,0 +1,3 @@
+export function createBrowserFiles(initialState) {
+  return { state: { ...initialState } };
+}

@@ -1,0 +1,3 @@
+export function createFakeAppIcon(initialState) {
+  return { state: { ...initialState } };
+}

@@ -1,0 +1,3 @@
+export function createFakeBilling(initialState) {
+  return { state: { ...initialState } };
+}

@@ -1,0 +1,44 @@
+// Stand-ins that only record what the phone would play or send.
+import { createEmitter } from './createEmitter';
+
+export function createFakeHaptics() {
+  const pulses = [];
+  return { pulses, playPulse: (strength) => pulses.push(strength) };
+}
+
+export function createFakeSpeech() {
+  const utterances = [];
+  return {
+    utterances,
+    speakText: (text, language) => utterances.push({ text, language }),
+    stopSpeaking() {},
+  };
+}
+
+export function createFakeTimerAudio() {
+  const state = { cues: [], isSessionActive: false };
+  const interruptionEmitter = createEmitter();
+  return {
+    playCue: (soundId, cueName) => state.cues.push({ soundId, cueName }),
+    startSession() {
+      state.isSessionActive = true;
+      return () => {
+        state.isSessionActive = false;
+      };
+    },
+    addInterruptionListener: interruptionEmitter.addListener,
+
+    // Test controls
+    state,
+    emitInterruption: interruptionEmitter.emitEvent,
+  };
+}
+
+export function createFakeCrashReporter() {
+  const routeNames = [];
+  return {
+    routeNames,
+    recordRoute: (routeName) => routeNames.push(routeName),
+    reportError: (error) => console.error(error),
+  };
+}

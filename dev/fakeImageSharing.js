@@ -1,0 +1,3 @@
+export function createFakeImageSharing(initialState) {
+  return { state: { ...initialState } };
+}

@@ -1,0 +1,31 @@
+import { Alert } from 'react-native';
+
+import { createDialogs } from '../../../src/services/dialogs';
+
+const ALERT = {
+  title: 'Delete?',
+  message: 'This cannot be undone.',
+  buttons: [
+    { id: 'confirm', label: 'Delete', style: 'destructive' },
+    { id: 'cancel', label: 'Cancel', style: 'cancel' },
+  ],
+};
+
+test('an alert shows the system alert with its buttons', () => {
+  const showSystemAlert = jest.spyOn(Alert, 'alert');
+
+  createDialogs().showAlert(ALERT);
+
+  expect(showSystemAlert).toHaveBeenCalledWith('Delete?', 'This cannot be undone.', [
+    { text: 'Delete', style: 'destructive', onPress: expect.any(Function) },
+    { text: 'Cancel', style: 'cancel', onPress: expect.any(Function) },
+  ]);
+});
+
+test('an alert resolves to the id of the pressed button', async () => {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) => buttons[1].onPress());
+
+  await expect(createDialogs().showAlert(ALERT)).resolves.toBe('cancel');
+});

@@ -1,0 +1,3 @@
+export function SessionRewards() {
+  return null;
+}

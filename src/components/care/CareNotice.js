@@ -1,0 +1,3 @@
+export function CareNotice() {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle, G } from 'react-native-svg';
+
+import { useTheme } from '../../context/ThemeContext';
+import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** A ring filled to `progress` (0 to 1) around `children`. `color` names a theme colour. */
+export function ProgressRing({ progress, size, strokeWidth = 8, color = 'accent', children }) {
+  const { colors } = useTheme();
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth };
+
+  const animatedProgress = useAnimatedProgress(progress);
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedProgress.get()),
+  }));
+
+  return (
+    <View style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
+      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Circle {...circleProps} stroke={colors.track} />
+        {progress > 0 && (
+          <G transform={`rotate(-90 ${center} ${center})`}>
+            <AnimatedCircle
+              {...circleProps}
+              stroke={colors[color]}
+              strokeLinecap="round"
+              strokeDasharray={[circumference, circumference]}
+              animatedProps={arcProps}
+            />
+          </G>
+        )}
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+});

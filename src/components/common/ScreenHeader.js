@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
+
+/** The title row of a Screen: with Back on a 'stack' screen, and Close on a 'sheet'. */
+export function ScreenHeader({ kind, title, accessory }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {kind === 'stack' && (
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+      )}
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+      {kind === 'sheet' && (
+        <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  title: { flex: 1 },
+});

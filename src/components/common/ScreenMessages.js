@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Toast } from './Toast';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { spacing } from '../../styles/layout';
+
+/** Shows toasts inside the focused screen, because iOS draws a root overlay behind a sheet. */
+export function ScreenMessages({ bottomInset }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const toast = useAppStore((state) => state.toast);
+  const storageFailure = useAppStore((state) => state.storageFailure);
+  const { dismissToast, flushStorage } = useActions();
+  if (!isFocused || (!toast && !storageFailure)) return null;
+
+  function handleToastAction() {
+    dismissToast();
+    toast.action.onPress();
+  }
+
+  return (
+    <View style={[styles.messages, { bottom: bottomInset + spacing.md }]}>
+      {toast && (
+        <Toast
+          message={toast.message}
+          actionLabel={toast.action?.label}
+          onAction={handleToastAction}
+        />
+      )}
+      {storageFailure && (
+        <Toast
+          message={t(`storageFailure.${storageFailure}`)}
+          actionLabel={t('common.retry')}
+          onAction={flushStorage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

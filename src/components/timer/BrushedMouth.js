@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Mascot } from '../artwork/Mascot';
+import { MOUTH_HEIGHT } from '../artwork/mouth/arch';
+import { Mouth } from '../artwork/mouth/Mouth';
+
+const SCREEN_HEIGHT_SHARE = 0.33;
+const MASCOT_SIZE = 120;
+
+/** The mouth as brushed, around the mascot. */
+export function BrushedMouth({ doneAreaIndexes, mood }) {
+  const scale = (useSafeAreaFrame().height * SCREEN_HEIGHT_SHARE) / MOUTH_HEIGHT;
+  return (
+    <View style={styles.container}>
+      <Mouth scale={scale} doneAreaIndexes={doneAreaIndexes} />
+      <View style={styles.mascot}>
+        <Mascot mood={mood} size={MASCOT_SIZE * scale} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  mascot: { position: 'absolute' },
+});

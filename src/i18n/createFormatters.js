@@ -1,0 +1,63 @@
+import moment from 'moment';
+
+import { getMomentLocale } from './momentLocales';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/days';
+
+/** Creates the date, time and number formatters of one language. `t` translates into it. */
+export function createFormatters({ t, language, uses24HourClock }) {
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+
+  function formatWallClock(wallClockMs, patternName) {
+    const pattern = t(`formats.${patternName}`);
+    return moment.utc(wallClockMs).locale(getMomentLocale(language)).format(pattern);
+  }
+
+  /** `patternName` is a key of `formats` in the locale files. */
+  function formatDay(dayIndex, patternName = 'date') {
+    return formatWallClock(dayIndex * DAY_MS, patternName);
+  }
+
+  /** Omits the year when it is the year of `todayIndex`. */
+  function formatShortDay(dayIndex, todayIndex) {
+    const isCurrentYear = moment.utc(dayIndex * DAY_MS).isSame(todayIndex * DAY_MS, 'year');
+    return formatDay(dayIndex, isCurrentYear ? 'monthDay' : 'date');
+  }
+
+  return {
+    formatDay,
+    formatShortDay,
+
+    /** Returns "Today", "Yesterday" or "Tomorrow", and otherwise the short date. */
+    formatRelativeDay(dayIndex, todayIndex) {
+      if (dayIndex === todayIndex) return t('common.today');
+      if (dayIndex === todayIndex - 1) return t('common.yesterday');
+      if (dayIndex === todayIndex + 1) return t('common.tomorrow');
+      return formatShortDay(dayIndex, todayIndex);
+    },
+
+    formatTime(minuteOfDay) {
+      return formatWallClock(minuteOfDay * MINUTE_MS, uses24HourClock ? 'time24' : 'time12');
+    },
+
+    formatHour(hour) {
+      return formatWallClock(hour * HOUR_MS, uses24HourClock ? 'time24' : 'hour12');
+    },
+
+    /** Returns `m:ss`. */
+    formatDuration(durationSec) {
+      return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
+    },
+
+    /** Returns the duration in words, because VoiceOver reads `m:ss` as a time of day. */
+    formatSpokenDuration(durationSec) {
+      const minutes = t('common.minuteCount', { count: Math.floor(durationSec / 60) });
+      const seconds = t('common.secondCount', { count: durationSec % 60 });
+      if (durationSec < 60) return seconds;
+      return durationSec % 60 === 0 ? minutes : t('common.minutesAndSeconds', { minutes, seconds });
+    },
+
+    formatNumber: (value) => numberFormat.format(value),
+
+    formatPercent: (percent) => t('common.percent', { percent }),
+  };
+}

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../components/common/Icon';
+import { Text } from '../components/common/Text';
+import { Touchable } from '../components/common/Touchable';
+import { useAppStore } from '../context/RuntimeContext';
+import { useTheme } from '../context/ThemeContext';
+import { shapes, spacing } from '../styles/layout';
+
+const TAB_ICONS = {
+  Home: 'home',
+  History: 'calendar',
+  Stats: 'stats-chart',
+  Achievements: 'trophy',
+  Care: 'medkit',
+};
+
+function TabButton({ routeName, isSelected, hasDot, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = t(`tabs.${routeName}`);
+  const icon = TAB_ICONS[routeName];
+
+  return (
+    <Touchable
+      role="tab"
+      label={hasDot ? t('tabs.unseenAchievements') : title}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      isRepeatable
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon
+          name={isSelected ? icon : `${icon}-outline`}
+          size={25}
+          color={isSelected ? 'accent' : 'secondaryText'}
+        />
+        {hasDot && (
+          <View
+            style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.card }]}
+          />
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color={isSelected ? 'accentText' : 'secondaryText'}
+        isBold={isSelected}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const { colors } = useTheme();
+  const hasUnseenBadge = useAppStore(({ achievements }) => achievements.some(({ seen }) => !seen));
+
+  function openTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, boxShadow: colors.cardShadow },
+        { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.xs) },
+      ]}
+    >
+      {state.routes.map((route, routeIndex) => (
+        <TabButton
+          key={route.key}
+          routeName={route.name}
+          isSelected={routeIndex === state.index}
+          hasDot={route.name === 'Achievements' && hasUnseenBadge}
+          onPress={() => openTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...shapes.card,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    flexDirection: 'row',
+  },
+  tab: { flex: 1, minHeight: 54, alignItems: 'center', paddingTop: spacing.sm },
+  title: { fontSize: 10.5 },
+  dot: {
+    ...shapes.capsule,
+    position: 'absolute',
+    top: -2,
+    right: -5,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+  },
+});

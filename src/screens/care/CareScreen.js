@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { FirstSessionPrompt } from '../../components/common/FirstSessionPrompt';
+import { Screen } from '../../components/common/Screen';
+
+export function CareScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen kind="tab" title={t('tabs.Care')}>
+      <FirstSessionPrompt />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { CareNotice } from '../../components/care/CareNotice';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { StreakHero } from '../../components/home/StreakHero';
+import { TodayCard } from '../../components/home/TodayCard';
+import { WeekGrid } from '../../components/home/WeekGrid';
+import { PinnedStats } from '../../components/stats/PinnedStats';
+import { useFormatters } from '../../context/LocaleContext';
+import { useAppStore } from '../../context/RuntimeContext';
+import { getDayProgress } from '../../domain/dayProgress';
+import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
+import { selectStatistics } from '../../store/selectors';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const statistics = useAppStore(selectStatistics);
+  const plan = useAppStore((state) => state.plan);
+  const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
+    getDayProgress(statistics, dayIndex, plan.brushingTimes),
+  );
+  const today = recentDays.at(-1);
+
+  return (
+    <Screen
+      kind="tab"
+      header={<HomeHeader />}
+      footer={
+        <Button
+          icon="play"
+          label={t('common.startBrushing')}
+          detail={`· ${formatDuration(plan.targetSec)}`}
+          onPress={() => navigation.navigate('Timer')}
+        />
+      }
+    >
+      <StreakHero statistics={statistics} today={today} />
+      <TodayCard today={today} hasFlossGoal={plan.flossGoal === 'daily'} />
+      <CareNotice />
+      <PinnedStats />
+      <WeekGrid days={recentDays} />
+    </Screen>
+  );
+}

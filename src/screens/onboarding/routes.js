@@ -1,0 +1,3 @@
+import { WelcomeScreen } from './WelcomeScreen';
+
+export const ONBOARDING_ROUTES = [{ name: 'Welcome', component: WelcomeScreen }];

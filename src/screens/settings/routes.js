@@ -1,0 +1,2 @@
+export const SETTINGS_ROUTES = [];
+export const LANGUAGE_ROUTES = [];

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../utils/interactions';
+import { createTestServices, launchApp, renderApp } from '../utils/renderApp';
+import { readStored } from '../utils/store';
+import { completeSession } from '../utils/timer';
+
+describe('storage', () => {
+  test('a failed write is shown', async () => {
+    const services = await renderApp();
+    services.storage.faults.shouldFailWrite = () => true;
+
+    await completeSession(services);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/aren’t saved yet/);
+  });
+
+  test('Try again stores the session once storage works', async () => {
+    const services = await renderApp();
+    services.storage.faults.shouldFailWrite = () => true;
+    await completeSession(services);
+    services.storage.faults.shouldFailWrite = () => false;
+
+    await pressButton('Try again');
+
+    expect(readStored(services, 'sessions')).toHaveLength(1);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('a failed read is shown', async () => {
+    const services = createTestServices();
+    services.storage.faults.shouldFailRead = (key) => key.endsWith('.sessions');
+
+    await launchApp(services);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t open some of your data/);
+  });
+});
+
+describe('a render error', () => {
+  async function crashSessionComplete() {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const services = await renderApp();
+    services.crashReporter.reportError = jest.fn();
+    services.Switch = () => {
+      throw new Error('Injected render error');
+    };
+    await completeSession(services);
+    return services;
+  }
+
+  test('is reported', async () => {
+    const services = await crashSessionComplete();
+
+    expect(services.crashReporter.reportError).toHaveBeenCalledWith(
+      new Error('Injected render error'),
+    );
+  });
+
+  test('leads back to Home with the data intact', async () => {
+    await crashSessionComplete();
+
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
+  });
+});

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { TabNavigator } from './TabNavigator';
 import { useAppStore } from '../context/RuntimeContext';
 import { ACHIEVEMENT_ROUTES } from '../screens/achievements/routes';
+import { APP_ICON_ROUTES } from '../screens/appIcon/routes';
 import { BACKUP_ROUTES } from '../screens/backup/routes';
 import { CARE_ROUTES } from '../screens/care/routes';
 import { HEALTH_ROUTES } from '../screens/health/routes';
@@ -12,6 +13,7 @@ import { PRO_ROUTES } from '../screens/pro/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { LANGUAGE_ROUTES, SETTINGS_ROUTES } from '../screens/settings/routes';
 import { TIMER_ROUTES } from '../screens/timer/routes';
+import { WIDGET_ROUTES } from '../screens/widgets/routes';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,6 +27,8 @@ const MAIN_ROUTES = [
   ...SETTINGS_ROUTES,
   ...PRO_ROUTES,
   ...HEALTH_ROUTES,
+  ...APP_ICON_ROUTES,
+  ...WIDGET_ROUTES,
 ];
 
 // Reachable both before and after onboarding.

@@ -1,0 +1,3 @@
+export function AppIconRow() {
+  return null;
+}

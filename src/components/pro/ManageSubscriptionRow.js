@@ -1,0 +1,3 @@
+export function ManageSubscriptionRow() {
+  return null;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Mascot } from '../artwork/Mascot';
+import { Rays } from '../artwork/Rays';
+import { Text } from '../common/Text';
+
+const SCREEN_HEIGHT_SHARE = 0.23;
+const RAYS_SIZE_RATIO = 1.9;
+
+export function WelcomeHero() {
+  const { t } = useTranslation();
+  const mascotSize = useSafeAreaFrame().height * SCREEN_HEIGHT_SHARE;
+  return (
+    <>
+      <View style={styles.artwork}>
+        <Rays size={mascotSize * RAYS_SIZE_RATIO} />
+        <View>
+          <Mascot mood="cheer" size={mascotSize} />
+        </View>
+      </View>
+      <Text role="heading" variant="title" isCentered style={styles.title}>
+        {t('welcome.title')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  title: { fontSize: 34, lineHeight: 44 },
+});

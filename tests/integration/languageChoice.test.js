@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl } from '../utils/interactions';
+import { renderApp } from '../utils/renderApp';
+import { readStored } from '../utils/store';
+
+async function openLanguageScreen(scenario) {
+  const services = await renderApp(scenario);
+  await pressButton('Settings');
+  await pressButton('Language, English');
+  return services;
+}
+
+test('a first launch follows the first supported device language', async () => {
+  await renderApp({
+    preferences: { onboarded: false },
+    fakeDevice: { languageCodes: ['it', 'fr', 'en'] },
+  });
+
+  expect(screen.getByText('Français')).toBeOnTheScreen();
+});
+
+test('the welcome screen opens the language choice', async () => {
+  await renderApp({ preferences: { onboarded: false } });
+
+  await pressButton('Language, English');
+
+  expect(screen.getByRole('radio', { name: 'Same as iPhone, English' })).toBeChecked();
+});
+
+test.each([
+  ['Deutsch', 'de'],
+  ['Français', 'fr'],
+  ['Español', 'es'],
+  ['简体中文', 'zh'],
+  ['हिन्दी', 'hi'],
+])('choosing %s stores %s and keeps the screen', async (nativeName, expectedLanguage) => {
+  const services = await openLanguageScreen();
+
+  await pressControl('radio', nativeName);
+
+  expect(readStored(services, 'preferences').language).toBe(expectedLanguage);
+  expect(screen.getByRole('radio', { name: nativeName })).toBeChecked();
+});
+
+test('"Same as iPhone" clears the stored language', async () => {
+  const services = await openLanguageScreen({ preferences: { language: 'en' } });
+
+  await pressControl('radio', /^Same as iPhone/);
+
+  expect(readStored(services, 'preferences').language).toBeNull();
+});

@@ -1,10 +1,59 @@
 import moment from 'moment';
 
-import { DAY_MS } from './days';
+import { DAY_MS, DAYS_PER_WEEK, parseIsoDate } from './days';
+import { clampValue } from './numbers';
+
+export const CARE_KINDS = ['brush_replaced', 'dentist_visit'];
+
+/** The kind of reminder that holds the interval of each kind of care. */
+export const CARE_REMINDER_KINDS = { brush_replaced: 'brush_replace', dentist_visit: 'dentist' };
+
+export const MAX_NOTE_LENGTH = 300;
 
 /** Returns the day on which the care of `kind`, last done on `lastDayIndex`, is next due. */
 export function getCareDueDayIndex(kind, lastDayIndex, reminders) {
   if (kind === 'brush_replaced') return lastDayIndex + reminders.brush_replace.intervalDays;
   const dueDate = moment.utc(lastDayIndex * DAY_MS).add(reminders.dentist.intervalMonths, 'months');
   return dueDate.valueOf() / DAY_MS;
+}
+
+/** Returns a copy of `careRecords` in descending order of date. */
+export function sortCareRecords(careRecords) {
+  return [...careRecords].sort(
+    (first, second) => parseIsoDate(second.date) - parseIsoDate(first.date),
+  );
+}
+
+export function findLatestCareRecord(careRecords, kind) {
+  return sortCareRecords(careRecords).find((record) => record.kind === kind) ?? null;
+}
+
+function getDueStatus(remainingDayCount) {
+  if (remainingDayCount < 0) return 'overdue';
+  if (remainingDayCount === 0) return 'dueToday';
+  return remainingDayCount <= DAYS_PER_WEEK ? 'soon' : 'onTrack';
+}
+
+/**
+ * Describes the care of `kind` on the calendar day `todayIndex`. `status` is 'onTrack', 'soon',
+ * 'dueToday' or 'overdue', or 'noDate' when there is no record to derive the other fields from.
+ */
+export function getCareSummary(kind, { careRecords, reminders, todayIndex }) {
+  const latestRecord = findLatestCareRecord(careRecords, kind);
+  if (!latestRecord) return { kind, status: 'noDate', needsAttention: false };
+
+  const lastDayIndex = parseIsoDate(latestRecord.date);
+  const dueDayIndex = getCareDueDayIndex(kind, lastDayIndex, reminders);
+  const remainingDayCount = dueDayIndex - todayIndex;
+  const status = getDueStatus(remainingDayCount);
+  return {
+    kind,
+    status,
+    needsAttention: status !== 'onTrack',
+    latestRecord,
+    lastDayIndex,
+    dueDayIndex,
+    remainingDayCount,
+    remainingFraction: clampValue(remainingDayCount / (dueDayIndex - lastDayIndex), 0, 1),
+  };
 }

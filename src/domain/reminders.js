@@ -9,3 +9,9 @@ export const DEFAULT_REMINDERS = {
   brush_replace: { enabled: false, scheduledIds: [], intervalDays: 90 },
   dentist: { enabled: false, scheduledIds: [], intervalMonths: 6 },
 };
+
+export const REMINDER_KINDS = Object.keys(DEFAULT_REMINDERS);
+
+export function countEnabledReminders(reminders) {
+  return REMINDER_KINDS.filter((kind) => reminders[kind].enabled).length;
+}

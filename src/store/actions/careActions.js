@@ -1,3 +1,31 @@
-export function createCareActions() {
-  return {};
+import { formatIsoDate } from '../../domain/days';
+
+function createRecordFields({ dayIndex, note = '' }) {
+  return { date: formatIsoDate(dayIndex), note: note.trim() || null };
+}
+
+export function createCareActions({ store, services }) {
+  return {
+    /** Returns the new record. */
+    addCareRecord(kind, { dayIndex, note }) {
+      const record = { id: services.createId(), kind, ...createRecordFields({ dayIndex, note }) };
+      store.setState(({ careRecords }) => ({ careRecords: [...careRecords, record] }));
+      return record;
+    },
+
+    updateCareRecord(recordId, { dayIndex, note }) {
+      const fields = createRecordFields({ dayIndex, note });
+      store.setState(({ careRecords }) => ({
+        careRecords: careRecords.map((record) =>
+          record.id === recordId ? { ...record, ...fields } : record,
+        ),
+      }));
+    },
+
+    deleteCareRecord(recordId) {
+      store.setState(({ careRecords }) => ({
+        careRecords: careRecords.filter((record) => record.id !== recordId),
+      }));
+    },
+  };
 }

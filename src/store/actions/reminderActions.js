@@ -1,8 +1,32 @@
 export function createReminderActions({ store, services }) {
-  return {
-    /** Shows the system prompt if it was never shown, and publishes the resulting status. */
-    async requestNotificationPermission() {
+  function updateReminder(kind, changes) {
+    store.setState(({ reminders }) => ({
+      reminders: { ...reminders, [kind]: { ...reminders[kind], ...changes } },
+    }));
+  }
+
+  /** Shows the system prompt if it was never shown, and publishes the status. Never rejects. */
+  async function requestNotificationPermission() {
+    try {
       store.setState({ notificationPermission: await services.notifier.requestPermission() });
+    } catch (error) {
+      services.crashReporter.reportError(error);
+    }
+  }
+
+  return {
+    updateReminder,
+    requestNotificationPermission,
+
+    /** A refusal leaves the reminder enabled, so it starts when permission is granted later. */
+    async setReminderEnabled(kind, enabled) {
+      updateReminder(kind, { enabled });
+      if (enabled) await requestNotificationPermission();
+    },
+
+    /** While `isTimerRunning`, a brushing reminder that would interrupt the timer is skipped. */
+    setTimerRunning(isTimerRunning) {
+      store.setState({ isTimerRunning });
     },
   };
 }

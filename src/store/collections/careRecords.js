@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { defineListCollection } from './defineCollection';
+import { CARE_KINDS } from '../../domain/care';
 
 export const careRecords = defineListCollection({
   recordSchema: z.object({
     id: z.string().min(1),
-    kind: z.enum(['brush_replaced', 'dentist_visit']),
+    kind: z.enum(CARE_KINDS),
     date: z.iso.date(),
     note: z.string().nullable().default(null),
   }),

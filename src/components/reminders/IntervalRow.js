@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { REMINDER_ICONS } from './reminderIcons';
+import { BRUSH_INTERVAL_DAYS_RANGE, DENTIST_INTERVAL_MONTHS_RANGE } from '../../domain/reminders';
+import { ListRow } from '../common/ListRow';
+import { Stepper } from '../common/Stepper';
+
+const INTERVALS = {
+  brush_replace: { field: 'intervalDays', range: BRUSH_INTERVAL_DAYS_RANGE },
+  dentist: { field: 'intervalMonths', range: DENTIST_INTERVAL_MONTHS_RANGE },
+};
+
+/** A ListRow that steps the interval of a care `reminder`. `onChange` receives the changed field. */
+export function IntervalRow({ kind, reminder, onChange, ...rowProps }) {
+  const { t } = useTranslation();
+  const { field, range } = INTERVALS[kind];
+  const formatInterval = (count) => t(`reminders.${kind}.interval`, { count });
+
+  function handleChange(interval) {
+    onChange({ [field]: interval });
+    AccessibilityInfo.announceForAccessibility(formatInterval(interval));
+  }
+
+  return (
+    <ListRow
+      icon={REMINDER_ICONS[kind]}
+      title={t(`reminders.${kind}.title`)}
+      subtitle={formatInterval(reminder[field])}
+      accessory={
+        <Stepper
+          label={t(`reminders.${kind}.intervalLabel`)}
+          value={reminder[field]}
+          range={range}
+          onChange={handleChange}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}

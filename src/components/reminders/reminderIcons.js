@@ -1,0 +1,3 @@
+import { TIME_OF_DAY_ICONS } from '../common/Icon';
+
+export const REMINDER_ICONS = { ...TIME_OF_DAY_ICONS, brush_replace: 'refresh', dentist: 'medkit' };

@@ -13,9 +13,27 @@ export function isItemLocked(kind, id, isPro) {
   return !isPro && !FREE_IDS[kind].includes(id);
 }
 
-/** Returns whether the cached `entitlement` grants Pro at `nowMs`. */
+/** Builds the entitlement for a successful check that reported `subscription`, or null, at `now`. */
+export function createEntitlement(subscription, now) {
+  return {
+    pro: subscription !== null,
+    productId: subscription?.productId ?? null,
+    expiresAt: subscription?.expiresAt ?? null,
+    lastCheckedAt: now.toISOString(),
+    lastCheckFailed: false,
+  };
+}
+
+export function isPastExpiry(entitlement, nowMs) {
+  return entitlement.expiresAt !== null && nowMs > Date.parse(entitlement.expiresAt);
+}
+
+/**
+ * Returns whether the cached `entitlement` grants Pro at `nowMs`. `expiresAt` applies only after a
+ * failed check, because the App Store keeps a subscription active in its billing grace period.
+ */
 export function hasProAccess(entitlement, nowMs) {
   if (!entitlement.pro) return false;
-  if (entitlement.expiresAt === null) return true;
-  return nowMs <= Date.parse(entitlement.expiresAt) + OFFLINE_GRACE_MS;
+  if (!entitlement.lastCheckFailed) return true;
+  return !isPastExpiry(entitlement, nowMs - OFFLINE_GRACE_MS);
 }

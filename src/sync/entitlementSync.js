@@ -1,3 +1,17 @@
-export function startEntitlementSync() {
-  return () => {};
+import { startReconciler } from './startReconciler';
+import { isPastExpiry } from '../domain/entitlement';
+
+/** Checks the subscription at launch, in the foreground, at its expiry and on each transaction. */
+export function startEntitlementSync(runtime) {
+  const { checkEntitlement } = runtime.actions;
+  const removeListener = runtime.services.billing.addTransactionListener(checkEntitlement);
+  const stopReconciler = startReconciler(runtime, {
+    selectInputs: (state) => [state.foregroundCount, isPastExpiry(state.entitlement, state.nowMs)],
+    reconcileState: checkEntitlement,
+  });
+
+  return () => {
+    removeListener();
+    stopReconciler();
+  };
 }

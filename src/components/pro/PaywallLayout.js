@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
+import { Mascot } from '../artwork/Mascot';
+import { Rays } from '../artwork/Rays';
+import { IconButton } from '../common/IconButton';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+
+const BENEFIT_ICONS = {
+  statistics: 'stats-chart',
+  health: 'heart',
+  sounds: 'musical-notes',
+  icons: 'apps',
+};
+const MAX_MASCOT_SIZE = 160;
+
+// The footer does not scroll, so larger text would leave no room for the content.
+const FOOTER_MAX_FONT_SCALE = 1.2;
+
+/** The mascot, `title`, `children` and the benefits. The mascot takes the height that remains. */
+export function PaywallLayout({ title, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [artworkSize, handleArtworkLayout] = useLayoutSize();
+  const mascotSize = Math.min(artworkSize.height, MAX_MASCOT_SIZE);
+
+  return (
+    <Screen
+      kind="sheet"
+      backdrop={
+        <View style={[styles.backdrop, { height: artworkSize.height }]}>
+          <Rays size={380} />
+        </View>
+      }
+      footer={<MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>}
+    >
+      <View onLayout={handleArtworkLayout} style={styles.artwork}>
+        <View style={styles.mascot}>
+          <Mascot mood="cheer" size={mascotSize} />
+        </View>
+        <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+      </View>
+      <Text role="heading" variant="title" isCentered>
+        {title}
+      </Text>
+      {children}
+      <ListGroup>
+        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+          <ListRow
+            key={benefit}
+            icon={icon}
+            title={t(`pro.benefits.${benefit}.title`)}
+            subtitle={t(`pro.benefits.${benefit}.subtitle`)}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: spacing.xl, left: 0, right: 0 },
+  artwork: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE + spacing.lg, alignItems: 'flex-end' },
+  mascot: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

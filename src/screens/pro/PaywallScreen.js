@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PurchaseSheet } from './PurchaseSheet';
+import { SubscriberSheet } from './SubscriberSheet';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { useHaptics } from '../../hooks/useHaptics';
+import { selectIsPro } from '../../store/selectors';
+
+/** Closes itself when Pro begins, whether by a purchase, a restore or a later approval. */
+export function PaywallScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { showToast } = useActions();
+  const playPulse = useHaptics();
+  const isFocused = useIsFocused();
+  const isPro = useAppStore(selectIsPro);
+  const [wasProOnOpen] = useState(isPro);
+  // While Privacy is open above this sheet, `goBack` would close Privacy instead.
+  const shouldClose = isPro && !wasProOnOpen && isFocused;
+
+  const closeWithWelcome = useEffectEvent(() => {
+    playPulse();
+    navigation.goBack();
+    showToast({ message: t('pro.welcome') });
+  });
+
+  useEffect(() => {
+    if (shouldClose) closeWithWelcome();
+  }, [shouldClose]);
+
+  return isPro && wasProOnOpen ? <SubscriberSheet /> : <PurchaseSheet />;
+}

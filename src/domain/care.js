@@ -9,6 +9,7 @@ export const CARE_KINDS = ['brush_replaced', 'dentist_visit'];
 export const CARE_REMINDER_KINDS = { brush_replaced: 'brush_replace', dentist_visit: 'dentist' };
 
 export const MAX_NOTE_LENGTH = 300;
+export const MAX_RECORD_AGE_DAYS = 20 * 365;
 
 /** Returns the day on which the care of `kind`, last done on `lastDayIndex`, is next due. */
 export function getCareDueDayIndex(kind, lastDayIndex, reminders) {
@@ -24,7 +25,7 @@ export function sortCareRecords(careRecords) {
   );
 }
 
-export function findLatestCareRecord(careRecords, kind) {
+function findLatestCareRecord(careRecords, kind) {
   return sortCareRecords(careRecords).find((record) => record.kind === kind) ?? null;
 }
 
@@ -55,5 +56,19 @@ export function getCareSummary(kind, { careRecords, reminders, todayIndex }) {
     dueDayIndex,
     remainingDayCount,
     remainingFraction: clampValue(remainingDayCount / (dueDayIndex - lastDayIndex), 0, 1),
+  };
+}
+
+/**
+ * Compares a record of `kind` on `dayIndex` with `otherRecords`. A day holds one record per kind.
+ * `newerRecord` is the record that would set the due date instead of this one, or null.
+ */
+export function findCareConflicts(kind, dayIndex, otherRecords) {
+  const latestRecord = findLatestCareRecord(otherRecords, kind);
+  return {
+    isDuplicate: otherRecords.some(
+      (record) => record.kind === kind && parseIsoDate(record.date) === dayIndex,
+    ),
+    newerRecord: latestRecord && parseIsoDate(latestRecord.date) > dayIndex ? latestRecord : null,
   };
 }

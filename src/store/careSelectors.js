@@ -2,12 +2,15 @@ import memoizeOne from 'memoize-one';
 
 import { selectCalendarDayIndex, selectStatistics } from './selectors';
 import { CARE_KINDS, getCareSummary } from '../domain/care';
+import { countEnabledReminders } from '../domain/reminders';
 import { buildReminderSchedule } from '../domain/reminderSchedule';
 
 const EMPTY_SCHEDULE = [];
 
 const getCareSummariesOnce = memoizeOne((careRecords, reminders, todayIndex) =>
-  CARE_KINDS.map((kind) => getCareSummary(kind, { careRecords, reminders, todayIndex })),
+  Object.fromEntries(
+    CARE_KINDS.map((kind) => [kind, getCareSummary(kind, { careRecords, reminders, todayIndex })]),
+  ),
 );
 
 const buildScheduleOnce = memoizeOne((reminders, careRecords, statistics, isTimerRunning, nowMs) =>
@@ -20,7 +23,7 @@ const buildScheduleOnce = memoizeOne((reminders, careRecords, statistics, isTime
   }),
 );
 
-/** Selects the result of getCareSummary for each kind of care. */
+/** Selects the results of getCareSummary, keyed by kind of care. */
 export function selectCareSummaries(state) {
   return getCareSummariesOnce(state.careRecords, state.reminders, selectCalendarDayIndex(state));
 }
@@ -31,4 +34,11 @@ export function selectReminderSchedule(state) {
     state;
   if (!preferences.onboarded || notificationPermission !== 'granted') return EMPTY_SCHEDULE;
   return buildScheduleOnce(reminders, careRecords, selectStatistics(state), isTimerRunning, nowMs);
+}
+
+/** Selects 'denied', 'undetermined' while an enabled reminder awaits the prompt, or null. */
+export function selectPermissionProblem({ notificationPermission, reminders }) {
+  if (notificationPermission === 'granted') return null;
+  if (notificationPermission === 'denied') return 'denied';
+  return countEnabledReminders(reminders) > 0 ? 'undetermined' : null;
 }

@@ -11,11 +11,18 @@ const INTERVALS = {
   dentist: { field: 'intervalMonths', range: DENTIST_INTERVAL_MONTHS_RANGE },
 };
 
-/** A ListRow that steps the interval of a care `reminder`. `onChange` receives the changed field. */
-export function IntervalRow({ kind, reminder, onChange, ...rowProps }) {
+/**
+ * A ListRow that steps the interval of a care `reminder`. `onChange` receives the changed field.
+ * `isCompact` omits the reminder's icon and name.
+ */
+export function IntervalRow({ kind, reminder, isCompact, onChange }) {
   const { t } = useTranslation();
   const { field, range } = INTERVALS[kind];
   const formatInterval = (count) => t(`reminders.${kind}.interval`, { count });
+  const intervalText = formatInterval(reminder[field]);
+  const rowProps = isCompact
+    ? { title: intervalText }
+    : { icon: REMINDER_ICONS[kind], title: t(`reminders.${kind}.title`), subtitle: intervalText };
 
   function handleChange(interval) {
     onChange({ [field]: interval });
@@ -24,9 +31,7 @@ export function IntervalRow({ kind, reminder, onChange, ...rowProps }) {
 
   return (
     <ListRow
-      icon={REMINDER_ICONS[kind]}
-      title={t(`reminders.${kind}.title`)}
-      subtitle={formatInterval(reminder[field])}
+      {...rowProps}
       accessory={
         <Stepper
           label={t(`reminders.${kind}.intervalLabel`)}
@@ -35,7 +40,6 @@ export function IntervalRow({ kind, reminder, onChange, ...rowProps }) {
           onChange={handleChange}
         />
       }
-      {...rowProps}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { formatIsoDate } from '../../domain/days';
 
-function createRecordFields({ dayIndex, note = '' }) {
-  return { date: formatIsoDate(dayIndex), note: note.trim() || null };
+function createRecordFields({ dayIndex, note }) {
+  return { date: formatIsoDate(dayIndex), note: note?.trim() || null };
 }
 
 export function createCareActions({ store, services }) {

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../context/LocaleContext';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { findCareConflicts, getCareDueDayIndex } from '../../domain/care';
+import { useHaptics } from '../../hooks/useHaptics';
+import { selectCalendarDayIndex } from '../../store/selectors';
+
+/** Returns a function that adds a record of `kind`, and confirms it in a toast with Undo. */
+export function useCareLogging(kind) {
+  const { t } = useTranslation();
+  const { formatShortDay } = useFormatters();
+  const { addCareRecord, deleteCareRecord, showToast } = useActions();
+  const careRecords = useAppStore((state) => state.careRecords);
+  const reminders = useAppStore((state) => state.reminders);
+  const todayIndex = useAppStore(selectCalendarDayIndex);
+  const playPulse = useHaptics();
+
+  return function logCare({ dayIndex, note }) {
+    const { newerRecord } = findCareConflicts(kind, dayIndex, careRecords);
+    const date = formatShortDay(getCareDueDayIndex(kind, dayIndex, reminders), todayIndex);
+    const record = addCareRecord(kind, { dayIndex, note });
+    playPulse();
+    showToast({
+      message: newerRecord ? t('care.addedToPast') : t(`care.${kind}.added`, { date }),
+      action: { label: t('common.undo'), onPress: () => deleteCareRecord(record.id) },
+    });
+  };
+}

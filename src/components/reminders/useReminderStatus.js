@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../context/LocaleContext';
+import { useAppStore } from '../../context/RuntimeContext';
+import { selectReminderSchedule } from '../../store/careSelectors';
+import { selectCalendarDayIndex } from '../../store/selectors';
+
+/** Returns the text that says when the reminder of `kind` fires next, or why it does not. */
+export function useReminderStatus(kind, careSummary) {
+  const { t } = useTranslation();
+  const { formatShortDay, formatTime } = useFormatters();
+  const isEnabled = useAppStore((state) => state.reminders[kind].enabled);
+  const isPermitted = useAppStore((state) => state.notificationPermission === 'granted');
+  const todayIndex = useAppStore(selectCalendarDayIndex);
+  const schedule = useAppStore(selectReminderSchedule);
+  const nextReminder = schedule.find((reminder) => reminder.kind === kind);
+
+  function describeDelivery({ dayIndex, minuteOfDay }) {
+    const time = formatTime(minuteOfDay);
+    if (dayIndex === todayIndex) return t('reminders.status.nextToday', { time });
+    if (dayIndex === todayIndex + 1) return t('reminders.status.nextTomorrow', { time });
+    return t('reminders.status.nextDate', { date: formatShortDay(dayIndex, todayIndex), time });
+  }
+
+  function describeCare({ status, dueDayIndex }) {
+    if (status === 'noDate') return t(`reminders.${kind}.noDate`);
+    if (status === 'dueToday') return t('care.status.dueToday');
+    return t('reminders.status.overdue', { date: formatShortDay(dueDayIndex, todayIndex) });
+  }
+
+  if (!isEnabled) return t('reminders.status.off');
+  if (nextReminder) return describeDelivery(nextReminder);
+  return isPermitted && careSummary ? describeCare(careSummary) : t('reminders.status.blocked');
+}

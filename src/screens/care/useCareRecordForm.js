@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from './useDiscardGuard';
+import { useCareLogging } from '../../components/care/useCareLogging';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { findCareConflicts } from '../../domain/care';
+import { parseIsoDate } from '../../domain/days';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { selectCalendarDayIndex } from '../../store/selectors';
+
+/** Edits the record `recordId` or, without one, a new record of `kind` dated `daysAgo`. */
+export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
+  const { t } = useTranslation();
+  const { deleteCareRecord, showToast, updateCareRecord } = useActions();
+  const confirmAction = useConfirmation();
+  const logCare = useCareLogging(kind);
+  const todayIndex = useAppStore(selectCalendarDayIndex);
+
+  // A snapshot, so that a save or a delete does not change the form while its sheet closes.
+  const [careRecords] = useState(useAppStore((state) => state.careRecords));
+  const record = careRecords.find(({ id }) => id === recordId);
+  const otherRecords = careRecords.filter(({ id }) => id !== recordId);
+  const initialDayIndex = record ? parseIsoDate(record.date) : todayIndex - daysAgo;
+  const initialNote = record?.note ?? '';
+
+  const [dayIndex, setDayIndex] = useState(initialDayIndex);
+  const [note, setNote] = useState(initialNote);
+  const closeScreen = useDiscardGuard(note.trim() !== initialNote);
+  const isStoredDate = Boolean(record) && dayIndex === initialDayIndex;
+  const conflicts = findCareConflicts(kind, dayIndex, isStoredDate ? [] : otherRecords);
+
+  function updateRecord(id, fields) {
+    updateCareRecord(id, fields);
+    showToast({ message: t('care.form.updated') });
+  }
+
+  function saveRecord() {
+    if (record) updateRecord(recordId, { dayIndex, note });
+    else logCare({ dayIndex, note });
+    closeScreen();
+  }
+
+  function moveNewerRecord() {
+    const { newerRecord } = conflicts;
+    updateRecord(newerRecord.id, { dayIndex, note: note.trim() || newerRecord.note });
+    closeScreen();
+  }
+
+  async function deleteRecord() {
+    const isConfirmed = await confirmAction({
+      title: t('care.form.deleteTitle'),
+      message: t('care.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isConfirmed) return;
+    deleteCareRecord(recordId);
+    showToast({ message: t('care.form.deleted') });
+    closeScreen();
+  }
+
+  return {
+    dayIndex,
+    note,
+    ...conflicts,
+    setDayIndex,
+    setNote,
+    saveRecord,
+    moveNewerRecord,
+    deleteRecord,
+  };
+}

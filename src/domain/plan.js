@@ -1,12 +1,19 @@
 import { AREAS } from './areas';
-import { FACE_WEIGHTS } from './pacing';
+import { sumValues } from './numbers';
+import { FACE_WEIGHTS, getAreaDurations } from './pacing';
+import { TIMES_OF_DAY } from './timesOfDay';
+
+const STANDARD_TARGET_SEC = 120;
+const BRACES_TARGET_SEC = 150;
 
 export const TARGET_SEC_RANGE = { minimum: 60, maximum: 300, step: 10 };
+
+export const PACING_MODES = ['even', 'custom'];
 
 export const AGE_BANDS = ['child', 'teen', 'adult'];
 
 export const DEFAULT_PLAN = {
-  targetSec: 120,
+  targetSec: STANDARD_TARGET_SEC,
   pacing: 'even',
   areaWeights: AREAS.map(() => FACE_WEIGHTS.normal),
   ageBand: 'adult',
@@ -15,3 +22,33 @@ export const DEFAULT_PLAN = {
   flossGoal: 'daily',
   brushingTimes: ['morning', 'evening'],
 };
+
+export function getRecommendedTargetSec({ braces }) {
+  return braces ? BRACES_TARGET_SEC : STANDARD_TARGET_SEC;
+}
+
+/** Returns the seconds that `plan` gives the four areas of `face` together. */
+export function getFaceDurationSec(plan, face) {
+  return sumValues(getAreaDurations(plan).filter((_, areaIndex) => AREAS[areaIndex].face === face));
+}
+
+/** Adds or removes `timeOfDay`. The result is in chronological order. */
+export function toggleBrushingTime(brushingTimes, timeOfDay) {
+  if (brushingTimes.includes(timeOfDay)) return brushingTimes.filter((time) => time !== timeOfDay);
+  return TIMES_OF_DAY.filter((time) => time === timeOfDay || brushingTimes.includes(time));
+}
+
+/**
+ * Returns `reminders` for a plan that changes from `previousTimes` to `nextTimes`. A removed time
+ * has its reminder disabled. An added time has it enabled, unless all brushing reminders are off.
+ */
+export function adjustBrushingReminders(reminders, previousTimes, nextTimes) {
+  const hasEnabledReminder = TIMES_OF_DAY.some((timeOfDay) => reminders[timeOfDay].enabled);
+  const changedEntries = TIMES_OF_DAY.filter(
+    (timeOfDay) => previousTimes.includes(timeOfDay) !== nextTimes.includes(timeOfDay),
+  ).map((timeOfDay) => [
+    timeOfDay,
+    { ...reminders[timeOfDay], enabled: hasEnabledReminder && nextTimes.includes(timeOfDay) },
+  ]);
+  return { ...reminders, ...Object.fromEntries(changedEntries) };
+}

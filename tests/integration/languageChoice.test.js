@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
+import { openSettingsPage } from '../utils/settings';
 import { readStored } from '../utils/store';
-
-async function openLanguageScreen(scenario) {
-  const services = await renderApp(scenario);
-  await pressButton('Settings');
-  await pressButton('Language, English');
-  return services;
-}
 
 test('a first launch follows the first supported device language', async () => {
   await renderApp({
@@ -35,7 +29,7 @@ test.each([
   ['简体中文', 'zh'],
   ['हिन्दी', 'hi'],
 ])('choosing %s stores %s and keeps the screen', async (nativeName, expectedLanguage) => {
-  const services = await openLanguageScreen();
+  const services = await openSettingsPage(/^Language/);
 
   await pressControl('radio', nativeName);
 
@@ -44,7 +38,7 @@ test.each([
 });
 
 test('"Same as iPhone" clears the stored language', async () => {
-  const services = await openLanguageScreen({ preferences: { language: 'en' } });
+  const services = await openSettingsPage(/^Language/, { preferences: { language: 'en' } });
 
   await pressControl('radio', /^Same as iPhone/);
 

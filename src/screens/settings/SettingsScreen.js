@@ -9,6 +9,8 @@ import { ManageSubscriptionRow } from '../../components/pro/ManageSubscriptionRo
 import { ProBanner } from '../../components/pro/ProBanner';
 import { RestorePurchasesRow } from '../../components/pro/RestorePurchasesRow';
 import { AppearanceSection } from '../../components/settings/AppearanceSection';
+import { PlanSection } from '../../components/settings/PlanSection';
+import { TimerSection } from '../../components/settings/TimerSection';
 import { useServices } from '../../context/RuntimeContext';
 
 export function SettingsScreen({ navigation }) {
@@ -18,7 +20,9 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen kind="stack" title={t('settings.title')}>
       <ProBanner />
+      <TimerSection />
       <AppearanceSection />
+      <PlanSection />
       <ListGroup title={t('settings.sections.data')}>
         <HealthRow />
         <ListRow

@@ -1,3 +1,24 @@
-export function createOnboardingActions() {
-  return {};
+import { buildInitialCareRecords, buildInitialReminders } from '../../domain/onboarding';
+import { adjustBrushingReminders } from '../../domain/plan';
+
+export function createOnboardingActions({ store, services }) {
+  return {
+    /** Stores `draft` in one update, so that `onboarded` is written after the answers. */
+    completeOnboarding(draft) {
+      store.setState(({ careRecords, preferences }) => ({
+        plan: draft.plan,
+        reminders: buildInitialReminders(draft),
+        careRecords: [...careRecords, ...buildInitialCareRecords(draft, services.createId)],
+        preferences: { ...preferences, onboarded: true },
+      }));
+    },
+
+    /** Changes the planned times after onboarding, together with their reminders. */
+    setBrushingTimes(brushingTimes) {
+      store.setState(({ plan, reminders }) => ({
+        plan: { ...plan, brushingTimes },
+        reminders: adjustBrushingReminders(reminders, plan.brushingTimes, brushingTimes),
+      }));
+    },
+  };
 }

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../context/LocaleContext';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { getRecommendedTargetSec, TARGET_SEC_RANGE } from '../../domain/plan';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ProgressRing } from '../common/ProgressRing';
+import { Stepper } from '../common/Stepper';
+import { Text } from '../common/Text';
+
+const RING_MAX_FONT_SCALE = 1.15;
+
+function DurationRing({ targetSec }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  const summary = t('plan.duration.summary', { duration: formatSpokenDuration(targetSec) });
+  return (
+    <View accessible aria-label={summary}>
+      <ProgressRing progress={targetSec / TARGET_SEC_RANGE.maximum} size={136} strokeWidth={12}>
+        <MaxFontScaleContext value={RING_MAX_FONT_SCALE}>
+          <Text variant="figure" style={styles.duration}>
+            {formatDuration(targetSec)}
+          </Text>
+          <Text variant="caption" color="secondaryText" isCentered>
+            {t('plan.duration.perSession')}
+          </Text>
+        </MaxFontScaleContext>
+      </ProgressRing>
+    </View>
+  );
+}
+
+/** Edits `plan.targetSec`, and explains the recommendation. `onChange` receives the changed field. */
+export function DurationEditor({ plan, onChange }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  const recommendedSec = getRecommendedTargetSec(plan);
+
+  function handleChange(targetSec) {
+    onChange({ targetSec });
+    AccessibilityInfo.announceForAccessibility(formatSpokenDuration(targetSec));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Stepper
+        label={t('plan.duration.title')}
+        value={plan.targetSec}
+        range={TARGET_SEC_RANGE}
+        onChange={handleChange}
+        style={styles.stepper}
+      >
+        <DurationRing targetSec={plan.targetSec} />
+      </Stepper>
+      <View style={styles.recommendation}>
+        {plan.targetSec === recommendedSec ? (
+          <Text variant="secondary" color="secondaryText" isCentered>
+            {t(plan.braces ? 'plan.duration.bracesReason' : 'plan.duration.standardReason')}
+          </Text>
+        ) : (
+          <Button
+            variant="plain"
+            label={t('plan.duration.useRecommended', { duration: formatDuration(recommendedSec) })}
+            onPress={() => handleChange(recommendedSec)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  stepper: { gap: spacing.xxl },
+  duration: { fontSize: 36, lineHeight: 42 },
+  // The height of the button, so that the card keeps its size when the button replaces the text.
+  recommendation: { minHeight: MIN_TOUCH_SIZE + spacing.xs, justifyContent: 'center' },
+});

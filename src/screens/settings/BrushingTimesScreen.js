@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { IntroText } from '../../components/common/IntroText';
+import { Screen } from '../../components/common/Screen';
+import { BrushingTimesChoice } from '../../components/plan/BrushingTimesChoice';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+
+export function BrushingTimesScreen() {
+  const { t } = useTranslation();
+  const brushingTimes = useAppStore((state) => state.plan.brushingTimes);
+  const reminders = useAppStore((state) => state.reminders);
+  const { setBrushingTimes, showToast } = useActions();
+
+  function handleChange(nextTimes) {
+    if (nextTimes.length > 0) setBrushingTimes(nextTimes);
+    else showToast({ message: t('plan.brushingTimeRequired') });
+  }
+
+  return (
+    <Screen kind="stack" title={t('settings.brushingTimes.title')}>
+      <IntroText>{t('settings.brushingTimes.message')}</IntroText>
+      <BrushingTimesChoice
+        brushingTimes={brushingTimes}
+        reminders={reminders}
+        hasReminder={(timeOfDay) => reminders[timeOfDay].enabled}
+        onChange={handleChange}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScenario, createUserScenario } from '../../dev/scenarios';
+import { darkColors } from '../../src/styles/colors';
+import { pressButton, pressControl, toggleSwitch } from '../utils/interactions';
+import { buildSession } from '../utils/sessions';
+import { chooseSegment, openSettings, openSettingsPage } from '../utils/settings';
+import { readStored } from '../utils/store';
+
+function listNotificationTitles(services) {
+  return services.notifier.state.pendingNotifications.map(({ title }) => title);
+}
+
+describe('theme', () => {
+  test('Dark recolours the screen', async () => {
+    await openSettings();
+
+    await chooseSegment('Theme', 'Dark');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: darkColors.text,
+    });
+  });
+
+  test('native controls follow the choice', async () => {
+    const services = await openSettings();
+
+    await chooseSegment('Theme', 'Dark');
+
+    expect(services.device.state.theme).toBe('dark');
+  });
+});
+
+describe('brushing times', () => {
+  test('an added time gets a dot on Home', async () => {
+    await openSettingsPage('Brushing times, 2 a day');
+
+    await pressControl('checkbox', /^Afternoon/);
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Afternoon, Not logged')).toBeOnTheScreen();
+  });
+
+  test('adding a time schedules its reminder', async () => {
+    const services = await openSettingsPage(
+      /^Brushing times/,
+      createScenario('first-day', new Date()),
+    );
+
+    await pressControl('checkbox', 'Afternoon, No reminder');
+
+    expect(screen.getByText('Reminder at 1:00 PM')).toBeOnTheScreen();
+    expect(listNotificationTitles(services)).toContain('Time to freshen up');
+  });
+
+  test('removing a time cancels its reminder', async () => {
+    const services = await openSettingsPage(
+      /^Brushing times/,
+      createScenario('first-day', new Date()),
+    );
+    expect(listNotificationTitles(services)).toContain('Good morning!');
+
+    await pressControl('checkbox', 'Morning, Reminder at 7:30 AM');
+
+    expect(listNotificationTitles(services)).not.toContain('Good morning!');
+  });
+
+  test('the only time cannot be removed', async () => {
+    await openSettingsPage(/^Brushing times/, { plan: { brushingTimes: ['evening'] } });
+
+    await pressControl('checkbox', /^Evening/);
+
+    expect(screen.getByText('Your plan needs at least one brushing time.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /^Evening/ })).toBeChecked();
+  });
+});
+
+describe('answers', () => {
+  test('the age band is stored', async () => {
+    const services = await openSettingsPage(/^About you/);
+
+    await pressControl('radio', /^Teen/);
+
+    expect(readStored(services, 'plan').ageBand).toBe('teen');
+  });
+
+  test('sensitive gums are stored', async () => {
+    const services = await openSettingsPage(/^About you/);
+
+    await chooseSegment('Are your gums sensitive?', 'Yes');
+
+    expect(readStored(services, 'plan').sensitiveGums).toBe(true);
+  });
+
+  test('braces are stored without changing the duration', async () => {
+    const services = await openSettingsPage(/^About you/);
+
+    await chooseSegment('Do you wear braces?', 'Yes');
+
+    expect(readStored(services, 'plan')).toMatchObject({ braces: true, targetSec: 120 });
+  });
+
+  test('with braces, the longer duration is one press away', async () => {
+    const services = await openSettingsPage(/^About you/, { plan: { braces: true } });
+
+    await pressButton('Set the timer to 2:30');
+
+    expect(readStored(services, 'plan').targetSec).toBe(150);
+  });
+
+  test('with braces and a longer duration already, nothing is offered', async () => {
+    await openSettingsPage(/^About you/, { plan: { braces: true, targetSec: 180 } });
+
+    expect(screen.queryByRole('button', { name: /^Set the timer/ })).not.toBeOnTheScreen();
+  });
+
+  test('the floss goal is stored', async () => {
+    const services = await openSettings({ plan: { flossGoal: 'none' } });
+
+    await toggleSwitch('Daily floss goal');
+
+    expect(readStored(services, 'plan').flossGoal).toBe('daily');
+  });
+});
+
+test.each([
+  [0, '2 day streak'],
+  [4, '1 day streak'],
+])(
+  'toggling late-night brushing from dayStartHour %i gives a %s',
+  async (dayStartHour, expectedLabel) => {
+    const sessions = [buildSession('2027-01-20T22:00'), buildSession('2027-01-22T00:30')];
+    await openSettings({
+      ...createUserScenario(sessions, new Date()),
+      preferences: { dayStartHour },
+    });
+
+    await toggleSwitch('Late-night brushing');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+describe('about', () => {
+  test('the version comes from the device', async () => {
+    const services = await openSettings();
+
+    expect(screen.getByText(services.device.getAppVersion())).toBeOnTheScreen();
+  });
+
+  test('Privacy opens the privacy page', async () => {
+    await openSettingsPage('Privacy');
+
+    expect(screen.getByText('No account, no ads and no tracking.')).toBeOnTheScreen();
+  });
+});

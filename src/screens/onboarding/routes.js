@@ -1,3 +1,6 @@
-import { WelcomeScreen } from './WelcomeScreen';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { FULL_SCREEN_OPTIONS } from '../../navigation/presentations';
 
-export const ONBOARDING_ROUTES = [{ name: 'Welcome', component: WelcomeScreen }];
+export const ONBOARDING_ROUTES = [
+  { name: 'Onboarding', component: OnboardingNavigator, options: FULL_SCREEN_OPTIONS },
+];

@@ -1,0 +1,54 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StepHeader } from './StepHeader';
+import { STEP_ROUTE_NAMES } from './steps';
+import { useIsSettled } from './useIsSettled';
+import { spacing } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { IntroText } from '../common/IntroText';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+
+/** The frame of a route in STEP_ROUTE_NAMES. `footer` replaces the Continue button. */
+export function OnboardingStep({ title, message, canContinue = true, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stepIndex = STEP_ROUTE_NAMES.indexOf(useRoute().name);
+  const isSettled = useIsSettled();
+
+  const continueButton = (
+    <Button
+      label={t('common.continue')}
+      isDisabled={!canContinue}
+      onPress={() => navigation.navigate(STEP_ROUTE_NAMES[stepIndex + 1])}
+    />
+  );
+
+  return (
+    <View style={[styles.step, !isSettled && styles.inert]}>
+      <Screen
+        kind="stack"
+        header={<StepHeader stepIndex={stepIndex} />}
+        footer={footer ?? continueButton}
+      >
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          {message && <IntroText>{message}</IntroText>}
+        </View>
+        {children}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+  // Every step has its button in the same position, so a double tap would otherwise skip a step.
+  inert: { pointerEvents: 'box-only' },
+  titles: { gap: spacing.xs, marginTop: spacing.xs },
+  title: { paddingHorizontal: spacing.xs },
+});

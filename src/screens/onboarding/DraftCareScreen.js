@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../components/common/ListGroup';
+import { CareDateRow } from '../../components/onboarding/CareDateRow';
+import { CareDueRow } from '../../components/onboarding/CareDueRow';
+import { DentistVisitGroup } from '../../components/onboarding/DentistVisitGroup';
+import { DraftSheet } from '../../components/onboarding/DraftSheet';
+import { IntervalRow } from '../../components/reminders/IntervalRow';
+import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
+import { CARE_REMINDER_KINDS } from '../../domain/care';
+
+/** Edits the interval and the last date of the care named by `route.params.kind`. */
+export function DraftCareScreen({ route }) {
+  const { t } = useTranslation();
+  const { draft, updateReminder } = useOnboardingDraft();
+  const { kind } = route.params;
+  const reminderKind = CARE_REMINDER_KINDS[kind];
+
+  return (
+    <DraftSheet title={t(`care.${kind}.title`)}>
+      <ListGroup>
+        <IntervalRow
+          kind={reminderKind}
+          reminder={draft.reminders[reminderKind]}
+          onChange={(changes) => updateReminder(reminderKind, changes)}
+        />
+        <CareDueRow kind={kind} icon="notifications" title={t('onboarding.review.nextDue')} />
+      </ListGroup>
+      {kind === 'dentist_visit' ? (
+        <DentistVisitGroup />
+      ) : (
+        <ListGroup>
+          <CareDateRow kind={kind} isInitiallyExpanded />
+        </ListGroup>
+      )}
+    </DraftSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { ListGroup } from '../../components/common/ListGroup';
+import { Text } from '../../components/common/Text';
+import { CareDueRow } from '../../components/onboarding/CareDueRow';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { DurationEditor } from '../../components/plan/DurationEditor';
+import { FlossGoalRow } from '../../components/plan/FlossGoalRow';
+import { PacingRow } from '../../components/plan/PacingRow';
+import { ReminderTimeRow } from '../../components/plan/ReminderTimeRow';
+import { REMINDER_ICONS } from '../../components/reminders/reminderIcons';
+import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
+import { useActions } from '../../context/RuntimeContext';
+import { CARE_KINDS } from '../../domain/care';
+
+export function PlanReviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { draft, updatePlan, updateReminder } = useOnboardingDraft();
+  const { completeOnboarding, requestNotificationPermission } = useActions();
+  const { plan, reminders } = draft;
+
+  function finishOnboarding() {
+    completeOnboarding(draft);
+    return requestNotificationPermission();
+  }
+
+  return (
+    <OnboardingStep
+      title={t('onboarding.review.title')}
+      footer={
+        <>
+          <Text variant="caption" color="secondaryText" isCentered>
+            {t('onboarding.review.permission')}
+          </Text>
+          <Button label={t('onboarding.review.finish')} onPress={finishOnboarding} />
+        </>
+      }
+    >
+      <DurationEditor plan={plan} onChange={updatePlan} />
+      <ListGroup>
+        <PacingRow pacing={plan.pacing} onPress={() => navigation.navigate('DraftPacing')} />
+        {plan.brushingTimes.map((timeOfDay) => (
+          <ReminderTimeRow
+            key={timeOfDay}
+            icon={REMINDER_ICONS[timeOfDay]}
+            title={t(`onboarding.review.reminders.${timeOfDay}`)}
+            time={reminders[timeOfDay].time}
+            onChange={(changes) => updateReminder(timeOfDay, changes)}
+          />
+        ))}
+        {CARE_KINDS.map((kind) => (
+          <CareDueRow
+            key={kind}
+            kind={kind}
+            onPress={() => navigation.navigate('DraftCare', { kind })}
+          />
+        ))}
+        <FlossGoalRow plan={plan} onChange={updatePlan} />
+      </ListGroup>
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,221 @@
+import { screen } from '@testing-library/react-native';
+
+import { formatIsoTime, getMinuteOfDay } from '../../src/domain/days';
+import {
+  advanceSeconds,
+  doubleTapButton,
+  pressButton,
+  pressControl,
+  returnToForeground,
+  setPickerValue,
+  toggleSwitch,
+} from '../utils/interactions';
+import {
+  continueToStep,
+  finishOnboarding,
+  openOnboardingStep,
+  pressStepButton,
+} from '../utils/onboarding';
+import { relaunchApp } from '../utils/renderApp';
+import { chooseSegment } from '../utils/settings';
+import { readStored } from '../utils/store';
+
+function listDailyReminderTimes(services) {
+  return services.notifier.state.pendingNotifications
+    .filter((notification) => notification.repeatsDaily)
+    .map(({ timestampMs }) => formatIsoTime(getMinuteOfDay(new Date(timestampMs))))
+    .sort();
+}
+
+test('acceptance: Onboarding plan', async () => {
+  const services = await openOnboardingStep('AgeStep');
+  await pressControl('radio', /^Adult/);
+  await continueToStep('MouthStep');
+  await chooseSegment('Do you wear braces?', 'Yes');
+  await continueToStep('TimesStep');
+  expect(screen.getByRole('checkbox', { name: /^Morning/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^Evening/ })).toBeChecked();
+  await continueToStep('PlanReview');
+  expect(screen.getByText('2:30')).toBeOnTheScreen();
+
+  await pressButton('Looks good');
+
+  expect(readStored(services, 'plan').targetSec).toBe(150);
+  expect(listDailyReminderTimes(services)).toEqual(['07:30', '21:30']);
+});
+
+describe('navigation', () => {
+  test('an answer is kept after going back to the welcome screen', async () => {
+    await openOnboardingStep('AgeStep');
+    await pressControl('radio', /^Teen/);
+
+    await pressStepButton('Back');
+    await pressStepButton('Make my plan');
+
+    expect(screen.getByRole('radio', { name: /^Teen/ })).toBeChecked();
+  });
+
+  test('a double tap on Continue advances one step', async () => {
+    await openOnboardingStep('AgeStep');
+
+    await pressButton('Continue');
+    await advanceSeconds(0.15);
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Step 2 of 6')).toBeOnTheScreen();
+  });
+
+  test('a tap on the next Continue works after 0.3 s', async () => {
+    await openOnboardingStep('AgeStep');
+
+    await pressButton('Continue');
+    await advanceSeconds(0.3);
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Step 3 of 6')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Back returns one step', async () => {
+    await openOnboardingStep('TimesStep');
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Step 2 of 6')).toBeOnTheScreen();
+  });
+});
+
+describe('questions', () => {
+  test('every answer reaches the stored plan', async () => {
+    const services = await openOnboardingStep('AgeStep');
+    await pressControl('radio', /^Child/);
+    await continueToStep('MouthStep');
+    await chooseSegment('Are your gums sensitive?', 'Yes');
+    await continueToStep('TimesStep');
+    await pressControl('checkbox', /^Afternoon/);
+    await continueToStep('FlossStep');
+    await pressControl('radio', /^No goal for now/);
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'plan')).toMatchObject({
+      ageBand: 'child',
+      sensitiveGums: true,
+      braces: false,
+      brushingTimes: ['morning', 'afternoon', 'evening'],
+      flossGoal: 'none',
+      targetSec: 120,
+      pacing: 'even',
+    });
+  });
+
+  test('Continue requires at least one brushing time', async () => {
+    await openOnboardingStep('TimesStep');
+
+    await pressControl('checkbox', /^Morning/);
+    await pressControl('checkbox', /^Evening/);
+
+    expect(screen.getByText('Your plan needs at least one brushing time.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('by default the brush starts today and there is no dentist visit', async () => {
+    const services = await openOnboardingStep('CareStep');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'careRecords')).toEqual([
+      { id: 'generated-1', kind: 'brush_replaced', date: '2027-01-22', note: null },
+    ]);
+  });
+
+  test('the default brush date follows a change of day', async () => {
+    const services = await openOnboardingStep('CareStep');
+
+    await returnToForeground(services, '2027-01-24T09:00');
+
+    expect(screen.getByRole('button', { name: 'Started using, Jan 24, 2027' })).toBeOnTheScreen();
+  });
+
+  test('a dentist visit is stored with its date', async () => {
+    const services = await openOnboardingStep('CareStep');
+    await toggleSwitch('Add my last visit');
+    await setPickerValue('date', '2026-11-03T12:00');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'careRecords')).toContainEqual(
+      expect.objectContaining({ kind: 'dentist_visit', date: '2026-11-03' }),
+    );
+  });
+
+  test('a dentist visit that was switched off again is not stored', async () => {
+    const services = await openOnboardingStep('CareStep');
+    await toggleSwitch('Add my last visit');
+    await toggleSwitch('Add my last visit');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'careRecords')).toMatchObject([{ kind: 'brush_replaced' }]);
+  });
+
+  test('the date picker ends at today', async () => {
+    await openOnboardingStep('CareStep');
+
+    await pressButton(/^Started using/);
+
+    expect(screen.getByTestId('date-picker')).toHaveProp(
+      'maximumDate',
+      new Date('2027-01-22T12:00'),
+    );
+  });
+});
+
+describe('finishing', () => {
+  test('the review explains notifications before the system prompt shows', async () => {
+    const services = await openOnboardingStep('PlanReview');
+
+    expect(screen.getByText('Next, allow notifications to get these reminders.')).toBeOnTheScreen();
+    expect(services.notifier.state.promptCount).toBe(0);
+  });
+
+  test('refusing notifications lands on Home with the plan intact', async () => {
+    const services = await openOnboardingStep('MouthStep', {
+      fakeNotifier: { promptAnswer: 'denied' },
+    });
+    await chooseSegment('Do you wear braces?', 'Yes');
+
+    await finishOnboarding();
+
+    expect(services.notifier.state).toMatchObject({
+      permission: 'denied',
+      pendingNotifications: [],
+    });
+    expect(screen.getByRole('button', { name: 'Start brushing' })).toHaveTextContent(/2:30/);
+  });
+
+  test('a double tap on "Looks good" stores one care record', async () => {
+    const services = await openOnboardingStep('PlanReview');
+
+    await doubleTapButton('Looks good');
+
+    expect(readStored(services, 'careRecords')).toHaveLength(1);
+  });
+
+  test('a relaunch after finishing opens Home', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await finishOnboarding();
+
+    await relaunchApp(services);
+
+    expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+  });
+
+  test('a relaunch before finishing opens the welcome screen', async () => {
+    const services = await openOnboardingStep('PlanReview');
+
+    await relaunchApp(services);
+
+    expect(screen.getByRole('button', { name: 'Make my plan' })).toBeOnTheScreen();
+  });
+});

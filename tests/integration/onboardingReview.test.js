@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, setPickerValue, toggleSwitch } from '../utils/interactions';
+import {
+  continueToStep,
+  finishOnboarding,
+  openOnboardingStep,
+  pressStepButton,
+} from '../utils/onboarding';
+import { chooseSegment } from '../utils/settings';
+import { readStored } from '../utils/store';
+
+test.each([
+  ['Yes', '30 extra seconds to get around your braces'],
+  ['No', 'The two minutes that dentists recommend'],
+])('with braces answered %s, the duration is explained as "%s"', async (answer, expectedReason) => {
+  await openOnboardingStep('MouthStep');
+  await chooseSegment('Do you wear braces?', answer);
+
+  await continueToStep('PlanReview');
+
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+});
+
+describe('an edit is stored', () => {
+  test('for the duration', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await pressButton('Increase: Duration');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'plan').targetSec).toBe(130);
+  });
+
+  test('for the pacing', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await pressButton('Pacing, Even');
+    await chooseSegment('Pacing', 'Custom');
+    await chooseSegment('Inner side', 'More');
+    await pressStepButton('Done');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'plan')).toMatchObject({
+      pacing: 'custom',
+      areaWeights: [3, 4, 3, 3, 4, 3, 3, 4, 3, 3, 4, 3],
+    });
+  });
+
+  test('for a reminder time', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await pressButton('Morning reminder, 7:30 AM');
+    await setPickerValue('time', '2027-01-22T06:45');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'reminders').morning).toMatchObject({
+      enabled: true,
+      time: '06:45',
+    });
+  });
+
+  test('for the toothbrush interval', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await pressButton(/^New toothbrush/);
+    await pressButton('Decrease: Days between toothbrushes');
+    await pressStepButton('Done');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'reminders').brush_replace.intervalDays).toBe(85);
+  });
+
+  test('for the floss goal', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await toggleSwitch('Daily floss goal');
+
+    await finishOnboarding();
+
+    expect(readStored(services, 'plan').flossGoal).toBe('none');
+  });
+});
+
+describe('due dates', () => {
+  test('a brush started today is due in 90 days', async () => {
+    await openOnboardingStep('PlanReview');
+
+    expect(screen.getByRole('button', { name: 'New toothbrush, Apr 22' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2026-11-03', 'May 3'],
+    ['2026-08-31', 'Feb 28'],
+    ['2026-07-22', 'Today'],
+    ['2026-07-21', 'Overdue'],
+  ])('a visit added for %s shows the checkup as "%s"', async (visitDate, expectedValue) => {
+    await openOnboardingStep('PlanReview');
+    await pressButton('Dentist checkup, Not set');
+    await toggleSwitch('Add my last visit');
+
+    await setPickerValue('date', `${visitDate}T12:00`);
+    await pressStepButton('Done');
+
+    expect(
+      screen.getByRole('button', { name: `Dentist checkup, ${expectedValue}` }),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('a double tap on Done in a sheet does not accept the plan beneath it', async () => {
+  await openOnboardingStep('PlanReview');
+  await pressButton('Pacing, Even');
+
+  await pressButton('Done');
+  await pressButton('Looks good');
+
+  expect(screen.getByText('Your plan is ready')).toBeOnTheScreen();
+});

@@ -1,1 +1,3 @@
-export const HEALTH_ROUTES = [];
+import { HealthSettingsScreen } from './HealthSettingsScreen';
+
+export const HEALTH_ROUTES = [{ name: 'HealthSettings', component: HealthSettingsScreen }];

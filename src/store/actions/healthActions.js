@@ -1,3 +1,28 @@
-export function createHealthActions() {
-  return {};
+import { importHealthHistory } from '../importHealthHistory';
+
+export function createHealthActions({ store, services }) {
+  /** Sync is on exactly when write access `isGranted`. */
+  function applyHealthAccess(isGranted) {
+    store.setState((state) => ({
+      preferences: { ...state.preferences, healthSyncEnabled: isGranted },
+      healthAccess: { isDenied: !isGranted },
+    }));
+  }
+
+  return {
+    applyHealthAccess,
+
+    /** Asks for access, and resolves to 'granted', 'denied' or 'failed'. */
+    async enableHealthSync() {
+      try {
+        const isGranted = await services.healthStore.requestAccess();
+        applyHealthAccess(isGranted);
+        return isGranted ? 'granted' : 'denied';
+      } catch {
+        return 'failed';
+      }
+    },
+
+    importHealthHistory: (onProgress) => importHealthHistory({ store, services }, onProgress),
+  };
 }

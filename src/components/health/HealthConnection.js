@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../context/RuntimeContext';
+import { selectIsHealthSyncActive } from '../../store/healthChanges';
+import { TONES } from '../../styles/colors';
+import { shapes, spacing } from '../../styles/layout';
+import { Mascot } from '../artwork/Mascot';
+import { AccentGradient } from '../common/AccentGradient';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Pill } from '../common/Pill';
+
+const PILL_PROPS_BY_STATUS = {
+  off: { tone: 'neutral' },
+  waiting: { tone: 'neutral', icon: 'time' },
+  synced: { tone: 'success', icon: 'checkmark-circle' },
+};
+
+function selectSyncStatus(state) {
+  if (!selectIsHealthSyncActive(state)) return 'off';
+  return state.healthQueue.length > 0 ? 'waiting' : 'synced';
+}
+
+/** Illustrates the two apps, with the sync status below them. */
+export function HealthConnection() {
+  const { t } = useTranslation();
+  const status = useAppStore(selectSyncStatus);
+  const queuedCount = useAppStore((state) => state.healthQueue.length);
+  const pillProps = PILL_PROPS_BY_STATUS[status];
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.discs}>
+        <AccentGradient style={styles.disc}>
+          <Mascot mood={status === 'synced' ? 'cheer' : 'smile'} size={50} />
+        </AccentGradient>
+        <Icon name="swap-horizontal" size={28} color={TONES[pillProps.tone].foreground} />
+        <Card style={styles.disc}>
+          <Icon name="heart" size={40} color="danger" />
+        </Card>
+      </View>
+      <Pill label={t(`health.status.${status}`, { count: queuedCount })} {...pillProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  discs: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  disc: {
+    ...shapes.capsule,
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenHealthAction } from './useOpenHealthAction';
+import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+
+/** Shows the progress of an import with `status` 'reading', or the result of `importHealthHistory`. */
+export function HealthImportStatus({
+  status,
+  progress,
+  sampleCount,
+  addedCount,
+  duplicateCount,
+  deletedCount,
+}) {
+  const { t } = useTranslation();
+  const openHealthAction = useOpenHealthAction();
+
+  function formatResult() {
+    return t(deletedCount > 0 ? 'health.import.resultWithDeleted' : 'health.import.result', {
+      added: t('health.import.addedCount', { count: addedCount }),
+      duplicates: t('health.import.duplicateCount', { count: duplicateCount }),
+      count: deletedCount,
+    });
+  }
+
+  switch (status) {
+    case 'reading':
+      return (
+        <>
+          <ProgressBar progress={progress} />
+          <Text variant="secondary" color="secondaryText" isCentered>
+            {t('health.import.found', { count: sampleCount })}
+          </Text>
+        </>
+      );
+    case 'imported':
+      return <Notice tone="success" icon="checkmark-circle" message={formatResult()} />;
+    case 'empty':
+      return <Notice message={t('health.import.empty')} action={openHealthAction} />;
+    case 'failed':
+    case 'storageFailed':
+      return <Notice tone="danger" message={t(`health.import.${status}`)} />;
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenHealthAction } from './useOpenHealthAction';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { selectIsHealthSyncActive } from '../../store/healthChanges';
+import { ListGroup } from '../common/ListGroup';
+import { Notice } from '../common/Notice';
+import { SwitchRow } from '../common/SwitchRow';
+
+export function HealthSyncSection() {
+  const { t } = useTranslation();
+  const { enableHealthSync, updatePreferences } = useActions();
+  const openHealthAction = useOpenHealthAction();
+  const isSyncActive = useAppStore(selectIsHealthSyncActive);
+  const isDenied = useAppStore((state) => state.healthAccess.isDenied);
+  const [requestStatus, setRequestStatus] = useState(null);
+  const isRequesting = requestStatus === 'pending';
+
+  async function handleChange(isOn) {
+    if (isOn) {
+      setRequestStatus('pending');
+      setRequestStatus(await enableHealthSync());
+    } else {
+      updatePreferences({ healthSyncEnabled: false });
+    }
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon="sync"
+          title={t('health.sync.title')}
+          subtitle={t('health.sync.subtitle')}
+          isOn={isSyncActive || isRequesting}
+          isDisabled={isRequesting}
+          onChange={handleChange}
+        />
+      </ListGroup>
+      {requestStatus === 'failed' ? (
+        <Notice tone="danger" message={t('health.sync.failed')} />
+      ) : (
+        isDenied && (
+          <Notice tone="danger" message={t('health.sync.denied')} action={openHealthAction} />
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { applyTimeout } from './applyTimeout';
+import { commitSessionChanges } from './commitSessionChanges';
+import { selectIsPro } from './selectors';
+import { SECOND_MS } from '../domain/days';
+import {
+  classifySamples,
+  createImportedSession,
+  hasExternalSample,
+  listImportRanges,
+  pruneDeletedStarts,
+} from '../domain/healthImport';
+
+const READ_TIMEOUT_MS = 20 * SECOND_MS;
+
+// Delete all data resets `onboarded`.
+function isImportAllowed(state) {
+  return state.preferences.onboarded && selectIsPro(state);
+}
+
+/** Resolves to the samples of the import period, or to null once the import is no longer allowed. */
+async function readSamples({ store, services: { healthStore } }, onProgress) {
+  const ranges = listImportRanges(new Date());
+  // A sample that crosses a boundary is in two ranges.
+  const samplesById = new Map();
+  let isCancelled = false;
+  const unsubscribe = store.subscribe((state) => {
+    if (!isImportAllowed(state)) isCancelled = true;
+  });
+
+  try {
+    // The result is ignored, because reading can be allowed when writing is not.
+    await healthStore.requestAccess();
+    for (const [rangeIndex, { sinceDate, untilDate }] of ranges.entries()) {
+      if (isCancelled) break;
+      const request = healthStore.readBrushing(sinceDate, untilDate);
+      const samples = await applyTimeout(request, READ_TIMEOUT_MS);
+      samples.forEach((sample) => samplesById.set(sample.id, sample));
+      onProgress({ progress: (rangeIndex + 1) / ranges.length, sampleCount: samplesById.size });
+    }
+    return isCancelled ? null : [...samplesById.values()];
+  } finally {
+    unsubscribe();
+  }
+}
+
+function commitSamples({ store, services }, samples) {
+  const now = new Date();
+  const { sessions, healthDeletedStarts: deletedStarts, plan, preferences } = store.getState();
+  const { newSamples, ...skippedCounts } = classifySamples(samples, { sessions, deletedStarts });
+  const newSessions = newSamples.map((sample) =>
+    createImportedSession(sample, { id: services.createId(), targetSec: plan.targetSec, now }),
+  );
+
+  const milestone = commitSessionChanges(store, {
+    sessions: newSessions.length > 0 ? [...sessions, ...newSessions] : sessions,
+    healthDeletedStarts: pruneDeletedStarts(deletedStarts, now),
+    preferences: { ...preferences, lastHealthImportAt: now.toISOString() },
+  });
+  if (milestone) store.setState({ pendingMilestone: milestone });
+  return { addedCount: newSessions.length, ...skippedCounts };
+}
+
+/**
+ * Adds all new samples as sessions in one update, or none. Calls
+ * `onProgress({ progress, sampleCount })` after each read. Resolves to `{ status }`: 'failed',
+ * 'storageFailed', 'cancelled', 'empty', or 'imported' with `addedCount`, `duplicateCount` and
+ * `deletedCount`.
+ */
+export async function importHealthHistory(dependencies, onProgress) {
+  const { store } = dependencies;
+  if (!isImportAllowed(store.getState())) return { status: 'cancelled' };
+  // Unread sessions would be imported again as duplicates. A 'write' failure can mask a 'read' one.
+  if (store.getState().storageFailure) return { status: 'storageFailed' };
+
+  let samples;
+  try {
+    samples = await readSamples(dependencies, onProgress);
+  } catch {
+    return { status: 'failed' };
+  }
+  if (samples === null) return { status: 'cancelled' };
+
+  const isEmpty = !hasExternalSample(samples, store.getState().sessions);
+  const counts = commitSamples(dependencies, samples);
+  return isEmpty ? { status: 'empty' } : { status: 'imported', ...counts };
+}

@@ -1,0 +1,8 @@
+import { startRuntime } from '../../src/runtime';
+
+/** Starts the store and every sync module, with no UI. */
+export async function launchRuntime(services) {
+  const { runtime, stopRuntime } = await startRuntime(services);
+  await jest.advanceTimersByTimeAsync(0);
+  return { ...runtime, stopRuntime };
+}

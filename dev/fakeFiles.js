@@ -1,3 +1,22 @@
+/** Files are `{ name, text }`. The picker returns `state.fileToPick`, and null cancels it. */
 export function createFakeFiles(initialState) {
-  return { state: { ...initialState } };
+  const state = { sharedFiles: [], fileToPick: null, copyNames: [], ...initialState };
+  return {
+    async shareFile(file) {
+      state.copyNames.push(file.name);
+      state.sharedFiles.push(file);
+    },
+    async pickFile() {
+      if (!state.fileToPick) return null;
+      const { name, text } = state.fileToPick;
+      state.copyNames.push(name);
+      return { name, sizeBytes: new TextEncoder().encode(text).length, readText: async () => text };
+    },
+    async deleteCopies() {
+      state.copyNames = [];
+    },
+
+    // Test controls
+    state,
+  };
 }

@@ -1,0 +1,88 @@
+import { getSessionDayIndex } from './days';
+import { subtractById } from './records';
+import { mergeSessions } from './sessionMerge';
+
+// Scheduled notifications belong to one install.
+function clearScheduledIds(reminders) {
+  return Object.fromEntries(
+    Object.entries(reminders).map(([kind, reminder]) => [kind, { ...reminder, scheduledIds: [] }]),
+  );
+}
+
+/** Returns the parts of `collections` that can move to another install. */
+export function buildBackup(collections, now) {
+  const { healthSyncEnabled, lastHealthImportAt, onboarded, ...preferences } =
+    collections.preferences;
+  return {
+    exportedAt: now.toISOString(),
+    plan: collections.plan,
+    preferences,
+    reminders: clearScheduledIds(collections.reminders),
+    pinnedStats: collections.pinnedStats,
+    careRecords: collections.careRecords,
+    achievements: collections.achievements,
+    healthDeletedStarts: collections.healthDeletedStarts,
+    sessions: collections.sessions,
+  };
+}
+
+// Repeating onboarding records the same date again, under a new id.
+function isSameCareEvent(first, second) {
+  return first.kind === second.kind && first.date === second.date;
+}
+
+function mergeCareRecords(localRecords, restoredRecords) {
+  const localOnly = subtractById(localRecords, restoredRecords);
+  const restoredOnly = subtractById(restoredRecords, localRecords);
+
+  const mergedRecords = localRecords.map((local) => {
+    const duplicate =
+      localOnly.includes(local) &&
+      restoredOnly.find((restored) => isSameCareEvent(local, restored));
+    return duplicate ? { ...local, note: local.note ?? duplicate.note } : local;
+  });
+  const addedRecords = restoredOnly.filter(
+    (restored) => !localOnly.some((local) => isSameCareEvent(local, restored)),
+  );
+  return [...mergedRecords, ...addedRecords];
+}
+
+function mergeAchievements(localAchievements, restoredAchievements) {
+  const achievementsById = new Map(localAchievements.map((local) => [local.id, local]));
+  for (const restored of restoredAchievements) {
+    const local = achievementsById.get(restored.id);
+    const isLocalEarlier = local && Date.parse(local.unlockedAt) < Date.parse(restored.unlockedAt);
+    achievementsById.set(restored.id, { ...(isLocalEarlier ? local : restored), seen: true });
+  }
+  return [...achievementsById.values()];
+}
+
+/** Returns the changes that restore `backup`: records are merged, and settings are replaced. */
+export function getRestoreChanges(collections, backup) {
+  return {
+    sessions: mergeSessions(collections.sessions, backup.sessions),
+    careRecords: mergeCareRecords(collections.careRecords, backup.careRecords),
+    achievements: mergeAchievements(collections.achievements, backup.achievements),
+    healthDeletedStarts: [
+      ...new Set([...collections.healthDeletedStarts, ...backup.healthDeletedStarts]),
+    ],
+    plan: backup.plan,
+    reminders: clearScheduledIds(backup.reminders),
+    pinnedStats: backup.pinnedStats,
+    preferences: { ...collections.preferences, ...backup.preferences, onboarded: true },
+  };
+}
+
+/** Describes the sessions of `backup`. The day indexes are undefined when it has none. */
+export function summarizeBackupSessions(backup, localSessions) {
+  const dayIndexes = backup.sessions
+    .map((session) => getSessionDayIndex(session, backup.preferences.dayStartHour))
+    .sort((first, second) => first - second);
+  const addedCount = mergeSessions(localSessions, backup.sessions).length - localSessions.length;
+  return {
+    firstDayIndex: dayIndexes.at(0),
+    lastDayIndex: dayIndexes.at(-1),
+    addedCount,
+    existingCount: backup.sessions.length - addedCount,
+  };
+}

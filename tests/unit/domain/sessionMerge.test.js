@@ -1,0 +1,134 @@
+import * as fc from 'fast-check';
+
+import { SECOND_MS } from '../../../src/domain/days';
+import { mergeSessions } from '../../../src/domain/sessionMerge';
+import { buildSession } from '../../utils/sessions';
+
+const IMPORTED_AT = '2027-01-21T10:00:00.000Z';
+const EDITED_AT = '2027-01-22T10:00:00.000Z';
+const session = buildSession('2027-01-20T08:00');
+const editedSession = { ...session, flossed: true, updatedAt: EDITED_AT };
+
+function buildImportedSession(id, wallClockTime = '2027-01-20T08:00') {
+  return buildSession(wallClockTime, {
+    id,
+    source: 'health',
+    healthSampleId: `sample-${wallClockTime}`,
+    createdAt: IMPORTED_AT,
+    updatedAt: IMPORTED_AT,
+  });
+}
+
+test('sessions that only one side has are all kept', () => {
+  const newerSession = buildSession('2027-01-21T08:00');
+
+  expect(mergeSessions([newerSession], [session])).toEqual([newerSession, session]);
+});
+
+describe('copies with the same id', () => {
+  test('keep a later local edit', () => {
+    expect(mergeSessions([editedSession], [session])).toEqual([editedSession]);
+  });
+
+  test('take a later restored edit', () => {
+    expect(mergeSessions([session], [editedSession])).toEqual([editedSession]);
+  });
+
+  test('keep the Health sample that only the older copy refers to', () => {
+    const [merged] = mergeSessions([{ ...session, healthSampleId: 'sample' }], [editedSession]);
+
+    expect(merged.healthSampleId).toBe('sample');
+  });
+
+  test('are added once when the backup repeats them', () => {
+    expect(mergeSessions([], [session, session])).toEqual([session]);
+  });
+});
+
+describe('copies with different ids', () => {
+  test('a sample imported on two installs stays one session', () => {
+    const local = buildImportedSession('local');
+
+    expect(mergeSessions([local], [buildImportedSession('restored')])).toEqual([local]);
+  });
+
+  test('a restored timer session replaces its later import, floss flag included', () => {
+    const original = { ...session, flossed: true };
+
+    expect(mergeSessions([buildImportedSession('local')], [original])).toEqual([original]);
+  });
+
+  test('a floss edit of the import moves to the timer session', () => {
+    const local = { ...buildImportedSession('local'), flossed: true, updatedAt: EDITED_AT };
+
+    expect(mergeSessions([local], [session])).toEqual([editedSession]);
+  });
+
+  test('a timer session does not take the sample of another app', () => {
+    expect(mergeSessions([session], [buildImportedSession('restored')])).toEqual([session]);
+  });
+
+  test.each([
+    ['07:58:59', 2],
+    ['07:59:00', 1],
+    ['08:01:00', 1],
+    ['08:01:01', 2],
+  ])('a session at 08:00:00 and an import at %s merge into %i', (time, expectedCount) => {
+    const restored = buildImportedSession('restored', `2027-01-20T${time}`);
+
+    expect(mergeSessions([session], [restored])).toHaveLength(expectedCount);
+  });
+
+  test('sessions with the same start stay separate when neither is imported', () => {
+    expect(mergeSessions([session], [{ ...session, id: 'other' }])).toHaveLength(2);
+  });
+});
+
+describe('for any two overlapping histories', () => {
+  const entryArbitrary = fc.record({
+    startSec: fc.integer({ min: 0, max: 400 }),
+    source: fc.constantFrom('app', 'manual', 'health'),
+    flossed: fc.boolean(),
+    isLocal: fc.boolean(),
+    isRestored: fc.boolean(),
+  });
+
+  function assertForAllHistories(assertProperty) {
+    const property = fc.property(fc.array(entryArbitrary), (entries) => {
+      const sessions = entries.map(({ startSec, source, flossed }, entryIndex) =>
+        buildSession(Date.now() + startSec * SECOND_MS, {
+          id: `id-${entryIndex}`,
+          source,
+          flossed,
+        }),
+      );
+      assertProperty(
+        sessions.filter((_, entryIndex) => entries[entryIndex].isLocal),
+        sessions.filter((_, entryIndex) => entries[entryIndex].isRestored),
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  }
+
+  test('a second merge changes nothing', () => {
+    assertForAllHistories((localSessions, restoredSessions) => {
+      const mergedSessions = mergeSessions(localSessions, restoredSessions);
+
+      expect(mergeSessions(mergedSessions, restoredSessions)).toEqual(mergedSessions);
+    });
+  });
+
+  test('every timer and manual session is kept exactly once', () => {
+    const listRecordedIds = (sessions) =>
+      sessions
+        .filter(({ source }) => source !== 'health')
+        .map(({ id }) => id)
+        .sort();
+
+    assertForAllHistories((localSessions, restoredSessions) => {
+      const expectedIds = listRecordedIds([...new Set([...localSessions, ...restoredSessions])]);
+
+      expect(listRecordedIds(mergeSessions(localSessions, restoredSessions))).toEqual(expectedIds);
+    });
+  });
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { usePendingTask } from './usePendingTask';
+import { BackupContents } from '../../components/backup/BackupContents';
+import { BackupHero } from '../../components/backup/BackupHero';
+import { Button } from '../../components/common/Button';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { useTheme } from '../../context/ThemeContext';
+
+export function BackupsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const sessions = useAppStore((state) => state.sessions);
+  const achievements = useAppStore((state) => state.achievements);
+  const careRecords = useAppStore((state) => state.careRecords);
+  const { exportBackup, exportSessionsCsv } = useActions();
+  const [pendingTaskName, runTask] = usePendingTask();
+  const [failure, setFailure] = useState(null);
+  const isBusy = pendingTaskName !== null;
+  const hasSessions = sessions.length > 0;
+
+  async function runExport(taskName, exportFile) {
+    setFailure(null);
+    setFailure(await runTask(taskName, exportFile));
+  }
+
+  function exportSpreadsheet() {
+    return exportSessionsCsv({
+      ...t('sessionsCsv', { returnObjects: true }),
+      timesOfDay: t('timesOfDay', { returnObjects: true }),
+    });
+  }
+
+  return (
+    <Screen
+      kind="stack"
+      title={t('backups.title')}
+      footer={
+        <>
+          {failure && <Notice tone="danger" message={t(`backups.failures.${failure}`)} />}
+          <Button
+            icon="share-outline"
+            label={t('backups.backUp')}
+            isLoading={pendingTaskName === 'backup'}
+            isDisabled={isBusy}
+            onPress={() => runExport('backup', exportBackup)}
+          />
+        </>
+      }
+    >
+      <BackupHero
+        emblem="heart"
+        mood="smile"
+        title={t('backups.headline')}
+        message={t('backups.message')}
+      />
+      <ListGroup>
+        <BackupContents
+          sessions={sessions}
+          achievements={achievements}
+          careRecords={careRecords}
+          caption={t('backups.alsoIncluded')}
+        />
+      </ListGroup>
+      <ListGroup footnote={t('backups.footnote')}>
+        <ListRow
+          icon="folder-open"
+          title={t('restoreBackup.title')}
+          subtitle={t('backups.restoreHint')}
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('RestoreBackup')}
+        />
+        <ListRow
+          icon="grid"
+          title={t('backups.spreadsheet')}
+          subtitle={t(hasSessions ? 'backups.spreadsheetHint' : 'backups.spreadsheetEmpty')}
+          accessory={pendingTaskName === 'csv' && <ActivityIndicator color={colors.accentText} />}
+          hasChevron={hasSessions && pendingTaskName !== 'csv'}
+          aria-busy={pendingTaskName === 'csv'}
+          isDisabled={isBusy || !hasSessions}
+          onPress={() => runExport('csv', exportSpreadsheet)}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { createScenario } from '../../dev/scenarios';
+import { advanceSeconds, pressButton } from '../utils/interactions';
+import { relaunchApp, renderApp } from '../utils/renderApp';
+import { buildSession } from '../utils/sessions';
+import { readStored } from '../utils/store';
+import { completeSession } from '../utils/timer';
+
+const RESTORED_COLLECTION_NAMES = [
+  'sessions',
+  'plan',
+  'reminders',
+  'careRecords',
+  'pinnedStats',
+  'achievements',
+  'preferences',
+];
+
+function readRestoredCollections(services) {
+  return RESTORED_COLLECTION_NAMES.map((name) => readStored(services, name));
+}
+
+async function openBackups() {
+  await pressButton('Settings');
+  await pressButton(/^Backups/);
+}
+
+async function restoreSharedFile({ files }) {
+  files.state.fileToPick = files.state.sharedFiles[0];
+  await pressButton(/^Restore a backup/);
+  await pressButton('Choose a file');
+  await pressButton('Restore this backup');
+  await advanceSeconds(1);
+}
+
+test('a backup brings everything back after Delete all data', async () => {
+  const services = await renderApp({
+    ...createScenario('free', new Date()),
+    plan: { targetSec: 150, braces: true },
+    pinnedStats: [{ statId: 'heatmap', position: 0 }],
+    preferences: { theme: 'dark', soundId: 'marimba', dayStartHour: 4 },
+  });
+  const expectedCollections = readRestoredCollections(services);
+  await openBackups();
+  await pressButton('Back up now');
+  await pressButton('Back');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+
+  await restoreSharedFile(services);
+  await relaunchApp(services);
+
+  expect(readRestoredCollections(services)).toEqual(expectedCollections);
+});
+
+test('restoring twice keeps the backed-up session and a newer one, once each', async () => {
+  const services = await renderApp({
+    sessions: [buildSession('2027-01-20T08:00', { id: 'older' })],
+  });
+  await openBackups();
+  await pressButton('Back up now');
+  await relaunchApp(services);
+  await completeSession(services);
+  await pressButton('Done');
+  await openBackups();
+
+  await restoreSharedFile(services);
+  await restoreSharedFile(services);
+
+  expect(readStored(services, 'sessions').map(({ id }) => id)).toEqual(['older', 'generated-1']);
+});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenHealthAction } from './useOpenHealthAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
@@ -16,6 +17,7 @@ export function HealthImportStatus({
 }) {
   const { t } = useTranslation();
   const openHealthAction = useOpenHealthAction();
+  useAnnouncement(status === 'empty' ? t('health.import.empty') : null);
 
   function formatResult() {
     return t(deletedCount > 0 ? 'health.import.resultWithDeleted' : 'health.import.result', {

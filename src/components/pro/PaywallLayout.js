@@ -20,6 +20,7 @@ const BENEFIT_ICONS = {
   icons: 'apps',
 };
 const MAX_MASCOT_SIZE = 160;
+const RAYS_SIZE_RATIO = 2.3;
 
 // The footer does not scroll, so larger text would leave no room for the content.
 const FOOTER_MAX_FONT_SCALE = 1.2;
@@ -36,7 +37,7 @@ export function PaywallLayout({ title, footer, children }) {
       kind="sheet"
       backdrop={
         <View style={[styles.backdrop, { height: artworkSize.height }]}>
-          <Rays size={380} />
+          <Rays size={mascotSize * RAYS_SIZE_RATIO} />
         </View>
       }
       footer={<MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>}

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActions } from '../../context/RuntimeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 // A successful request has no notice, because the Paywall closes.
 const NOTICE_PROPS_BY_STATUS = {
-  pending: { icon: 'hourglass' },
-  cancelled: {},
-  notFound: {},
+  pending: { tone: 'accent', icon: 'hourglass' },
+  cancelled: { tone: 'accent' },
+  notFound: { tone: 'accent' },
   failed: { tone: 'danger' },
 };
 
@@ -20,6 +21,8 @@ export function useCheckout() {
   const { purchaseProduct, restorePurchases } = useActions();
   const [activeRequest, setActiveRequest] = useState(null);
   const [notice, setNotice] = useState(null);
+  // Notice does not announce the 'accent' tone.
+  useAnnouncement(notice?.tone === 'accent' ? notice.message : null);
 
   async function runRequest(requestName, sendRequest) {
     setNotice(null);

@@ -61,7 +61,7 @@ module.exports = defineConfig([
               'title',
             ],
           },
-          callees: { exclude: ['t', 'format.*'] },
+          callees: { exclude: ['t', 'format.*', 'isItemLocked'] },
         },
       ],
       'import/no-restricted-paths': [

@@ -9,13 +9,23 @@ export const DAYS_PER_WEEK = 7;
 
 const EPOCH_WEEKDAY = 4;
 
+// Unlike the % operator, the result is never negative.
+function getModulo(dividend, divisor) {
+  return ((dividend % divisor) + divisor) % divisor;
+}
+
 /** Returns the device zone's offset at `date`, in minutes east of UTC. */
 export function getUtcOffsetMin(date) {
   // Unary negation would return -0 in UTC.
   return 0 - date.getTimezoneOffset();
 }
 
-/** Returns the session's wall-clock start, as milliseconds since 1970-01-01 00:00 on that clock. */
+/** Returns what the device's clock shows at `date`, as milliseconds since 1970-01-01 00:00. */
+export function getWallClockMs(date) {
+  return date.getTime() + getUtcOffsetMin(date) * MINUTE_MS;
+}
+
+/** Returns what the clock showed at the session's start, in the zone where it was recorded. */
 export function getSessionWallClockMs(session) {
   return Date.parse(session.startedAt) + session.utcOffsetMin * MINUTE_MS;
 }
@@ -25,12 +35,12 @@ export function getWallClockDayIndex(wallClockMs, dayStartHour) {
 }
 
 export function getWallClockHour(wallClockMs) {
-  return Math.floor((wallClockMs % DAY_MS) / HOUR_MS);
+  return getModulo(Math.floor(wallClockMs / HOUR_MS), 24);
 }
 
 /** Returns the day of `date` in the device zone. With `dayStartHour` 0 it is the calendar date. */
 export function getDayIndex(date, dayStartHour = 0) {
-  return getWallClockDayIndex(date.getTime() + getUtcOffsetMin(date) * MINUTE_MS, dayStartHour);
+  return getWallClockDayIndex(getWallClockMs(date), dayStartHour);
 }
 
 export function getSessionDayIndex(session, dayStartHour) {
@@ -42,7 +52,7 @@ export function getSessionHour(session) {
 }
 
 export function getSessionMinuteOfDay(session) {
-  return Math.floor((getSessionWallClockMs(session) % DAY_MS) / MINUTE_MS);
+  return getModulo(Math.floor(getSessionWallClockMs(session) / MINUTE_MS), 24 * 60);
 }
 
 /** Returns the minutes since midnight that the device's clock shows at `date`. */
@@ -52,11 +62,11 @@ export function getMinuteOfDay(date) {
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(dayIndex) {
-  return (dayIndex + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+  return getModulo(dayIndex + EPOCH_WEEKDAY, DAYS_PER_WEEK);
 }
 
 export function getWeekStartIndex(dayIndex, firstWeekday) {
-  return dayIndex - ((getWeekday(dayIndex) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  return dayIndex - getModulo(getWeekday(dayIndex) - firstWeekday, DAYS_PER_WEEK);
 }
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `dayIndex`. */

@@ -1,5 +1,5 @@
 import { AREA_COUNT, AREAS } from './areas';
-import { sumValues } from './numbers';
+import { apportionTotal } from './numbers';
 
 export const FACE_WEIGHTS = { less: 2, normal: 3, more: 4 };
 
@@ -9,24 +9,9 @@ function getEvenDurations(targetSec) {
   return AREAS.map((_, areaIndex) => (areaIndex === AREA_COUNT - 1 ? lastAreaSec : areaSec));
 }
 
-// Largest remainder method: each area is within one second of its exact share.
-function getWeightedDurations(targetSec, areaWeights) {
-  const totalWeight = sumValues(areaWeights);
-  const durations = areaWeights.map((weight) => Math.floor((targetSec * weight) / totalWeight));
-  const remainders = areaWeights.map((weight) => (targetSec * weight) % totalWeight);
-  const roundedUpIndexes = [...areaWeights.keys()]
-    .sort((first, second) => remainders[second] - remainders[first] || first - second)
-    .slice(0, targetSec - sumValues(durations));
-  return durations.map((areaSec, areaIndex) =>
-    roundedUpIndexes.includes(areaIndex) ? areaSec + 1 : areaSec,
-  );
-}
-
 /** Returns the whole seconds of each of the 12 areas. Their sum is `targetSec`. */
 export function getAreaDurations({ targetSec, pacing, areaWeights }) {
-  return pacing === 'custom'
-    ? getWeightedDurations(targetSec, areaWeights)
-    : getEvenDurations(targetSec);
+  return pacing === 'custom' ? apportionTotal(targetSec, areaWeights) : getEvenDurations(targetSec);
 }
 
 export function getFaceWeight(areaWeights, face) {

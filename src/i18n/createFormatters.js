@@ -27,6 +27,16 @@ export function createFormatters({ t, language, uses24HourClock }) {
     formatDay,
     formatShortDay,
 
+    formatDayRange({ firstDayIndex, lastDayIndex }, todayIndex) {
+      const last = formatShortDay(lastDayIndex, todayIndex);
+      if (firstDayIndex === lastDayIndex) return last;
+      const spansYear = lastDayIndex - firstDayIndex >= 365;
+      return t('common.range', {
+        first: formatDay(firstDayIndex, spansYear ? 'date' : 'monthDay'),
+        last,
+      });
+    },
+
     /** Returns "Today", "Yesterday" or "Tomorrow", and otherwise the short date. */
     formatRelativeDay(dayIndex, todayIndex) {
       if (dayIndex === todayIndex) return t('common.today');

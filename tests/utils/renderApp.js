@@ -15,8 +15,8 @@ export function createTestServices(scenario = {}) {
   return { ...createFakeServices({ ...scenario, preferences }), DatePicker, Switch };
 }
 
-export async function launchApp(services) {
-  await renderAsync(<PreviewApp services={services} />);
+export async function launchApp(services, renderOptions) {
+  await renderAsync(<PreviewApp services={services} />, renderOptions);
   await advanceSeconds(0);
 }
 

@@ -8,7 +8,8 @@ export function Background({ style, children }) {
   return (
     <LinearGradient
       colors={[colors.backgroundTop, colors.background]}
-      locations={[0, 0.48]}
+      // The colour is constant behind the header, where EdgeFade repeats it.
+      locations={[0.13, 0.48]}
       style={[styles.background, style]}
     >
       {children}

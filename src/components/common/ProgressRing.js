@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 
@@ -36,7 +37,7 @@ export function ProgressRing({ progress, size, strokeWidth = 8, color = 'accent'
           </G>
         )}
       </Svg>
-      {children}
+      <MaxFontScaleContext value={1.1}>{children}</MaxFontScaleContext>
     </View>
   );
 }

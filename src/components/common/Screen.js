@@ -1,11 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Background } from './Background';
+import { EdgeFade } from './EdgeFade';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenMessages } from './ScreenMessages';
-import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../styles/layout';
 
 /**
@@ -29,7 +28,6 @@ export function Screen({
   scrollRef,
   children,
 }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // A sheet starts below the status bar, and the tab bar covers the home indicator.
   const paddingTop = kind === 'sheet' ? spacing.lg : Math.max(insets.top, spacing.sm) + spacing.xs;
@@ -54,12 +52,8 @@ export function Screen({
         ) : (
           children
         )}
-        {isScrollable && footer && (
-          <LinearGradient
-            colors={[colors.backgroundClear, colors.background]}
-            style={styles.fade}
-          />
-        )}
+        {header && !backdrop && kind !== 'full' && <EdgeFade edge="top" />}
+        {isScrollable && footer && <EdgeFade edge="bottom" />}
         <ScreenMessages bottomInset={contentInset} />
       </View>
       {footer && (
@@ -72,16 +66,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -15,9 +15,13 @@ export function ScreenHeader({ kind, title, accessory }) {
       {kind === 'stack' && (
         <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
-      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        {title && (
+          <Text role="heading" variant="title" numberOfLines={2} adjustsFontSizeToFit>
+            {title}
+          </Text>
+        )}
+      </View>
       {accessory}
       {kind === 'sheet' && (
         <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />

@@ -1,13 +1,118 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { Button } from '../../components/common/Button';
 import { FirstSessionPrompt } from '../../components/common/FirstSessionPrompt';
+import { IconButton } from '../../components/common/IconButton';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { DayGroup } from '../../components/history/DayGroup';
+import { MonthCalendar } from '../../components/history/MonthCalendar';
+import { useAppStore } from '../../context/RuntimeContext';
+import { getMonthStartIndex } from '../../domain/days';
+import { selectStatistics } from '../../store/selectors';
+import { spacing } from '../../styles/layout';
 
-export function HistoryScreen() {
+// With no month chosen, the calendar follows today.
+const INITIAL_VIEW = { monthStartIndex: null, selectedDayIndex: null };
+
+/** Returns the selected day alone, or else every day with sessions up to the shown month, latest first. */
+function listVisibleDays({ dayIndexes }, { monthStartIndex, selectedDayIndex }) {
+  if (selectedDayIndex !== null) return [selectedDayIndex];
+  const endIndex = monthStartIndex === null ? Infinity : getMonthStartIndex(monthStartIndex, 1);
+  return dayIndexes.filter((dayIndex) => dayIndex < endIndex).reverse();
+}
+
+export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
+  const statistics = useAppStore(selectStatistics);
+  const [view, setView] = useState(INITIAL_VIEW);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const currentMonthStartIndex = getMonthStartIndex(statistics.todayIndex);
+  const hasSessions = statistics.dayIndexes.length > 0;
+  const hasSelection = view.selectedDayIndex !== null;
+  const canJumpToToday = hasSessions && (hasSelection || view.monthStartIndex !== null);
+
+  function showMonth(monthStartIndex) {
+    setView(
+      monthStartIndex === currentMonthStartIndex
+        ? INITIAL_VIEW
+        : { ...INITIAL_VIEW, monthStartIndex },
+    );
+  }
+
+  function selectDay(selectedDayIndex) {
+    setView({ ...view, selectedDayIndex });
+  }
+
+  function jumpToToday() {
+    setView(INITIAL_VIEW);
+    listRef.current.scrollToOffset({ offset: 0 });
+  }
+
   return (
-    <Screen kind="tab" title={t('tabs.History')}>
-      <FirstSessionPrompt />
+    <Screen
+      kind="tab"
+      title={t('tabs.History')}
+      isScrollable={!hasSessions}
+      headerAccessory={
+        <>
+          {canJumpToToday && (
+            <IconButton
+              icon="today-outline"
+              label={t('history.jumpToToday')}
+              onPress={jumpToToday}
+            />
+          )}
+          <IconButton
+            icon="add"
+            label={t('common.addPastSession')}
+            onPress={() => navigation.navigate('AddSession', { dayIndex: view.selectedDayIndex })}
+          />
+        </>
+      }
+    >
+      {hasSessions ? (
+        <FlatList
+          ref={listRef}
+          data={listVisibleDays(statistics, view)}
+          keyExtractor={String}
+          renderItem={({ item: dayIndex }) => <DayGroup dayIndex={dayIndex} />}
+          initialNumToRender={3}
+          maxToRenderPerBatch={3}
+          windowSize={3}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <MonthCalendar
+              statistics={statistics}
+              monthStartIndex={view.monthStartIndex ?? currentMonthStartIndex}
+              selectedDayIndex={view.selectedDayIndex}
+              onMonthChange={showMonth}
+              onSelectionChange={selectDay}
+            />
+          }
+          ListEmptyComponent={<Notice icon="calendar" message={t('history.beforeFirstSession')} />}
+          ListFooterComponent={
+            hasSelection ? (
+              <Button
+                variant="plain"
+                label={t('history.showAllDays')}
+                onPress={() => selectDay(null)}
+              />
+            ) : null
+          }
+        />
+      ) : (
+        <FirstSessionPrompt message={t('history.empty')} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});

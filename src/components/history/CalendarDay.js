@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
+import { MIN_TOUCH_SIZE, shapes } from '../../styles/layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+/** The `dayComponent` of MonthCalendar. */
+export function CalendarDay({ date, marking, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDay } = useFormatters();
+  const { dayIndex, completedCount, isIncomplete, isFlossed, isToday, isSelected } = marking;
+  const shading = colors.intensity[Math.min(completedCount, colors.intensity.length) - 1];
+  const textColor = isSelected ? 'card' : 'text';
+  const labelParts = [
+    isToday && t('common.today'),
+    formatDay(dayIndex, 'fullDate'),
+    isIncomplete ? t('history.incomplete') : t('common.sessionCount', { count: completedCount }),
+    isFlossed && t('history.flossed'),
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      isDisabled={marking.isDisabled}
+      isRepeatable
+      onPress={() => onPress(date)}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.cell,
+          { backgroundColor: isSelected ? colors.text : shading, borderColor: colors.transparent },
+          isIncomplete && [styles.incompleteCell, { borderColor: colors.secondaryText }],
+          isToday && { borderColor: colors.accentText },
+        ]}
+      >
+        <Text variant="secondary" color={textColor} isBold style={styles.dayNumber}>
+          {date.day}
+        </Text>
+        {completedCount > 0 && (
+          <Text variant="caption" color={textColor} style={styles.count}>
+            {t('history.dayCount', { sessionCount: completedCount })}
+          </Text>
+        )}
+        {isFlossed && (
+          <View
+            style={[styles.flossMark, { backgroundColor: colors.floss, borderColor: colors.card }]}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: 2 },
+  cell: {
+    ...shapes.control,
+    height: MIN_TOUCH_SIZE + 2,
+    alignItems: 'center',
+    paddingTop: 3,
+    borderWidth: 2,
+  },
+  incompleteCell: { borderStyle: 'dotted' },
+  dayNumber: { lineHeight: 20 },
+  count: { fontSize: 11, lineHeight: 15 },
+  flossMark: {
+    ...shapes.capsule,
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+  },
+});

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../styles/layout';
+import { Text } from '../common/Text';
+
+// The top holds the value labels, and the bottom the lower half of a line's stroke and marker.
+const PADDING = { top: 20, bottom: 7, left: 0, right: 0 };
+const Y_AXIS_WIDTH = 36;
+const X_LABEL_WIDTH = 76;
+
+/**
+ * The axes of a chart with one column per entry of `xLabels` (null leaves it unlabelled).
+ * `yTicks` are `{ value, label }`. `renderSeries(props)` returns Victory elements, whose x values
+ * are column indexes. Labels are app Text, so they follow its fonts in every language.
+ */
+export function Chart({ height, maxValue, xLabels, yTicks = [], renderSeries }) {
+  const { colors } = useTheme();
+  const [{ width }, handleLayout] = useLayoutSize();
+  const growth = useAnimatedProgress(1);
+  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
+  const domain = { x: [-0.5, xLabels.length - 0.5], y: [0, maxValue] };
+  const plotHeight = height - PADDING.top - PADDING.bottom;
+
+  return (
+    <MaxFontScaleContext value={1}>
+      <View aria-hidden style={yTicks.length > 0 && styles.withYAxis}>
+        <View testID="chart-plot" onLayout={handleLayout} style={{ height }}>
+          {yTicks.map(({ value, label }) => (
+            <View
+              key={value}
+              style={[
+                styles.gridLine,
+                {
+                  bottom: PADDING.bottom + (plotHeight * value) / maxValue,
+                  backgroundColor: colors.track,
+                },
+              ]}
+            >
+              <Text variant="caption" color="secondaryText" style={styles.yLabel}>
+                {label}
+              </Text>
+            </View>
+          ))}
+          <Animated.View style={[styles.series, growthStyle]}>
+            {width > 0 && (
+              <Svg width={width} height={height}>
+                {renderSeries({ standalone: false, width, height, domain, padding: PADDING })}
+              </Svg>
+            )}
+          </Animated.View>
+        </View>
+        <View style={styles.xAxis}>
+          {xLabels.map(
+            (label, columnIndex) =>
+              label && (
+                <Text
+                  key={columnIndex}
+                  variant="caption"
+                  color="secondaryText"
+                  isCentered
+                  style={[
+                    styles.xLabel,
+                    { left: `${((columnIndex + 0.5) / xLabels.length) * 100}%` },
+                  ]}
+                >
+                  {label}
+                </Text>
+              ),
+          )}
+        </View>
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  withYAxis: { marginLeft: Y_AXIS_WIDTH },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  yLabel: {
+    position: 'absolute',
+    top: -8,
+    left: -Y_AXIS_WIDTH - spacing.md,
+    width: Y_AXIS_WIDTH + 6,
+    lineHeight: 16,
+    textAlign: 'right',
+  },
+  series: { position: 'absolute', inset: 0, transformOrigin: 'bottom' },
+  xAxis: { height: 18 },
+  xLabel: { position: 'absolute', width: X_LABEL_WIDTH, marginLeft: -X_LABEL_WIDTH / 2 },
+});

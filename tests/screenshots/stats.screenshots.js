@@ -1,0 +1,50 @@
+import { defineScreenshot, t } from './defineScreenshot';
+import { STAT_IDS } from '../../src/domain/pinnedStats';
+import { buildDailySessions } from '../utils/sessions';
+
+const HISTORIES = {
+  free: ['free'],
+  pro: ['pro'],
+  'ten-years': ['ten-years'],
+  'one-session': ['pro', { sessions: buildDailySessions('2027-01-22', 1) }],
+  'three-days': ['pro', { sessions: buildDailySessions('2027-01-22', 3, { flossed: true }) }],
+  'long-gap': ['pro', { sessions: buildDailySessions('2026-10-05', 6) }],
+};
+const SCROLL_OFFSETS = { top: 0, middle: 800, bottom: 3000 };
+
+for (const [historyName, scenarioArguments] of Object.entries(HISTORIES)) {
+  for (const [position, offset] of Object.entries(SCROLL_OFFSETS)) {
+    defineScreenshot(`stats-${historyName}-${position}`, async (app) => {
+      await app.openScenario(...scenarioArguments);
+      await app.tapTab('Stats');
+      await app.scrollBy(offset);
+    });
+  }
+}
+
+defineScreenshot('stats-empty', async (app) => {
+  await app.openScenario('first-day');
+  await app.tapTab('Stats');
+});
+
+for (const granularity of ['weekly', 'monthly']) {
+  defineScreenshot(`stats-${granularity}-detail`, async (app) => {
+    await app.openScenario('free', { pinnedStats: [] });
+    await app.tapTab('Stats');
+    await app.pressControl('radio', t(`stats.activity.${granularity}.name`));
+    await app.page.getByTestId('chart-plot').click({ force: true, position: { x: 240, y: 100 } });
+    await app.scrollBy(300);
+  });
+}
+
+for (const [name, scenarioName, statIds] of [
+  ['free', 'free', STAT_IDS.slice(0, 4)],
+  ['pro', 'pro', STAT_IDS.slice(4)],
+  ['locked', 'free', STAT_IDS.slice(4, 7)],
+]) {
+  defineScreenshot(`home-pins-${name}`, ({ openScenario }) =>
+    openScenario(scenarioName, {
+      pinnedStats: statIds.map((statId, position) => ({ statId, position })),
+    }),
+  );
+}

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
+import { captureRef } from 'react-native-view-shot';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFiles } from './browserFiles';
 import { BrowserSwitch } from './BrowserSwitch';
 import { createFakeServices } from './createFakeServices';
+import { createFakeImageSharing } from './fakeImageSharing';
 import { createScenario, STAND_IN_STATE_KEY } from './scenarios';
 import { SOUND_FILES } from '../src/services/soundFiles';
 import { createSpeech } from '../src/services/speech';
@@ -40,6 +42,7 @@ function createInMemoryServices(scenario) {
     ...services,
     createId: randomUUID,
     files: createBrowserFiles(),
+    imageSharing: createFakeImageSharing((viewRef) => captureRef(viewRef, { result: 'data-uri' })),
     speech: createSpeech(),
     timerAudio: addAudibleCues(services.timerAudio),
     DatePicker: BrowserDatePicker,

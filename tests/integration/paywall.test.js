@@ -31,7 +31,9 @@ describe('offers', () => {
 
     await openPaywall({ fakeBilling: { products } });
 
-    expect(screen.getByRole('radio', { name: 'Yearly, 18,00 €, per year, Save 50%' })).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: 'Yearly, 18,00 €, per year, Save 50%' }),
+    ).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Monthly, 3,00 €, per month' })).not.toBeChecked();
   });
 
@@ -119,15 +121,18 @@ describe('a purchase', () => {
     ['is cancelled', { purchaseStatus: 'cancelled' }, /^Purchase canceled/],
     ['needs approval', { purchaseStatus: 'pending' }, /waiting for approval/],
     ['fails', { failingMethods: ['purchase'] }, /didn’t go through/],
-  ])('that %s keeps the Paywall open and the free tier', async (_description, fakeBilling, expectedText) => {
-    const services = await openPaywall({ fakeBilling });
+  ])(
+    'that %s keeps the Paywall open and the free tier',
+    async (_description, fakeBilling, expectedText) => {
+      const services = await openPaywall({ fakeBilling });
 
-    await pressButton(/^Subscribe/);
+      await pressButton(/^Subscribe/);
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeEnabled();
-    expect(readStored(services, 'entitlement').pro).toBe(false);
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeEnabled();
+      expect(readStored(services, 'entitlement').pro).toBe(false);
+    },
+  );
 
   test('that is approved later closes the Paywall', async () => {
     const { billing } = await openPaywall({ fakeBilling: { purchaseStatus: 'pending' } });

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
+import { QuadrantTeeth } from '../../src/components/artwork/mouth/QuadrantTeeth';
 import { advanceSeconds, pressButton, pressControl } from '../utils/interactions';
-import { renderApp } from '../utils/renderApp';
+import { createTestServices, launchApp, renderApp } from '../utils/renderApp';
 import { startBrushing, suspendApp } from '../utils/timer';
 
 function listCueNames(services) {
@@ -145,5 +147,34 @@ describe('locks and calls', () => {
 
     expect(services.device.state.isScreenAwake).toBe(false);
     expect(services.timerAudio.state.isSessionActive).toBe(false);
+  });
+});
+
+describe('rendering', () => {
+  test('commits once a second within an area', async () => {
+    const handleCommit = jest.fn();
+    await launchApp(createTestServices(), {
+      wrapper: ({ children }) => (
+        <Profiler id="app" onRender={handleCommit}>
+          {children}
+        </Profiler>
+      ),
+    });
+    await startBrushing(2);
+    handleCommit.mockClear();
+
+    await advanceSeconds(5);
+
+    expect(handleCommit).toHaveBeenCalledTimes(5);
+  });
+
+  test('does not redraw the teeth within an area', async () => {
+    await renderApp();
+    await startBrushing(2);
+    const [{ props: initialProps }] = screen.UNSAFE_getAllByType(QuadrantTeeth);
+
+    await advanceSeconds(5);
+
+    expect(screen.UNSAFE_getAllByType(QuadrantTeeth)[0].props).toBe(initialProps);
   });
 });

@@ -30,7 +30,7 @@ const RAYS_PATH = Array.from(
 ).join('');
 
 /** Slowly turning rays, centred on their parent and taking no space in its layout. */
-export function Rays({ size, isStill }) {
+export function Rays({ size, color = 'rays', isStill }) {
   const { colors } = useTheme();
   const gradientId = useId();
   const isMotionReduced = useReducedMotion();
@@ -41,8 +41,8 @@ export function Rays({ size, isStill }) {
       <Svg aria-hidden width={size} height={size} viewBox="-100 -100 200 200">
         <Defs>
           <RadialGradient id={gradientId} cx={0} cy={0} r={RADIUS} gradientUnits="userSpaceOnUse">
-            <Stop offset="0.1" stopColor={colors.rays} stopOpacity={0.85} />
-            <Stop offset="1" stopColor={colors.rays} stopOpacity={0} />
+            <Stop offset="0.1" stopColor={colors[color]} stopOpacity={0.85} />
+            <Stop offset="1" stopColor={colors[color]} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Path d={RAYS_PATH} fill={`url(#${gradientId})`} />

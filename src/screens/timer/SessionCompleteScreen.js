@@ -14,9 +14,10 @@ import { LateSessionOffer } from '../../components/timer/LateSessionOffer';
 import { MissedAreas } from '../../components/timer/MissedAreas';
 import { SessionFigures } from '../../components/timer/SessionFigures';
 import { useFormatters } from '../../context/LocaleContext';
-import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { useActions } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
 import { getCompletionThresholdSec } from '../../domain/sessions';
+import { useSession } from '../../hooks/useSession';
 
 function getHeadlineKey(session, milestone) {
   if (!session.completed) return 'sessionComplete.incomplete';
@@ -30,7 +31,7 @@ export function SessionCompleteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { sessionId, doneAreaIndexes, milestone } = route.params;
-  const session = useAppStore((state) => state.sessions.findLast(({ id }) => id === sessionId));
+  const session = useSession(sessionId);
   const { setSessionFlossed } = useActions();
   const headlineKey = getHeadlineKey(session, milestone);
   const threshold = formatDuration(getCompletionThresholdSec(session.targetSec));
@@ -69,7 +70,7 @@ export function SessionCompleteScreen({ navigation, route }) {
           onChange={(flossed) => setSessionFlossed(sessionId, flossed)}
         />
       </ListGroup>
-      <SessionRewards milestone={milestone} />
+      <SessionRewards session={session} milestone={milestone} />
       <LateSessionOffer session={session} />
       <MissedAreas doneAreaIndexes={doneAreaIndexes} />
       <ListGroup>

@@ -1,0 +1,47 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ShareCard } from './ShareCard';
+import { useServices } from '../../context/RuntimeContext';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+
+/** Shares the picture and text of `award`, a result of useAward. */
+export function ShareButton({ award }) {
+  const { t } = useTranslation();
+  const { imageSharing } = useServices();
+  const cardRef = useRef(null);
+  const [status, setStatus] = useState('idle');
+
+  async function shareAward() {
+    setStatus('sharing');
+    try {
+      const fileName = `${t('common.appName')} - ${award.name}.png`;
+      await imageSharing.shareView(cardRef, { fileName, message: award.shareMessage });
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.hiddenCard}>
+        <ShareCard ref={cardRef} award={award} />
+      </View>
+      {status === 'failed' && <Notice tone="danger" message={t('achievements.share.failed')} />}
+      <Button
+        icon="share-outline"
+        label={t(status === 'failed' ? 'common.retry' : 'common.share')}
+        isLoading={status === 'sharing'}
+        onPress={shareAward}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A capture draws only the card and its children, so this parent's clipping does not affect it.
+  hiddenCard: { position: 'absolute', left: -1, width: 1, height: 1, overflow: 'hidden' },
+});

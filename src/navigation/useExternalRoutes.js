@@ -17,7 +17,8 @@ export function useExternalRoutes(navigationRef, isReady) {
     // Returning to the tabs closes any sheet, which iOS would keep above the Timer.
     const isTimer = routeName === 'Timer';
     navigationRef.navigate('Tabs', { screen: isTimer ? 'Home' : routeName }, { pop: true });
-    if (isTimer) navigationRef.navigate('Timer');
+    // A sheet with unsaved text stays open to ask first.
+    if (isTimer && navigationRef.getRootState().index === 0) navigationRef.navigate('Timer');
   });
 
   useEffect(() => {

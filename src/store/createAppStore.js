@@ -23,6 +23,7 @@ function createInitialState(services) {
     foregroundCount: 0,
     deviceSettings: services.device.getSettings(),
     notificationPermission: 'undetermined',
+    isTimerRunning: false,
     pendingMilestone: null,
     storageFailure: null,
     toast: null,

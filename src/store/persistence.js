@@ -52,7 +52,7 @@ export function createPersistence(store, storage) {
     try {
       await writeChanges();
     } catch {
-      storageFailure = 'write';
+      storageFailure ??= 'write';
     }
     store.setState({ storageFailure });
     if (storageFailure) retryTimeout = setTimeout(flushStorage, RETRY_DELAY_MS);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildBrushRecord,
@@ -172,6 +172,24 @@ describe('closing the form', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('button', { name: 'Log visit' })).toBeOnTheScreen();
+  });
+
+  test('by a notification tap opens the Timer', async () => {
+    const services = await openForm('Log visit');
+
+    await act(async () => services.notifier.emitPress({ routeName: 'Timer' }));
+
+    expect(screen.getByRole('button', { name: 'Tap to start now' })).toBeOnTheScreen();
+  });
+
+  test('by a notification tap starts no timer while a typed note is kept', async () => {
+    const services = await openForm('Log visit');
+    typeNote('No cavities');
+    await act(async () => services.notifier.emitPress({ routeName: 'Timer' }));
+
+    await pressButton('Cancel');
+
+    expect(queryNoteField()).toHaveDisplayValue('No cavities');
   });
 
   test('does not ask after Save', async () => {

@@ -14,7 +14,7 @@ import {
   toggleSwitch,
 } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
-import { completeSession } from '../utils/timer';
+import { completeSession, startBrushing } from '../utils/timer';
 
 const DENIED_MESSAGE = 'Notifications are off in system settings';
 const EVENING_REMINDERS = buildReminders(['evening']);
@@ -161,6 +161,15 @@ describe('permission', () => {
 });
 
 describe('brushing', () => {
+  test('a running timer skips the reminder that would interrupt it', async () => {
+    const reminders = buildReminders(['evening'], { time: '20:01' });
+    const services = await renderPermittedApp({ reminders });
+
+    await startBrushing();
+
+    expect(listPendingTriggers(services)[0]).toBe('2027-01-23T20:01');
+  });
+
   test('a completed session moves the reminder to tomorrow', async () => {
     const services = await renderPermittedApp({ reminders: EVENING_REMINDERS });
 

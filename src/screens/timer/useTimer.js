@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '../../context/RuntimeContext';
+import { useActions, useServices } from '../../context/RuntimeContext';
 import { createTimer, getTickDelayMs, getTimerProgress, pauseTimer } from '../../domain/timer';
 
 const keepTimer = (timer) => timer;
@@ -12,6 +12,7 @@ const interruptTimer = (timer, nowMs) => pauseTimer(timer, nowMs, 'interruption'
  */
 export function useTimer(plan) {
   const { device, timerAudio } = useServices();
+  const { setTimerRunning } = useActions();
   const [snapshot, setSnapshot] = useState(() => {
     const nowMs = Date.now();
     return { timer: createTimer(plan, nowMs), nowMs };
@@ -44,13 +45,15 @@ export function useTimer(plan) {
 
   useEffect(() => {
     if (!isRunning) return undefined;
+    setTimerRunning(true);
     device.setScreenAwake(true);
     const stopAudioSession = timerAudio.startSession();
     return () => {
+      setTimerRunning(false);
       device.setScreenAwake(false);
       stopAudioSession();
     };
-  }, [device, isRunning, timerAudio]);
+  }, [device, isRunning, setTimerRunning, timerAudio]);
 
   return { timer, progress, applyTransition };
 }

@@ -101,7 +101,7 @@ describe('answers', () => {
     expect(readStored(services, 'plan')).toMatchObject({ braces: true, targetSec: 120 });
   });
 
-  test('with braces, the longer duration is one press away', async () => {
+  test('accepting the offer for braces sets the longer duration', async () => {
     const services = await openSettingsPage(/^About you/, { plan: { braces: true } });
 
     await pressButton('Set the timer to 2:30');

@@ -26,7 +26,7 @@ describe('duration', () => {
     expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
   });
 
-  test('one press restores the recommendation', async () => {
+  test('a button restores the recommendation', async () => {
     const services = await openSettingsPage(/^Duration/, {
       plan: { targetSec: 240, braces: true },
     });
@@ -112,6 +112,14 @@ describe('sound', () => {
 
     expect(services.timerAudio.state.cues).toEqual([{ soundId: 'harp', cueName: 'area' }]);
     expect(screen.getByRole('radio', { name: /^Chime/ })).toBeChecked();
+  });
+
+  test('a locked sound opens the Paywall', async () => {
+    await openSettingsPage(/^Sound/);
+
+    await pressButton('Harp, unlock with Glint Pro');
+
+    expect(screen.getByText('See more with Glint Pro')).toBeOnTheScreen();
   });
 
   test('a stored Pro sound shows as the free sound without Pro', async () => {

@@ -12,6 +12,15 @@ const DETAILS = {
   sensitiveGums: (
     <Path d={GUMLINE_PATH} fill="none" stroke="#E8595A" strokeWidth={6} strokeLinejoin="round" />
   ),
+  floss: (
+    <Path
+      d="M0 92C30 92 50 88 50 48C50 88 70 80 100 78"
+      fill="none"
+      stroke="#15A0B0"
+      strokeWidth={2.5}
+      strokeLinejoin="round"
+    />
+  ),
   braces: (
     <>
       {TOOTH_CENTER_XS.map((x) => (
@@ -22,7 +31,7 @@ const DETAILS = {
   ),
 };
 
-/** A round close-up of the front teeth. `detail` is 'sensitiveGums' or 'braces'. */
+/** A round close-up of the front teeth. `detail` is a key of DETAILS. */
 export function FrontTeeth({ detail, size }) {
   const { colors } = useTheme();
   const clipId = useId();

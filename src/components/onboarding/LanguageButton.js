@@ -30,6 +30,7 @@ export function LanguageButton() {
 const styles = StyleSheet.create({
   button: {
     ...shapes.capsule,
+    zIndex: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'flex-end',
     flexDirection: 'row',

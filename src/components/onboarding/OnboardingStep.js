@@ -27,7 +27,8 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
   );
 
   return (
-    <View style={[styles.step, !isSettled && styles.inert]}>
+    // A collapsable view would move its native children each time that pointerEvents changes.
+    <View collapsable={false} style={[styles.step, !isSettled && styles.inert]}>
       <Screen
         kind="stack"
         header={<StepHeader stepIndex={stepIndex} />}

@@ -7,7 +7,6 @@ import { LATE_DAY_START_HOUR } from '../../domain/timesOfDay';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
-import { FlossGoalRow } from '../plan/FlossGoalRow';
 
 export function PlanSection() {
   const { t } = useTranslation();
@@ -31,7 +30,13 @@ export function PlanSection() {
         subtitle={t('settings.profile.subtitle')}
         onPress={() => navigation.navigate('Profile')}
       />
-      <FlossGoalRow plan={plan} onChange={updatePlan} />
+      <SwitchRow
+        icon="floss"
+        tone="floss"
+        title={t('settings.dailyFlossGoal')}
+        isOn={plan.flossGoal === 'daily'}
+        onChange={(isOn) => updatePlan({ flossGoal: isOn ? 'daily' : 'none' })}
+      />
       <SwitchRow
         icon="cloudy-night"
         title={t('settings.lateNight.title')}

@@ -6,7 +6,6 @@ import { Text } from '../../components/common/Text';
 import { CareDueRow } from '../../components/onboarding/CareDueRow';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { DurationEditor } from '../../components/plan/DurationEditor';
-import { FlossGoalRow } from '../../components/plan/FlossGoalRow';
 import { PacingRow } from '../../components/plan/PacingRow';
 import { ReminderTimeRow } from '../../components/plan/ReminderTimeRow';
 import { REMINDER_ICONS } from '../../components/reminders/reminderIcons';
@@ -56,7 +55,6 @@ export function PlanReviewScreen({ navigation }) {
             onPress={() => navigation.navigate('DraftCare', { kind })}
           />
         ))}
-        <FlossGoalRow plan={plan} onChange={updatePlan} />
       </ListGroup>
     </OnboardingStep>
   );

@@ -15,7 +15,6 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Screen
       kind="full"
-      header={<LanguageButton />}
       footer={
         <>
           <Button label={t('welcome.start')} onPress={() => navigation.navigate('AgeStep')} />
@@ -27,6 +26,7 @@ export function WelcomeScreen({ navigation }) {
         </>
       }
     >
+      <LanguageButton />
       <WelcomeHero />
       <View style={styles.benefits}>
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { IntroText } from '../../components/common/IntroText';
+import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
 import { BrushingTimesChoice } from '../../components/plan/BrushingTimesChoice';
+import { RemindersRow } from '../../components/reminders/RemindersRow';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 
 export function BrushingTimesScreen() {
@@ -25,6 +27,9 @@ export function BrushingTimesScreen() {
         hasReminder={(timeOfDay) => reminders[timeOfDay].enabled}
         onChange={handleChange}
       />
+      <ListGroup>
+        <RemindersRow />
+      </ListGroup>
     </Screen>
   );
 }

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from 'react-native';
-import { G } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { getArchPoint, getQuadrantScale, getQuadrantTransform } from './arch';
 import { Gums } from './Mouth';
 import { MouthCanvas } from './MouthCanvas';
+import { RAIL_PATHS } from './quadrantPaths';
 import { QuadrantTeeth } from './QuadrantTeeth';
 import { useTheme } from '../../../context/ThemeContext';
 import { AREAS, QUADRANTS } from '../../../domain/areas';
-import { shapes } from '../../../styles/layout';
+import { shapes, spacing } from '../../../styles/layout';
 import { Text } from '../../common/Text';
 
 export const FACE_COLORS = { outer: '#5FD6EA', inner: '#BBAFFA', chewing: '#FAC45F' };
-const TOOTH_COLORS = { outer: '#A9EAF4', inner: '#D6CEFD', chewing: '#FFEBBB' };
+const TOOTH_COLORS = { outer: '#FFFFFF', inner: '#FFFFFF', chewing: '#FFF0CC' };
+const RAIL_PROPS = { fill: 'none', strokeWidth: 8, strokeLinecap: 'round' };
 
 const SCALE = 0.66;
 const LABEL_SIZE = 30;
 const LABEL_POINTS = {
-  outer: getArchPoint(0.4, 1, 22),
-  inner: getArchPoint(0.46, -1, -22),
+  outer: getArchPoint(0.46, 1, 26),
+  inner: getArchPoint(0.5, -1, -26),
   chewing: getArchPoint(0.92, 0, 0),
 };
 
@@ -49,6 +51,9 @@ export function PacingMouth({ areaDurations, children }) {
         {QUADRANTS.map((quadrant) => (
           <G key={quadrant.id} transform={getQuadrantTransform(quadrant)}>
             <QuadrantTeeth faceColors={TOOTH_COLORS} />
+            {Object.entries(RAIL_PATHS).map(([face, railPath]) => (
+              <Path key={face} d={railPath} stroke={FACE_COLORS[face]} {...RAIL_PROPS} />
+            ))}
           </G>
         ))}
       </MouthCanvas>
@@ -61,7 +66,7 @@ export function PacingMouth({ areaDurations, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { marginVertical: spacing.xs, alignItems: 'center', justifyContent: 'center' },
   label: {
     ...shapes.capsule,
     position: 'absolute',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StepHeader } from './StepHeader';
 import { STEP_ROUTE_NAMES } from './steps';
-import { useIsSettled } from './useIsSettled';
+import { useIsSettled } from '../../hooks/useIsSettled';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { IntroText } from '../common/IntroText';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { durationsMs } from '../../styles/layout';
+import { durationsMs } from '../styles/layout';
 
 /** Returns whether the screen has been focused for at least the duration of a transition. */
 export function useIsSettled() {

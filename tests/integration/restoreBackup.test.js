@@ -153,6 +153,19 @@ describe('confirming', () => {
     expect(screen.queryByText(/Backup restored/)).toBeNull();
   });
 
+  test('removes the failure message once the write is retried', async () => {
+    const services = await openFromSettings();
+    await chooseFile(services);
+    services.storage.faults.shouldFailWrite = () => true;
+    await pressButton('Restore this backup');
+    services.storage.faults.shouldFailWrite = () => false;
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText(/isn’t saved yet/)).toBeNull();
+    expect(readStored(services, 'sessions')).toEqual(sessions);
+  });
+
   test('restores nothing while stored data is unreadable', async () => {
     const services = createTestServices({ sessions: [] });
     services.storage.faults.shouldFailRead = (key) => key.endsWith('.careRecords');

@@ -18,6 +18,7 @@ const EMBLEM_PATHS = {
 /** The mascot in a file folder. `emblem` is a key of EMBLEM_PATHS, and `mood` is the mascot's. */
 export function BackupArtwork({ emblem, mood, size }) {
   const gradientId = useId();
+  const emblemColor = emblem === 'alert' ? '#C2352B' : '#A24B00';
   const layerProps = { width: size, height: size, viewBox: '0 0 100 100', style: styles.layer };
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -34,8 +35,8 @@ export function BackupArtwork({ emblem, mood, size }) {
         <Circle cx={50} cy={74} r={12} fill="#FFF6E6" />
         <Path
           d={EMBLEM_PATHS[emblem]}
-          fill="none"
-          stroke={emblem === 'alert' ? '#C2352B' : '#A24B00'}
+          fill={emblem === 'heart' ? emblemColor : 'none'}
+          stroke={emblemColor}
           strokeWidth={3}
           strokeLinecap="round"
           strokeLinejoin="round"

@@ -7,10 +7,12 @@ import { RestorePreview } from '../../components/backup/RestorePreview';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { useAppStore } from '../../context/RuntimeContext';
 
 export function RestoreBackupScreen() {
   const { t } = useTranslation();
   const { selection, restoreFailure, pendingTaskName, chooseFile, confirmRestore } = useRestore();
+  const hasStorageFailure = useAppStore((state) => state.storageFailure !== null);
   const hasBackup = Boolean(selection?.backup);
   const isBusy = pendingTaskName !== null;
 
@@ -20,7 +22,7 @@ export function RestoreBackupScreen() {
       title={t('restoreBackup.title')}
       footer={
         <>
-          {restoreFailure && (
+          {restoreFailure && hasStorageFailure && (
             <Notice tone="danger" message={t(`restoreBackup.failures.${restoreFailure}`)} />
           )}
           {hasBackup && (

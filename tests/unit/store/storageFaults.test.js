@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { createProState } from '../../../dev/createProState';
+import { createFakeStorage } from '../../../dev/fakeStorage';
 import { createUserScenario } from '../../../dev/scenarios';
 import { DEFAULT_PLAN } from '../../../src/domain/plan';
 import { COLLECTION_NAMES } from '../../../src/store/collections';
@@ -45,8 +46,8 @@ async function runAndTerminate(services, runAction, writeLimit = Infinity) {
   services.storage.faults.shouldFailWrite = () => (writeCount += 1) > writeLimit;
   await runAction(actions);
   const isSaved = await actions.flushStorage();
-  jest.clearAllTimers();
-  services.storage.faults.shouldFailWrite = () => false;
+  // The next launch gets a copy, which the terminated store cannot write to.
+  services.storage = createFakeStorage(services.storage.items);
   return isSaved;
 }
 

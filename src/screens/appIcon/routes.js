@@ -1,1 +1,3 @@
-export const APP_ICON_ROUTES = [];
+import { AppIconScreen } from './AppIconScreen';
+
+export const APP_ICON_ROUTES = [{ name: 'AppIcon', component: AppIconScreen }];

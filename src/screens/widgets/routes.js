@@ -1,1 +1,3 @@
-export const WIDGET_ROUTES = [];
+import { WidgetsScreen } from './WidgetsScreen';
+
+export const WIDGET_ROUTES = [{ name: 'Widgets', component: WidgetsScreen }];

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Flame } from '../artwork/Flame';
+import { Text } from '../common/Text';
+
+const LONG_STREAK_DAY_COUNT = 1000;
+
+export function WidgetStreak({ streak: { dayCount, countLabel, unitLabel, spokenLabel } }) {
+  return (
+    <View accessible aria-label={spokenLabel} style={styles.streak}>
+      <View style={styles.countRow}>
+        <Flame size={36} isActive={dayCount > 0} />
+        <Text
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.count, dayCount >= LONG_STREAK_DAY_COUNT && styles.longCount]}
+        >
+          {countLabel}
+        </Text>
+      </View>
+      <Text isBold numberOfLines={1} adjustsFontSizeToFit>
+        {unitLabel}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  streak: { flexShrink: 1 },
+  countRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  count: { flexShrink: 1, fontSize: 44, lineHeight: 52 },
+  longCount: { fontSize: 28 },
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+
+import { createProState } from '../../dev/createProState';
+import { pressButton, pressControl, returnToForeground } from '../utils/interactions';
+import { relaunchApp, renderApp } from '../utils/renderApp';
+import { readStored } from '../utils/store';
+
+const AFTER_PRO_EXPIRY = '2028-01-22T20:00';
+
+function renderProApp(preferences) {
+  return renderApp({ ...createProState(new Date()), preferences });
+}
+
+async function openIconPage() {
+  await pressButton('Settings');
+  await pressButton(/^App icon/);
+}
+
+describe('without Pro', () => {
+  test('one icon is available and four are locked', async () => {
+    await renderApp();
+
+    await openIconPage();
+
+    expect(screen.getByRole('radio', { name: 'Honey' })).toBeChecked();
+    expect(screen.getAllByRole('button', { name: /unlock with Glint Pro/ })).toHaveLength(4);
+  });
+
+  test('a locked icon opens the Paywall instead of being set', async () => {
+    const services = await renderApp();
+    await openIconPage();
+
+    await pressButton('Mint, unlock with Glint Pro');
+
+    expect(services.crashReporter.routeNames.at(-1)).toBe('Paywall');
+    expect(services.appIcon.state.iconId).toBe('honey');
+  });
+});
+
+describe('with Pro', () => {
+  test('choosing an icon sets it on the Home Screen', async () => {
+    const services = await renderProApp();
+    await openIconPage();
+
+    await pressControl('radio', 'Berry');
+
+    expect(screen.getByRole('radio', { name: 'Berry' })).toBeChecked();
+    expect(services.appIcon.state.iconId).toBe('berry');
+  });
+
+  test('Settings names the chosen icon', async () => {
+    await renderProApp({ iconId: 'midnight' });
+
+    await pressButton('Settings');
+
+    expect(screen.getByRole('button', { name: 'App icon, Midnight' })).toBeOnTheScreen();
+  });
+
+  test('an icon that is already set causes no further system alert', async () => {
+    const services = await renderProApp({ iconId: 'mint' });
+
+    await relaunchApp(services);
+    await returnToForeground(services);
+
+    expect(services.appIcon.state.alertCount).toBe(1);
+  });
+
+  test('the icon is kept while the preferences are unreadable', async () => {
+    const services = await renderProApp({ iconId: 'mint' });
+    services.storage.faults.shouldFailRead = (key) => key.endsWith('.preferences');
+
+    await relaunchApp(services);
+
+    expect(services.appIcon.state.iconId).toBe('mint');
+  });
+});
+
+test('losing Pro restores the default icon and keeps the choice', async () => {
+  const services = await renderProApp({ iconId: 'mint' });
+
+  await returnToForeground(services, AFTER_PRO_EXPIRY);
+
+  expect(services.appIcon.state).toMatchObject({ iconId: 'honey', alertCount: 2 });
+  expect(readStored(services, 'preferences').iconId).toBe('mint');
+});
+
+describe('a change that iOS refuses', () => {
+  async function chooseRefusedIcon() {
+    const services = await renderProApp();
+    services.crashReporter.reportError = jest.fn();
+    await openIconPage();
+    services.appIcon.state.isInBackground = true;
+    await pressControl('radio', 'Mint');
+    return services;
+  }
+
+  test('is shown', async () => {
+    await chooseRefusedIcon();
+
+    expect(screen.getByText(/The icon didn’t change/)).toBeOnTheScreen();
+  });
+
+  test('is repeated on return to the foreground', async () => {
+    const services = await chooseRefusedIcon();
+
+    services.appIcon.state.isInBackground = false;
+    await returnToForeground(services);
+
+    expect(services.appIcon.state.iconId).toBe('mint');
+  });
+});

@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+
+import { setClock } from '../utils/clock';
+import {
+  advanceSeconds,
+  pressButton,
+  pressControl,
+  returnToForeground,
+} from '../utils/interactions';
+import { relaunchApp, renderApp } from '../utils/renderApp';
+import { buildDailySessions, buildSession } from '../utils/sessions';
+import { readStored } from '../utils/store';
+import { completeSession } from '../utils/timer';
+
+/** Returns the streak and the done goals that the Home Screen shows at the test clock's time. */
+function readWidget(services) {
+  const { streak, goals } = services.widgets.getVisibleEntry();
+  const doneKinds = goals.filter((goal) => goal.isDone).map((goal) => goal.kind);
+  return { streak: streak.dayCount, doneKinds };
+}
+
+describe('the widgets follow', () => {
+  test('a finished session', async () => {
+    const services = await renderApp();
+
+    await completeSession(services);
+
+    expect(readWidget(services)).toEqual({ streak: 1, doneKinds: ['evening'] });
+  });
+
+  test('the floss check', async () => {
+    const services = await renderApp({ sessions: [buildSession('2027-01-22T08:00')] });
+
+    await pressControl('checkbox', 'Floss');
+
+    expect(readWidget(services).doneKinds).toEqual(['morning', 'floss']);
+  });
+
+  test('Delete all data', async () => {
+    const services = await renderApp({ sessions: buildDailySessions('2027-01-22', 2) });
+    await pressButton('Settings');
+
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(services.widgets.state.snapshot).toBeNull();
+    expect(readStored(services, 'widgetSnapshot')).toMatchObject({
+      currentStreak: 0,
+      updatedAt: null,
+    });
+  });
+});
+
+describe('when the app is not opened after a 5-day streak', () => {
+  async function closeAppOn(isoDate, preferences) {
+    setClock(`${isoDate}T09:00`);
+    const services = await renderApp({ sessions: buildDailySessions(isoDate, 5), preferences });
+    await screen.unmountAsync();
+    return services;
+  }
+
+  test.each([
+    ['Monday night', '2027-01-18T23:59', { streak: 5, doneKinds: ['morning'] }],
+    ['Tuesday', '2027-01-19T00:00', { streak: 5, doneKinds: [] }],
+    ['Wednesday', '2027-01-20T00:00', { streak: 0, doneKinds: [] }],
+    ['a day months later', '2027-06-01T12:00', { streak: 0, doneKinds: [] }],
+  ])('on %s (%s) the widget shows %j', async (_, wallClockTime, expectedWidget) => {
+    const services = await closeAppOn('2027-01-18');
+
+    setClock(wallClockTime);
+
+    expect(readWidget(services)).toEqual(expectedWidget);
+  });
+
+  test.each([
+    ['03:59', 5],
+    ['04:00', 0],
+  ])('with dayStartHour 4, the streak at %s two days later is %i', async (time, expectedStreak) => {
+    const services = await closeAppOn('2027-01-18', { dayStartHour: 4 });
+
+    setClock(`2027-01-20T${time}`);
+
+    expect(readWidget(services).streak).toBe(expectedStreak);
+  });
+
+  test('the streak lasts through the 25th hour of the day that ends daylight saving', async () => {
+    const services = await closeAppOn('2026-10-24');
+
+    setClock('2026-10-25T23:30');
+
+    expect(readWidget(services).streak).toBe(5);
+  });
+
+  test('the streak lasts until midnight in the zone that the phone has moved to', async () => {
+    const services = await closeAppOn('2027-01-18');
+
+    setClock('2027-01-19T23:30', 'America/Los_Angeles');
+
+    expect(readWidget(services).streak).toBe(5);
+  });
+
+  test('a flight west into the previous day shows that day', async () => {
+    const services = await closeAppOn('2027-01-18');
+
+    setClock('2027-01-17T23:30', 'Pacific/Honolulu');
+
+    expect(services.widgets.getVisibleEntry().chart.bars.at(-1).weekdayLabel).toBe('Su');
+  });
+});
+
+describe('the snapshot', () => {
+  const sessions = buildDailySessions('2027-01-22', 2);
+
+  async function relaunchWithUnreadableSessions() {
+    const services = await renderApp({ sessions });
+    services.storage.faults.shouldFailRead = (key) => key.endsWith('.sessions');
+    await relaunchApp(services);
+    return services;
+  }
+
+  test('is absent before onboarding', async () => {
+    const services = await renderApp({ preferences: { onboarded: false } });
+
+    expect(services.widgets.state.snapshot).toBeNull();
+  });
+
+  test('is stored again on a new day', async () => {
+    const services = await renderApp({ sessions });
+
+    await returnToForeground(services, '2027-01-23T07:00');
+
+    expect(readStored(services, 'widgetSnapshot')).toEqual({
+      currentStreak: 2,
+      todayCount: 0,
+      todayFlossed: false,
+      last7: [0, 0, 0, 0, 1, 1, 0],
+      updatedAt: '2027-01-23T06:00:00.000Z',
+    });
+  });
+
+  test('is not written again while nothing changes', async () => {
+    const services = await renderApp({ sessions });
+    const { snapshot } = services.widgets.state;
+
+    await returnToForeground(services, '2027-01-22T22:00');
+
+    expect(services.widgets.state.snapshot).toBe(snapshot);
+  });
+
+  test('is kept while the sessions are unreadable', async () => {
+    const services = await relaunchWithUnreadableSessions();
+
+    expect(readWidget(services).streak).toBe(2);
+  });
+
+  test('is written once the sessions are readable again', async () => {
+    const services = await relaunchWithUnreadableSessions();
+    await completeSession(services);
+
+    services.storage.faults.shouldFailRead = () => false;
+    await advanceSeconds(5);
+
+    expect(readWidget(services)).toEqual({ streak: 2, doneKinds: ['morning', 'evening'] });
+  });
+});
+
+describe('the Widgets page', () => {
+  async function openWidgetsPage(sessions) {
+    await renderApp({ sessions });
+    await pressButton('Settings');
+    await pressButton('Widgets');
+  }
+
+  test.each([
+    ['2 day streak', 3],
+    ['Morning: done', 2],
+    ['Thursday: 1 session', 1],
+  ])('shows "%s" on %i of the three widgets', async (label, expectedCount) => {
+    await openWidgetsPage(buildDailySessions('2027-01-22', 2));
+
+    expect(screen.getAllByLabelText(label)).toHaveLength(expectedCount);
+  });
+
+  test('explains an empty chart', async () => {
+    await openWidgetsPage([]);
+
+    expect(screen.getByText('Your next session will show up here.')).toBeOnTheScreen();
+  });
+
+  test('says how to add a widget', async () => {
+    await openWidgetsPage([]);
+
+    expect(screen.getByText('Search for Glint')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,21 @@
+import { readFileSync } from 'node:fs';
+
+function readExportedJson(filePath) {
+  return JSON.parse(readFileSync(`dist/${filePath}`, 'utf8'));
+}
+
+const bundlePath = readExportedJson('metadata.json').fileMetadata.ios.bundle;
+const { sources } = readExportedJson(`${bundlePath}.map`);
+
+describe('the production bundle', () => {
+  test('holds the native services', () => {
+    expect(sources).toContain('/src/services/createServices.js');
+  });
+
+  test.each(['/dev/', '/tests/', '/node_modules/react-native-web/'])(
+    'holds nothing from %s',
+    (directoryPath) => {
+      expect(sources.filter((source) => source.startsWith(directoryPath))).toEqual([]);
+    },
+  );
+});

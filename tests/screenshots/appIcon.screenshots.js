@@ -1,0 +1,10 @@
+import { defineScreenshot } from './defineScreenshot';
+
+async function openIconPage({ openScenario, tapButton }, scenarioName, iconId) {
+  await openScenario(scenarioName, { preferences: { onboarded: true, iconId } });
+  await tapButton('home.openSettings');
+  await tapButton('appIcon.title');
+}
+
+defineScreenshot('app-icon-free', (fixtures) => openIconPage(fixtures, 'free', 'honey'));
+defineScreenshot('app-icon-pro', (fixtures) => openIconPage(fixtures, 'pro', 'midnight'));

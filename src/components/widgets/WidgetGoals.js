@@ -4,32 +4,53 @@ import { spacing } from '../../styles/layout';
 import { DayDot } from '../common/DayDot';
 import { Text } from '../common/Text';
 
-const MAX_FULL_SIZE_GOAL_COUNT = 3;
+// A longer row would leave the streak no room.
+const MAX_ROW_GOAL_COUNT = 3;
 
-export function WidgetGoals({ goals }) {
-  const isCompact = goals.length > MAX_FULL_SIZE_GOAL_COUNT;
+function Goal({ goal: { kind, isDone, title, spokenLabel }, isCompact }) {
   return (
-    <View style={[styles.goals, isCompact && styles.compactGoals]}>
-      {goals.map(({ kind, isDone, title, spokenLabel }) => (
-        <View key={kind} accessible aria-label={spokenLabel} style={styles.goal}>
-          <DayDot kind={kind} isDone={isDone} size={isCompact ? 36 : 44} />
-          <Text
-            variant="caption"
-            color="secondaryText"
-            isBold
-            style={isCompact && styles.compactTitle}
-          >
-            {title}
-          </Text>
-        </View>
+    <View
+      accessible
+      aria-label={spokenLabel}
+      style={[styles.goal, isCompact && styles.compactGoal]}
+    >
+      <DayDot kind={kind} isDone={isDone} size={isCompact ? 26 : 44} />
+      <Text variant="caption" color="secondaryText" isBold style={isCompact && styles.compactTitle}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+function GoalColumn({ goals }) {
+  return (
+    <View style={styles.column}>
+      {goals.map((goal) => (
+        <Goal key={goal.kind} goal={goal} isCompact />
       ))}
     </View>
   );
 }
 
+export function WidgetGoals({ goals }) {
+  return (
+    <View style={styles.row}>
+      {goals.length <= MAX_ROW_GOAL_COUNT ? (
+        goals.map((goal) => <Goal key={goal.kind} goal={goal} />)
+      ) : (
+        <>
+          <GoalColumn goals={goals.slice(0, 2)} />
+          <GoalColumn goals={goals.slice(2)} />
+        </>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  goals: { flexDirection: 'row', gap: spacing.sm },
-  compactGoals: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.md },
   goal: { alignItems: 'center', gap: spacing.xs },
+  compactGoal: { flexDirection: 'row' },
   compactTitle: { fontSize: 10 },
 });

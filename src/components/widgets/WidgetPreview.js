@@ -40,7 +40,10 @@ export function WidgetPreview({ size, entry }) {
             label={entry.statusLabel}
             icon={entry.isActiveDay ? 'checkmark-circle' : 'play'}
             tone={entry.isActiveDay ? 'success' : 'accent'}
-            style={styles.status}
+            style={[
+              styles.status,
+              !entry.isActiveDay && [styles.prompt, { borderColor: colors.accent }],
+            ]}
           />
           {hasGoals && entry.extraLabel && <Pill label={entry.extraLabel} tone="success" />}
         </View>
@@ -65,4 +68,5 @@ const styles = StyleSheet.create({
   },
   expandedRow: { flex: 1 },
   status: { flexShrink: 1 },
+  prompt: { borderWidth: 1 },
 });

@@ -70,6 +70,15 @@ describe('deleting', () => {
     expect(notifier.state.pendingNotifications).toEqual([]);
   });
 
+  test('clears the widgets', async () => {
+    const { widgets } = await openConfirmation();
+    expect(widgets.state.snapshot).not.toBeNull();
+
+    await pressButton('Delete everything');
+
+    expect(widgets.state.snapshot).toBeNull();
+  });
+
   test('removes the copies of exported and picked files', async () => {
     const { files } = await openConfirmation();
     await files.shareFile({ name: 'glint-backup.json', text: '{}' });

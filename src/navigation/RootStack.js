@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { TabNavigator } from './TabNavigator';
+import { renderGuardedScreen } from './TransitionGuard';
 import { useAppStore } from '../context/RuntimeContext';
 import { ACHIEVEMENT_ROUTES } from '../screens/achievements/routes';
 import { APP_ICON_ROUTES } from '../screens/appIcon/routes';
@@ -41,7 +42,7 @@ function renderRoute(route) {
 export function RootStack() {
   const isOnboarded = useAppStore((state) => state.preferences.onboarded);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderGuardedScreen} screenOptions={{ headerShown: false }}>
       {(isOnboarded ? MAIN_ROUTES : ONBOARDING_ROUTES).map(renderRoute)}
       {/* A change of navigationKey closes the shared screens too. */}
       <Stack.Group navigationKey={isOnboarded ? 'main' : 'onboarding'}>

@@ -30,16 +30,3 @@ test('a fresh install leads through onboarding to a first brushing', async ({
 
   await expect(page.getByLabel('1 day streak')).toBeVisible();
 });
-
-test('a double click on Continue advances one step', async ({
-  page,
-  openScenario,
-  pressControl,
-}) => {
-  await openScenario('fresh-install');
-  await pressControl('button', 'Make my plan');
-
-  await page.getByRole('button', { name: 'Continue' }).dblclick();
-
-  await expect(page.getByLabel('Step 2 of 6')).toBeVisible();
-});

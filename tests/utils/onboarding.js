@@ -3,13 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { advanceSeconds, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { STEP_ROUTE_NAMES } from '../../src/components/onboarding/steps';
-import { SECOND_MS } from '../../src/domain/days';
-import { durationsMs } from '../../src/styles/layout';
 
-/** Presses a button that leads to an onboarding step, and waits until that step accepts taps. */
+/** Presses a button, and waits until pressing it again is no longer a double tap. */
 export async function pressStepButton(name) {
   await pressButton(name);
-  await advanceSeconds(durationsMs.transition / SECOND_MS);
+  await advanceSeconds(1);
 }
 
 /** Presses Continue from the current step up to the step `routeName`. */

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { StepHeader } from './StepHeader';
 import { STEP_ROUTE_NAMES } from './steps';
-import { useIsSettled } from '../../hooks/useIsSettled';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { IntroText } from '../common/IntroText';
@@ -16,7 +15,6 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stepIndex = STEP_ROUTE_NAMES.indexOf(useRoute().name);
-  const isSettled = useIsSettled();
 
   const continueButton = (
     <Button
@@ -27,29 +25,24 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
   );
 
   return (
-    // A collapsable view would move its native children each time that pointerEvents changes.
-    <View collapsable={false} style={[styles.step, !isSettled && styles.inert]}>
-      <Screen
-        kind="stack"
-        header={<StepHeader stepIndex={stepIndex} />}
-        footer={footer ?? continueButton}
-      >
-        <View style={styles.titles}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
-          {message && <IntroText>{message}</IntroText>}
-        </View>
-        {children}
-      </Screen>
-    </View>
+    <Screen
+      kind="stack"
+      header={<StepHeader stepIndex={stepIndex} />}
+      footer={footer ?? continueButton}
+    >
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {message && <IntroText>{message}</IntroText>}
+      </View>
+      {children}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
   // Every step has its button in the same position, so a double tap would otherwise skip a step.
-  inert: { pointerEvents: 'box-only' },
   titles: { gap: spacing.xs, marginTop: spacing.xs },
   title: { paddingHorizontal: spacing.xs },
 });

@@ -11,6 +11,7 @@ import { TimesStepScreen } from './TimesStepScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 import { OnboardingDraftProvider } from '../../context/OnboardingDraftContext';
 import { SHEET_OPTIONS } from '../../navigation/presentations';
+import { renderGuardedScreen } from '../../navigation/TransitionGuard';
 
 const Stack = createNativeStackNavigator();
 
@@ -18,7 +19,7 @@ const Stack = createNativeStackNavigator();
 export function OnboardingNavigator() {
   return (
     <OnboardingDraftProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderGuardedScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="AgeStep" component={AgeStepScreen} />
         <Stack.Screen name="MouthStep" component={MouthStepScreen} />

@@ -13,24 +13,25 @@ function canProcessEntry(store, entry) {
   return canProcessQueue(state) && state.healthQueue.includes(entry);
 }
 
-/** Removes `entry` and applies `changes`, unless a deletion has replaced or erased the entry. */
-function completeEntry(store, entry, changes) {
+/** Removes `entry`, unless a deletion has replaced or erased it. */
+function completeEntry(store, entry) {
   const { healthQueue } = store.getState();
   if (!healthQueue.includes(entry)) return;
-  store.setState({ ...changes, healthQueue: healthQueue.filter((other) => other !== entry) });
+  store.setState({ healthQueue: healthQueue.filter((other) => other !== entry) });
 }
 
-async function writeSample({ store, services }, entry, session) {
+async function writeSample({ store, services, persistence }, entry, session) {
   const startDate = new Date(session.startedAt);
   const endDate = new Date(startDate.getTime() + session.durationSec * SECOND_MS);
   // With the session id as `syncId`, a write that is repeated after termination replaces the first.
   const healthSampleId = await services.healthStore.writeBrushing(startDate, endDate, session.id);
 
   const changes = { healthSampleId, updatedAt: new Date().toISOString() };
-  const { sessions } = store.getState();
-  completeEntry(store, entry, {
+  store.setState(({ sessions }) => ({
     sessions: sessions.map((other) => (other.id === session.id ? { ...other, ...changes } : other)),
-  });
+  }));
+  // Until the sample id is stored, only the entry records that the session has a sample.
+  if (await persistence.flushStorage()) completeEntry(store, entry);
 }
 
 // The sample is looked up first: its id may never have been stored, and HealthKit can reject the

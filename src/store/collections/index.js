@@ -10,12 +10,12 @@ import { sessions } from './sessions';
 import { WIDGET_COLLECTIONS } from './widget';
 
 /**
- * The stored collections, in write order. Writes are atomic per key only, so `preferences` follows
- * the plan: `onboarded` is never stored before the answers that it stands for.
+ * The stored collections, in write order. Writes are atomic per key only, so a Health change is
+ * queued before its session is saved or deleted, and `onboarded` follows the answers it stands for.
  */
 export const COLLECTIONS = {
-  sessions,
   ...HEALTH_COLLECTIONS,
+  sessions,
   achievements,
   careRecords,
   plan,

@@ -27,7 +27,10 @@ async function terminateAfterWrite() {
     delaysMs: { writeBrushing: DELAY_MS },
   });
   stopRuntime();
+  services.storage.faults.shouldFailWrite = () => true;
   await jest.advanceTimersByTimeAsync(DELAY_MS);
+  jest.clearAllTimers();
+  services.storage.faults.shouldFailWrite = () => false;
   services.healthStore.state.delaysMs = {};
   return { services, session, health: services.healthStore.state };
 }

@@ -27,6 +27,9 @@ const SYNC_STARTERS = [
  */
 export async function startRuntime(services) {
   const runtime = { ...createAppStore(services), services, i18n: createI18n() };
+  runtime.i18n.on('missingKey', (_languages, _namespace, key) => {
+    services.crashReporter.reportError(new Error(`No translation for key ${key}`));
+  });
   await runtime.persistence.flushStorage();
   const stopSaving = runtime.persistence.startSaving();
 

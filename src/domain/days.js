@@ -61,7 +61,7 @@ export function getMinuteOfDay(date) {
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-export function getWeekday(dayIndex) {
+function getWeekday(dayIndex) {
   return getModulo(dayIndex + EPOCH_WEEKDAY, DAYS_PER_WEEK);
 }
 

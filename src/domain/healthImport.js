@@ -5,7 +5,7 @@ import { createSession } from './sessions';
 
 const IMPORT_YEAR_COUNT = 2;
 const IMPORT_RANGE_COUNT = 8;
-const DUPLICATE_TOLERANCE_MS = 60 * SECOND_MS;
+export const DUPLICATE_TOLERANCE_MS = 60 * SECOND_MS;
 
 // An event that another app left running for hours would distort the average duration.
 const MAX_IMPORTED_DURATION_SEC = 600;

@@ -1,7 +1,5 @@
-import { MINUTE_MS } from './days';
+import { DUPLICATE_TOLERANCE_MS } from './healthImport';
 import { subtractById } from './records';
-
-const DUPLICATE_TOLERANCE_MS = MINUTE_MS;
 
 const isImported = (session) => session.source === 'health';
 

@@ -1,4 +1,4 @@
-export const STREAK_MILESTONES = [3, 7, 14, 30, 60, 100, 365];
+const STREAK_MILESTONES = [3, 7, 14, 30, 60, 100, 365];
 
 const EMPTY_RUN = { dayCount: 0, firstDayIndex: null, lastDayIndex: null };
 

@@ -2,7 +2,7 @@ import { apportionTotal, sumValues } from './numbers';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening'];
 
-export const TIME_OF_DAY_START_HOURS = { morning: 4, afternoon: 12, evening: 18 };
+const TIME_OF_DAY_START_HOURS = { morning: 4, afternoon: 12, evening: 18 };
 
 /** The value of `dayStartHour` that counts brushing after midnight toward the previous day. */
 export const LATE_DAY_START_HOUR = TIME_OF_DAY_START_HOURS.morning;

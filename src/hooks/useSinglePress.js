@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Wraps `onPress` to ignore the second tap of a double tap, and taps while it is still pending. */
 export function useSinglePress(onPress) {

@@ -69,7 +69,7 @@ function commitSamples({ store, services }, samples) {
 export async function importHealthHistory(dependencies, onProgress) {
   const { store } = dependencies;
   if (!isImportAllowed(store.getState())) return { status: 'cancelled' };
-  // Unread sessions would be imported again as duplicates. A 'write' failure can mask a 'read' one.
+  // Unread sessions would be imported again as duplicates.
   if (store.getState().storageFailure) return { status: 'storageFailed' };
 
   let samples;

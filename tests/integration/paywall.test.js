@@ -3,18 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { createProState } from '../../dev/createProState';
 import { PRODUCT_IDS } from '../../src/domain/products';
 import { advanceSeconds, doubleTapButton, pressButton, pressControl } from '../utils/interactions';
-import { renderApp } from '../utils/renderApp';
+import { openSettings } from '../utils/settings';
 import { readStored } from '../utils/store';
 
 const PAYWALL_TITLE = 'See more with Glint Pro';
 const SUBSCRIBED_BANNER = 'Everything is unlocked. Thank you!';
 const SUBSCRIPTION = { productId: PRODUCT_IDS.monthly, expiresAt: '2027-02-10T12:00:00Z' };
-
-async function openSettings(scenario) {
-  const services = await renderApp(scenario);
-  await pressButton('Settings');
-  return services;
-}
 
 async function openPaywall(scenario) {
   const services = await openSettings(scenario);

@@ -37,7 +37,7 @@ export function Touchable({
         { transitionProperty: 'transform', transitionDuration: durationsMs.press },
         { transform: [{ scale: isPressed && !isMotionReduced ? 0.97 : 1 }] },
         isPressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

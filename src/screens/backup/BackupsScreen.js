@@ -34,6 +34,7 @@ export function BackupsScreen({ navigation }) {
     return exportSessionsCsv({
       ...t('sessionsCsv', { returnObjects: true }),
       timesOfDay: t('timesOfDay', { returnObjects: true }),
+      sources: t('history.sources', { returnObjects: true }),
     });
   }
 

@@ -1,5 +1,4 @@
 import { buildInitialCareRecords, buildInitialReminders } from '../../domain/onboarding';
-import { adjustBrushingReminders } from '../../domain/plan';
 
 export function createOnboardingActions({ store, services }) {
   return {
@@ -10,14 +9,6 @@ export function createOnboardingActions({ store, services }) {
         reminders: buildInitialReminders(draft),
         careRecords: [...careRecords, ...buildInitialCareRecords(draft, services.createId)],
         preferences: { ...preferences, onboarded: true },
-      }));
-    },
-
-    /** Changes the planned times after onboarding, together with their reminders. */
-    setBrushingTimes(brushingTimes) {
-      store.setState(({ plan, reminders }) => ({
-        plan: { ...plan, brushingTimes },
-        reminders: adjustBrushingReminders(reminders, plan.brushingTimes, brushingTimes),
       }));
     },
   };

@@ -1,9 +1,18 @@
+import { adjustBrushingReminders } from '../../domain/plan';
 import { commitSessionChanges } from '../commitSessionChanges';
 
 export function createSettingsActions({ store }) {
   return {
     updatePlan(changes) {
       store.setState((state) => ({ plan: { ...state.plan, ...changes } }));
+    },
+
+    /** Changes the planned times after onboarding, together with their reminders. */
+    setBrushingTimes(brushingTimes) {
+      store.setState(({ plan, reminders }) => ({
+        plan: { ...plan, brushingTimes },
+        reminders: adjustBrushingReminders(reminders, plan.brushingTimes, brushingTimes),
+      }));
     },
 
     updatePreferences(changes) {

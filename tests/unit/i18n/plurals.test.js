@@ -13,6 +13,8 @@ afterEach(() => {
 test.each([
   ['en', 1, '1 day'],
   ['en', 2, '2 days'],
+  ['fr', 0, '0 jour'],
+  ['de', 0, '0 Tage'],
 ])('without Intl.PluralRules, %s writes a count of %i as "%s"', (language, count, expectedText) => {
   expect(createI18nOnHermes().t('common.dayCount', { count, lng: language })).toBe(expectedText);
 });

@@ -13,7 +13,7 @@ export function createPersistence(store, storage) {
   // The value that storage holds for each collection. An unread collection has no entry.
   const storedValues = new Map();
   let shouldRemoveBackupKeys = false;
-  let retryTimeout;
+  let flushTimeout;
 
   const isUnread = (name) => !storedValues.has(name);
   const isUnsaved = (name) => !isUnread(name) && storedValues.get(name) !== store.getState()[name];
@@ -46,7 +46,7 @@ export function createPersistence(store, storage) {
 
   /** Reads what is unread, writes what is unsaved, and resolves to whether all of it succeeded. */
   const flushStorage = serializeTask(async () => {
-    clearTimeout(retryTimeout);
+    clearTimeout(flushTimeout);
     await Promise.allSettled(COLLECTION_NAMES.filter(isUnread).map(loadCollection));
     let storageFailure = COLLECTION_NAMES.some(isUnread) ? 'read' : null;
     try {
@@ -55,9 +55,14 @@ export function createPersistence(store, storage) {
       storageFailure ??= 'write';
     }
     store.setState({ storageFailure });
-    if (storageFailure) retryTimeout = setTimeout(flushStorage, RETRY_DELAY_MS);
+    if (storageFailure) scheduleFlush(RETRY_DELAY_MS);
     return storageFailure === null;
   });
+
+  function scheduleFlush(delayMs) {
+    clearTimeout(flushTimeout);
+    flushTimeout = setTimeout(flushStorage, delayMs);
+  }
 
   return {
     flushStorage,
@@ -65,11 +70,12 @@ export function createPersistence(store, storage) {
     /** Saves after every change of a collection. Returns a function that stops saving. */
     startSaving() {
       const unsubscribe = store.subscribe((state, previousState) => {
-        if (COLLECTION_NAMES.some((name) => state[name] !== previousState[name])) flushStorage();
+        // In a later task, so that the screen updates before a long history is serialized.
+        if (COLLECTION_NAMES.some((name) => state[name] !== previousState[name])) scheduleFlush(0);
       });
       return () => {
         unsubscribe();
-        clearTimeout(retryTimeout);
+        clearTimeout(flushTimeout);
       };
     },
 

@@ -1,8 +1,11 @@
+import { useMemo } from 'react';
+
 import { useAppStore } from '../../context/RuntimeContext';
 import { listBadgeStates } from '../../domain/achievements';
 import { selectStatistics } from '../../store/selectors';
 
 export function useBadgeStates() {
   const achievements = useAppStore((state) => state.achievements);
-  return listBadgeStates(achievements, useAppStore(selectStatistics));
+  const statistics = useAppStore(selectStatistics);
+  return useMemo(() => listBadgeStates(achievements, statistics), [achievements, statistics]);
 }

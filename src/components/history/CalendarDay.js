@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_SIZE, shapes } from '../../styles/layout';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 
 /** The `dayComponent` of MonthCalendar. */
 export function CalendarDay({ date, marking, onPress }) {
@@ -23,13 +22,14 @@ export function CalendarDay({ date, marking, onPress }) {
   ];
 
   return (
-    <Touchable
-      label={labelParts.filter(Boolean).join(', ')}
+    // A plain Pressable, because a month of animated Touchables is slow to mount.
+    <Pressable
+      role="button"
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      isDisabled={marking.isDisabled}
-      isRepeatable
+      disabled={marking.isDisabled}
       onPress={() => onPress(date)}
-      style={styles.target}
+      style={({ pressed }) => [styles.target, (pressed || marking.isDisabled) && styles.dimmed]}
     >
       <View
         style={[
@@ -53,12 +53,13 @@ export function CalendarDay({ date, marking, onPress }) {
           />
         )}
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   target: { padding: 2 },
+  dimmed: { opacity: 0.45 },
   cell: {
     ...shapes.control,
     height: MIN_TOUCH_SIZE + 2,

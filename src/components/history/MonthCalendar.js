@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -74,39 +75,42 @@ function buildMarkings({ days, todayIndex }, monthStartIndex, selectedDayIndex) 
   return Object.fromEntries(entries);
 }
 
-export function MonthCalendar({
-  statistics,
-  monthStartIndex,
-  selectedDayIndex,
-  onMonthChange,
-  onSelectionChange,
-}) {
+/** `view` is `{ monthStartIndex, selectedDayIndex }`, where a null month is the current one. */
+export const MonthCalendar = memo(function MonthCalendar({ statistics, view, onViewChange }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatDayTitle } = useFormatters();
+  const { selectedDayIndex } = view;
+  const currentMonthStartIndex = getMonthStartIndex(statistics.todayIndex);
+  const monthStartIndex = view.monthStartIndex ?? currentMonthStartIndex;
   const nextMonthStartIndex = getMonthStartIndex(monthStartIndex, 1);
   const paging = {
     previous: {
       label: t('history.previousMonth'),
-      onPress: () => onMonthChange(getMonthStartIndex(monthStartIndex, -1)),
+      onPress: () => showMonth(getMonthStartIndex(monthStartIndex, -1)),
     },
     next: {
       label: t('history.nextMonth'),
       isDisabled:
         nextMonthStartIndex > Math.max(statistics.todayIndex, statistics.dayIndexes.at(-1)),
-      onPress: () => onMonthChange(nextMonthStartIndex),
+      onPress: () => showMonth(nextMonthStartIndex),
     },
   };
 
+  function showMonth(startIndex) {
+    const isCurrentMonth = startIndex === currentMonthStartIndex;
+    onViewChange({ monthStartIndex: isCurrentMonth ? null : startIndex, selectedDayIndex: null });
+  }
+
   function toggleDay({ dateString }) {
     const dayIndex = parseIsoDate(dateString);
-    onSelectionChange(dayIndex === selectedDayIndex ? null : dayIndex);
+    onViewChange({ ...view, selectedDayIndex: dayIndex === selectedDayIndex ? null : dayIndex });
   }
 
   return (
     <Card style={styles.card}>
       <PageSwitcher {...paging}>
         <Text role="heading" variant="heading" isCentered>
-          {formatDay(monthStartIndex, 'monthYear')}
+          {formatDayTitle(monthStartIndex, 'monthYear')}
         </Text>
       </PageSwitcher>
       <PageSwipe testID="calendar-swipe" {...paging}>
@@ -127,7 +131,7 @@ export function MonthCalendar({
       <CalendarLegend />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: 14 },

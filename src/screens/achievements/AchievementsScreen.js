@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +11,12 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { findNearestBadge } from '../../domain/achievements';
+import { useStagedList } from '../../hooks/useStagedList';
 import { spacing } from '../../styles/layout';
 
-function CategoryCard({ category, badges }) {
+const CategoryCard = memo(function CategoryCard({ category, allBadges }) {
   const { t } = useTranslation();
+  const badges = allBadges.filter((badge) => badge.category === category);
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -28,13 +31,13 @@ function CategoryCard({ category, badges }) {
       </MaxFontScaleContext>
     </Card>
   );
-}
+});
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
-  const badges = useBadgeStates();
+  const badges = useDeferredValue(useBadgeStates());
   const nearestBadge = findNearestBadge(badges);
-  const categories = [...new Set(badges.map((badge) => badge.category))];
+  const categories = useStagedList([...new Set(badges.map((badge) => badge.category))], 2);
   const counts = {
     unlocked: badges.filter((badge) => badge.unlockedAt).length,
     total: badges.length,
@@ -64,11 +67,7 @@ export function AchievementsScreen() {
         <Notice icon="trophy" message={t('achievements.allUnlocked')} />
       )}
       {categories.map((category) => (
-        <CategoryCard
-          key={category}
-          category={category}
-          badges={badges.filter((badge) => badge.category === category)}
-        />
+        <CategoryCard key={category} category={category} allBadges={badges} />
       ))}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -27,27 +27,16 @@ function listVisibleDays({ dayIndexes }, { monthStartIndex, selectedDayIndex }) 
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const statistics = useAppStore(selectStatistics);
+  const statistics = useDeferredValue(useAppStore(selectStatistics));
   const [view, setView] = useState(INITIAL_VIEW);
+  // The calendar answers a tap first, and the list follows in the next render.
+  const listedView = useDeferredValue(view, null);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  const currentMonthStartIndex = getMonthStartIndex(statistics.todayIndex);
   const hasSessions = statistics.dayIndexes.length > 0;
   const hasSelection = view.selectedDayIndex !== null;
   const canJumpToToday = hasSessions && (hasSelection || view.monthStartIndex !== null);
-
-  function showMonth(monthStartIndex) {
-    setView(
-      monthStartIndex === currentMonthStartIndex
-        ? INITIAL_VIEW
-        : { ...INITIAL_VIEW, monthStartIndex },
-    );
-  }
-
-  function selectDay(selectedDayIndex) {
-    setView({ ...view, selectedDayIndex });
-  }
 
   function jumpToToday() {
     setView(INITIAL_VIEW);
@@ -79,7 +68,7 @@ export function HistoryScreen({ navigation }) {
       {hasSessions ? (
         <FlatList
           ref={listRef}
-          data={listVisibleDays(statistics, view)}
+          data={listedView ? listVisibleDays(statistics, listedView) : []}
           keyExtractor={String}
           renderItem={({ item: dayIndex }) => <DayGroup dayIndex={dayIndex} />}
           initialNumToRender={3}
@@ -87,21 +76,17 @@ export function HistoryScreen({ navigation }) {
           windowSize={3}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
-            <MonthCalendar
-              statistics={statistics}
-              monthStartIndex={view.monthStartIndex ?? currentMonthStartIndex}
-              selectedDayIndex={view.selectedDayIndex}
-              onMonthChange={showMonth}
-              onSelectionChange={selectDay}
-            />
+            <MonthCalendar statistics={statistics} view={view} onViewChange={setView} />
           }
-          ListEmptyComponent={<Notice icon="calendar" message={t('history.beforeFirstSession')} />}
+          ListEmptyComponent={
+            listedView && <Notice icon="calendar" message={t('history.beforeFirstSession')} />
+          }
           ListFooterComponent={
             hasSelection ? (
               <Button
                 variant="plain"
                 label={t('history.showAllDays')}
-                onPress={() => selectDay(null)}
+                onPress={() => setView({ ...view, selectedDayIndex: null })}
               />
             ) : null
           }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { Fragment, useRef } from 'react';
+import { Fragment, memo, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { StreakCards } from '../../components/stats/StreakCards';
 import { TimeOfDayCard } from '../../components/stats/TimeOfDayCard';
 import { useAppStore } from '../../context/RuntimeContext';
 import { isItemLocked } from '../../domain/entitlement';
+import { useStagedList } from '../../hooks/useStagedList';
 import { selectIsPro, selectStatistics } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
@@ -28,11 +29,19 @@ const ROWS = [
   { statIds: ['averageDuration'], Content: AverageDurationCard },
 ];
 
+const StatRow = memo(function StatRow({ statId, Content, statistics }) {
+  const isPro = useAppStore(selectIsPro);
+  if (isItemLocked('stat', statId, isPro)) return <LockedStatCard statId={statId} />;
+  return <Content statistics={statistics} />;
+});
+
 /** The route's optional parameter `statId` scrolls to that statistic. */
 export function StatsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const statistics = useAppStore(selectStatistics);
-  const isPro = useAppStore(selectIsPro);
+  const statistics = useDeferredValue(useAppStore(selectStatistics));
+  const targetStatId = route.params?.statId;
+  // Scrolling to a row needs the rows below it too.
+  const rows = useStagedList(ROWS, targetStatId ? ROWS.length : 2);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
@@ -45,14 +54,10 @@ export function StatsScreen({ navigation, route }) {
     const [statId] = statIds;
     return (
       <Fragment key={statId}>
-        {statIds.includes(route.params?.statId) && (
+        {statIds.includes(targetStatId) && (
           <View testID={`anchor-${statId}`} onLayout={scrollToAnchor} style={styles.anchor} />
         )}
-        {isItemLocked('stat', statId, isPro) ? (
-          <LockedStatCard statId={statId} />
-        ) : (
-          <Content statistics={statistics} />
-        )}
+        <StatRow statId={statId} Content={Content} statistics={statistics} />
       </Fragment>
     );
   }
@@ -60,7 +65,7 @@ export function StatsScreen({ navigation, route }) {
   return (
     <Screen kind="tab" title={t('tabs.Stats')} scrollRef={scrollRef}>
       {statistics.dayIndexes.length > 0 ? (
-        ROWS.map(renderRow)
+        rows.map(renderRow)
       ) : (
         <FirstSessionPrompt message={t('stats.empty')} />
       )}

@@ -5,10 +5,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/days';
 
 /** Creates the date, time and number formatters of one language. `t` translates into it. */
 export function createFormatters({ t, language, uses24HourClock }) {
+  const patterns = t('formats', { returnObjects: true });
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
   function formatWallClock(wallClockMs, patternName) {
-    const pattern = t(`formats.${patternName}`);
+    const pattern = patterns[patternName];
     return moment.utc(wallClockMs).locale(getMomentLocale(language)).format(pattern);
   }
 
@@ -26,6 +27,12 @@ export function createFormatters({ t, language, uses24HourClock }) {
   return {
     formatDay,
     formatShortDay,
+
+    /** Capitalizes the result of formatDay, because French and Spanish names are lowercase. */
+    formatDayTitle(dayIndex, patternName) {
+      const text = formatDay(dayIndex, patternName);
+      return text[0].toUpperCase() + text.slice(1);
+    },
 
     formatDayRange({ firstDayIndex, lastDayIndex }, todayIndex) {
       const last = formatShortDay(lastDayIndex, todayIndex);

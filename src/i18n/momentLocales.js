@@ -5,8 +5,20 @@ import 'moment/locale/fr';
 import 'moment/locale/hi';
 import 'moment/locale/zh-cn';
 
-// moment writes Hindi dates in Devanagari digits, while iOS and Intl use ASCII digits.
-moment.updateLocale('hi', { postformat: (text) => text });
+function getHindiDayPeriod(hour) {
+  if (hour < 4 || hour >= 20) return 'रात';
+  if (hour < 12) return 'सुबह';
+  return hour < 17 ? 'दोपहर' : 'शाम';
+}
+
+// Aligns moment's Hindi with iOS: ASCII digits, a morning that lasts until noon, and its spellings.
+moment.updateLocale('hi', {
+  postformat: (text) => text,
+  meridiem: getHindiDayPeriod,
+  months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
+  weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार'.split(' '),
+  weekdaysShort: 'रवि सोम मंगल बुध गुरु शुक्र शनि'.split(' '),
+});
 // Importing or updating a locale also makes it the global one.
 moment.locale('en');
 

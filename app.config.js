@@ -67,6 +67,8 @@ module.exports = {
   },
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false }],
+    // An app built with the iOS 27 SDK must use the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-font', { fonts: FONT_NAMES.map((name) => `./assets/fonts/${name}.ttf`) }],
     ['expo-localization', { supportedLocales: LOCALES }],
     [

@@ -3,10 +3,18 @@ import { Pressable, StyleSheet, View } from 'react-native';
 const OFF_TRACK_COLOR = '#78788052';
 
 /** The iOS switch's size and look. react-native-web draws Android's. */
-export function BrowserSwitch({ value, trackColor, onValueChange, style, ...props }) {
+export function BrowserSwitch({
+  accessibilityLabel,
+  value,
+  trackColor,
+  onValueChange,
+  style,
+  ...props
+}) {
   return (
     <Pressable
       role="switch"
+      aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       style={[styles.track, { backgroundColor: value ? trackColor.true : OFF_TRACK_COLOR }, style]}

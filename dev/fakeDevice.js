@@ -9,6 +9,7 @@ export function createFakeDevice(initialState) {
     launchUrl: null,
     theme: 'system',
     isScreenAwake: false,
+    announcements: [],
     openedUrls: [],
     ...initialState,
   };
@@ -36,6 +37,7 @@ export function createFakeDevice(initialState) {
     setScreenAwake(isAwake) {
       state.isScreenAwake = isAwake;
     },
+    queueAnnouncement: (message) => state.announcements.push(message),
     hideSplashScreen() {},
     openSettings: () => openUrl('app-settings:'),
     openUrl,

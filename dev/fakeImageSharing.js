@@ -1,20 +1,24 @@
 import { createStore } from 'zustand';
 
 /**
- * ShareOverlay shows the share held in `store`. `captureView(viewRef)` resolves to an image URI.
+ * ShareOverlay shows the share held in `store`. `renderImage(viewRef)` resolves to an image URI.
  * Set `state.shouldFail` to make sharing reject.
  */
-export function createFakeImageSharing(captureView = async () => 'file:///capture.png') {
+export function createFakeImageSharing(renderImage = async () => 'file:///capture.png') {
   const store = createStore(() => ({ share: null }));
-  const state = { shouldFail: false };
+  const state = { shouldFail: false, fileName: null };
   return {
-    async shareView(viewRef, { fileName, message }) {
+    captureView(viewRef, fileName) {
+      state.fileName = fileName;
+      return renderImage(viewRef);
+    },
+
+    // Like a cancelled share on iOS, it never settles.
+    async shareImage({ imageUri, message }) {
       if (state.shouldFail) throw new Error('Injected share failure');
-      const imageUri = await captureView(viewRef);
-      await new Promise((closeSheet) =>
-        store.setState({ share: { imageUri, fileName, message, closeSheet } }),
-      );
-      store.setState({ share: null });
+      const closeSheet = () => store.setState({ share: null });
+      store.setState({ share: { imageUri, message, fileName: state.fileName, closeSheet } });
+      await new Promise(() => {});
     },
 
     // Test controls

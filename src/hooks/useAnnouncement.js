@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../context/RuntimeContext';
 
 /** Has VoiceOver read `message` whenever it changes to a non-empty string. */
 export function useAnnouncement(message) {
+  const { device } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) device.queueAnnouncement(message);
+  }, [device, message]);
 }

@@ -23,8 +23,8 @@ function TabButton({ routeName, isSelected, hasDot, onPress }) {
   const icon = TAB_ICONS[routeName];
 
   return (
+    // It keeps the button role, because iOS has no trait for the tab role.
     <Touchable
-      role="tab"
       label={hasDot ? t('tabs.unseenAchievements') : title}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
@@ -51,7 +51,7 @@ function TabButton({ routeName, isSelected, hasDot, onPress }) {
         isBold={isSelected}
         allowFontScaling={false}
         numberOfLines={1}
-        style={styles.title}
+        size={10.5}
       >
         {title}
       </Text>
@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   tab: { flex: 1, minHeight: 54, alignItems: 'center', paddingTop: spacing.sm },
-  title: { fontSize: 10.5 },
   dot: {
     ...shapes.capsule,
     position: 'absolute',

@@ -2,6 +2,9 @@ import * as Sentry from '@sentry/react-native';
 
 const ROUTE_CATEGORY = 'route';
 
+// A breadcrumb has a timestamp, so these routes would reveal when and how long a person brushed.
+const PRIVATE_ROUTE_NAMES = ['Timer', 'SessionComplete', 'Celebration'];
+
 /** Reports errors to Sentry, with route names as the only breadcrumbs. It is off without `dsn`. */
 export function createCrashReporter(dsn) {
   if (dsn) {
@@ -22,7 +25,10 @@ export function createCrashReporter(dsn) {
 
   return {
     reportError: (error) => Sentry.captureException(error),
-    recordRoute: (routeName) =>
-      Sentry.addBreadcrumb({ category: ROUTE_CATEGORY, message: routeName }),
+
+    recordRoute(routeName) {
+      if (PRIVATE_ROUTE_NAMES.includes(routeName)) return;
+      Sentry.addBreadcrumb({ category: ROUTE_CATEGORY, message: routeName });
+    },
   };
 }

@@ -2,11 +2,12 @@ import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, AppState, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
 
 /** System settings and app lifecycle. Each `add…Listener` returns a function that removes it. */
 export function createDevice() {
   SplashScreen.preventAutoHideAsync();
+  let isLaunchUrlDelivered = false;
 
   return {
     /** `firstWeekday` is 0 (Sunday) to 6, and `languageCodes` is in order of preference. */
@@ -31,7 +32,9 @@ export function createDevice() {
 
     /** Calls `listener(url)` for the deep link that launched the app, and for each later one. */
     addUrlListener(listener) {
-      Linking.getInitialURL().then((url) => url && listener(url));
+      // getInitialURL keeps returning the launch URL for the life of the process.
+      if (!isLaunchUrlDelivered) Linking.getInitialURL().then((url) => url && listener(url));
+      isLaunchUrlDelivered = true;
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },
@@ -40,6 +43,10 @@ export function createDevice() {
     setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 
     setScreenAwake: (isAwake) => (isAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+
+    /** Has VoiceOver read `message` once it has finished speaking. */
+    queueAnnouncement: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 
     hideSplashScreen: () => SplashScreen.hide(),
 

@@ -1,21 +1,20 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { ensureCopyDirectory } from './copyDirectory';
 
 // Mail and messaging apps can save a JSON attachment with a .txt extension.
 const PICKABLE_MIME_TYPES = ['application/json', 'text/plain'];
 
 /** Exchanges text files with other apps. Its own copies of them are in one cache directory. */
 export function createFiles() {
-  const copyDirectory = new Directory(Paths.cache, 'files');
-
   return {
     /**
      * Shows the share sheet for a UTF-8 file, and resolves when it closes. expo-sharing does not
      * report whether the file was shared or the sheet was cancelled.
      */
     async shareFile({ name, text }) {
-      copyDirectory.create({ idempotent: true });
-      const file = new File(copyDirectory, name);
+      const file = new File(ensureCopyDirectory(), name);
       file.write(text);
       await shareAsync(file.uri);
     },
@@ -28,14 +27,13 @@ export function createFiles() {
       if (canceled) return null;
 
       // The picker returns a temporary copy, so moving it leaves the original in place.
-      copyDirectory.create({ idempotent: true });
-      await file.move(copyDirectory, { overwrite: true });
+      await file.move(ensureCopyDirectory(), { overwrite: true });
       return { name: file.name, sizeBytes: file.size, readText: () => file.text() };
     },
 
     /** Deletes the app's copies of all shared and picked files. */
     async deleteCopies() {
-      if (copyDirectory.exists) copyDirectory.delete();
+      ensureCopyDirectory().delete();
     },
   };
 }

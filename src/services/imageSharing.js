@@ -1,23 +1,23 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { ensureCopyDirectory } from './copyDirectory';
+
 export function createImageSharing() {
   return {
-    /**
-     * Opens the share sheet with `message` and a PNG of the view, named `fileName`.
-     * Resolves when the sheet closes, also after a cancellation.
-     */
-    async shareView(viewRef, { fileName, message }) {
+    /** Saves a view as a PNG file named `fileName`, and resolves to its URI. */
+    async captureView(viewRef, fileName) {
       const capturePath = await captureRef(viewRef, { format: 'png', result: 'tmpfile' });
-      const imageFile = new File(Paths.cache, fileName);
+      const imageFile = new File(ensureCopyDirectory(), fileName);
       await new File(`file://${capturePath}`).move(imageFile, { overwrite: true });
-      try {
-        // expo-sharing cannot pass text along with a file.
-        await Share.share({ message, url: imageFile.uri });
-      } finally {
-        imageFile.delete();
-      }
+      return imageFile.uri;
     },
+
+    /**
+     * Opens the share sheet, and rejects if sharing fails. The promise may never settle after a
+     * cancellation. expo-sharing is not used here, because it cannot pass text along with a file.
+     */
+    shareImage: ({ imageUri, message }) => Share.share({ message, url: imageUri }),
   };
 }

@@ -7,29 +7,44 @@ export const FONT_FAMILIES = {
 
 /** `maxScale` limits Dynamic Type. A variant with `isNumeric` shows digits only. */
 export const TEXT_VARIANTS = {
-  countdown: { fontSize: 84, lineHeight: 100, weight: 900, maxScale: 1, isNumeric: true },
-  display: { fontSize: 52, lineHeight: 62, weight: 900, maxScale: 1.1, isNumeric: true },
-  title: { fontSize: 28, lineHeight: 36, weight: 900, maxScale: 1.3 },
-  figure: { fontSize: 24, lineHeight: 30, weight: 900, maxScale: 1.3, isNumeric: true },
-  heading: { fontSize: 18, lineHeight: 24, weight: 800, maxScale: 1.6 },
-  body: { fontSize: 16, lineHeight: 22, weight: 600, maxScale: 1.8 },
-  secondary: { fontSize: 14, lineHeight: 20, weight: 600, maxScale: 1.8 },
-  caption: { fontSize: 12, lineHeight: 16, weight: 600, maxScale: 1.6 },
+  countdown: { fontSize: 84, weight: 900, maxScale: 1, isNumeric: true },
+  display: { fontSize: 52, weight: 900, maxScale: 1.1, isNumeric: true },
+  title: { fontSize: 28, weight: 900, maxScale: 1.3 },
+  figure: { fontSize: 24, weight: 900, maxScale: 1.3, isNumeric: true },
+  heading: { fontSize: 18, weight: 800, maxScale: 1.6 },
+  body: { fontSize: 16, weight: 600, maxScale: 1.8 },
+  secondary: { fontSize: 14, weight: 600, maxScale: 1.8 },
+  caption: { fontSize: 12, weight: 600, maxScale: 1.6 },
 };
 
-// Nunito has no glyphs for these languages, and their scripts need taller lines.
-const SYSTEM_FONT_LINE_HEIGHT_RATIOS = { zh: 1.35, hi: 1.55 };
+// Nunito's own line box. In a shorter line, iOS moves the text up and clips its accents.
+const LINE_HEIGHT_RATIO = 1.364;
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
-export function getTextStyle({ variant, isBold, language }) {
-  const { fontSize, lineHeight, weight, isNumeric } = TEXT_VARIANTS[variant];
+// Digits have neither accents nor descenders, so a margin takes back the space for them.
+const DIGIT_MARGIN_RATIO = -0.08;
+
+// Nunito has no glyphs for these.
+const SYSTEM_FONT_LANGUAGES = ['zh', 'hi'];
+
+export function getTextStyle({ variant, size, isBold, language }) {
+  const { weight, isNumeric } = TEXT_VARIANTS[variant];
+  const fontSize = size ?? TEXT_VARIANTS[variant].fontSize;
   const fontWeight = isBold ? Math.max(weight, 800) : weight;
-  const lineHeightRatio = SYSTEM_FONT_LINE_HEIGHT_RATIOS[language];
-  if (isNumeric || lineHeightRatio === undefined) {
-    return { fontSize, lineHeight, fontFamily: FONT_FAMILIES[fontWeight] };
-  }
+  const fontFamily = FONT_FAMILIES[fontWeight];
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
+
+  if (isNumeric)
+    return {
+      fontSize,
+      fontFamily,
+      lineHeight,
+      marginVertical: Math.round(fontSize * DIGIT_MARGIN_RATIO),
+    };
+  if (!SYSTEM_FONT_LANGUAGES.includes(language)) return { fontSize, fontFamily, lineHeight };
   return {
     fontSize,
-    lineHeight: Math.max(lineHeight, Math.round(fontSize * lineHeightRatio)),
+    lineHeight: language === 'hi' ? Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO) : lineHeight,
     // The system fonts look heavier than Nunito at the same weight.
     fontWeight: fontWeight === 600 ? '400' : '700',
   };

@@ -35,7 +35,7 @@ test('a double tap on Save does not press the tab beneath it', async ({
   pressControl,
 }) => {
   await openScenario('first-day');
-  await pressControl('tab', 'History');
+  await pressControl('button', 'History');
   await pressControl('button', 'Add past session');
 
   await doubleClickButton(page, 'Save');

@@ -37,7 +37,7 @@ test('Export a spreadsheet shares the sessions as a CSV file', async () => {
 
   const [{ name, text }] = services.files.state.sharedFiles;
   expect(name).toBe('glint-sessions-2027-01-22.csv');
-  expect(text).toContain('\r\n2027-01-21,08:00,Morning,120,120,Yes,No,12,Timer');
+  expect(text).toContain('\r\n2027-01-21,08:00,Morning,120,120,Yes,No,12,Guided timer');
 });
 
 test('the spreadsheet is unavailable before the first session', async () => {

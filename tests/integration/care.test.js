@@ -129,6 +129,6 @@ describe('the notice on Home', () => {
 
     await pressButton('Toothbrush, Replace it in 7 days');
 
-    expect(screen.getByRole('tab', { name: 'Care' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Care' })).toBeSelected();
   });
 });

@@ -70,7 +70,7 @@ describe('Log visit', () => {
     await doubleTapButton('Save');
 
     expect(readStored(services, 'careRecords')).toHaveLength(1);
-    expect(screen.getByRole('tab', { name: 'Care' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Care' })).toBeSelected();
   });
 
   test('offers no date after today', async () => {

@@ -53,7 +53,7 @@ describe('a queue of unlocks', () => {
   test('marks the tab until it has been seen', async () => {
     await renderApp({ achievements });
 
-    expect(screen.getByRole('tab', { name: 'Achievements, new badge' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Achievements, new badge' })).toBeOnTheScreen();
   });
 
   test('never opens over a running timer', async () => {

@@ -195,7 +195,7 @@ describe('from the welcome screen', () => {
     await advanceSeconds(2);
 
     expect(screen.getByLabelText('10 day streak')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Achievements' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Achievements' })).toBeOnTheScreen();
   });
 
   test('an enabled reminder asks for permission and is scheduled', async () => {

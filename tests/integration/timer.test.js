@@ -77,6 +77,17 @@ describe('cues', () => {
     expect(services.haptics.pulses).toEqual([]);
   });
 
+  test('VoiceOver announces each area', async () => {
+    const services = await renderApp();
+
+    await startBrushing(10);
+
+    expect(services.device.state.announcements).toEqual([
+      'Upper right, outer side',
+      'Upper right, inner side',
+    ]);
+  });
+
   test('nothing is spoken by default', async () => {
     const services = await renderApp();
 

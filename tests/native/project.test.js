@@ -39,6 +39,10 @@ describe('the app', () => {
     expect(healthEntitlements).toEqual([['com.apple.developer.healthkit', true]]);
   });
 
+  test('uses the scene life cycle', () => {
+    expect(app.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   test('includes its storage in device backups', () => {
     expect(app.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });

@@ -20,7 +20,11 @@ export function defineScreenshot(name, prepareScreen) {
       openScenario,
       pressControl,
       tapButton: (key, values) => pressControl('button', t(key, values)),
-      tapTab: (routeName) => pressControl('tab', t(`tabs.${routeName}`)),
+      tapTab: (routeName) =>
+        page
+          .getByRole('tablist')
+          .getByLabel(t(`tabs.${routeName}`))
+          .click(),
       async scrollBy(distance) {
         await page.waitForTimeout(ANIMATION_SETTLE_MS);
         await page.mouse.move(8, phone.viewport.height / 2);

@@ -34,7 +34,7 @@ export async function doubleTapButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressButton(name);
 }
 
 export async function toggleSwitch(name) {

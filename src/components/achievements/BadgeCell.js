@@ -25,7 +25,7 @@ export function BadgeCell({ badge, columnCount }) {
       style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       <Badge family={family} tier={tier} threshold={threshold} isLocked={!unlockedAt} size={88} />
-      <Text variant="caption" isBold isCentered style={styles.name}>
+      <Text variant="caption" isBold isCentered size={13}>
         {getName(badge)}
       </Text>
       <View style={styles.status}>
@@ -44,7 +44,6 @@ export function BadgeCell({ badge, columnCount }) {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, alignItems: 'center', gap: 2 },
-  name: { fontSize: 13 },
   status: { alignItems: 'center', gap: spacing.xs },
   progress: { width: 62 },
 });

@@ -15,11 +15,15 @@ export function ShareButton({ award }) {
   const [status, setStatus] = useState('idle');
 
   async function shareAward() {
-    setStatus('sharing');
+    setStatus('capturing');
     try {
       const fileName = `${t('common.appName')} - ${award.name}.png`;
-      await imageSharing.shareView(cardRef, { fileName, message: award.shareMessage });
+      const imageUri = await imageSharing.captureView(cardRef, fileName);
       setStatus('idle');
+      // Not awaited, because it may never settle, which would leave the button busy.
+      imageSharing
+        .shareImage({ imageUri, message: award.shareMessage })
+        .catch(() => setStatus('failed'));
     } catch {
       setStatus('failed');
     }
@@ -34,7 +38,7 @@ export function ShareButton({ award }) {
       <Button
         icon="share-outline"
         label={t(status === 'failed' ? 'common.retry' : 'common.share')}
-        isLoading={status === 'sharing'}
+        isLoading={status === 'capturing'}
         onPress={shareAward}
       />
     </>

@@ -18,10 +18,6 @@ export function ShareCard({ ref, award }) {
   const { t } = useTranslation();
   const size = IMAGE_SIZE_PX / PixelRatio.get();
   const unit = size / LAYOUT_UNIT_COUNT;
-  const getFontStyle = (fontSize) => ({
-    fontSize: fontSize * unit,
-    lineHeight: fontSize * 1.4 * unit,
-  });
 
   return (
     <ThemeProvider colorScheme="light">
@@ -40,24 +36,18 @@ export function ShareCard({ ref, award }) {
             <Rays size={440 * unit} isStill />
             <Badge {...award.artwork} size={196 * unit} />
           </View>
-          <Text
-            variant="title"
-            isCentered
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={getFontStyle(28)}
-          >
+          <Text variant="title" isCentered numberOfLines={1} adjustsFontSizeToFit size={28 * unit}>
             {award.title}
           </Text>
-          <Text isCentered style={getFontStyle(15)}>
+          <Text isCentered size={15 * unit}>
             {award.accomplishment}
           </Text>
           <View style={[styles.signature, { gap: 5 * unit, marginTop: 14 * unit }]}>
             <Mascot size={28 * unit} />
-            <Text variant="figure" color="accentText" style={getFontStyle(18)}>
+            <Text variant="figure" color="accentText" size={18 * unit}>
               {t('common.appName')}
             </Text>
-            <Text color="secondaryText" style={getFontStyle(12)}>{`· ${award.date}`}</Text>
+            <Text color="secondaryText" size={12 * unit}>{`· ${award.date}`}</Text>
           </View>
         </View>
       </MaxFontScaleContext>

@@ -21,7 +21,7 @@ export function BackupHero({ emblem, mood, title, message }) {
           </FadeIn>
         )}
       </View>
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+      <Text role="heading" variant="title" isCentered size={24} style={styles.title}>
         {title}
       </Text>
       {message && (
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
   artworkFrame: { flexGrow: 1, maxHeight: MAX_ARTWORK_SIZE, alignItems: 'center' },
   // Absolute, so that the artwork does not prevent its frame from shrinking.
   artwork: { position: 'absolute' },
-  title: { fontSize: 24, marginTop: spacing.xs },
+  title: { marginTop: spacing.xs },
   message: { marginBottom: spacing.xs },
 });

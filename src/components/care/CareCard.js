@@ -20,7 +20,7 @@ export function CareCard({ summary, children }) {
       <View style={styles.header}>
         <CareRing summary={summary} />
         <View style={styles.titles}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" size={22}>
             {t(`care.${kind}.title`)}
           </Text>
           <Pill tone={CARE_STATUS_TONES[status]} label={t(statusKey)} />
@@ -42,5 +42,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   titles: { flex: 1, alignItems: 'flex-start' },
-  title: { fontSize: 22 },
 });

@@ -68,5 +68,6 @@ export function DateTimeRow({
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', paddingBottom: spacing.md },
+  // The iOS calendar is wider than a card's content on a small phone.
+  picker: { alignItems: 'center', marginHorizontal: -spacing.lg, paddingBottom: spacing.md },
 });

@@ -14,7 +14,7 @@ export function EmptyState({ title, message, action, mood = 'sleep' }) {
       <View style={[styles.halo, { backgroundColor: colors.halo }]}>
         <Mascot mood={mood} size={144} />
       </View>
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+      <Text role="heading" variant="title" isCentered size={24}>
         {title}
       </Text>
       <Text color="secondaryText" isCentered>
@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.md,
   },
-  title: { fontSize: 24 },
   button: { marginTop: spacing.md },
 });

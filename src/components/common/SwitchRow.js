@@ -13,7 +13,8 @@ export function SwitchRow({ title, isOn, isDisabled, onChange, ...rowProps }) {
       title={title}
       accessory={
         <Switch
-          aria-label={title}
+          // The iOS switch ignores aria-label.
+          accessibilityLabel={title}
           value={isOn}
           disabled={isDisabled}
           trackColor={{ true: colors.accent }}

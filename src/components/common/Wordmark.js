@@ -10,13 +10,7 @@ export function Wordmark({ style }) {
   return (
     <View style={[styles.wordmark, style]}>
       {/* The figure variant keeps Nunito in every language. */}
-      <Text
-        role="heading"
-        variant="figure"
-        color="accentText"
-        allowFontScaling={false}
-        style={styles.name}
-      >
+      <Text role="heading" variant="figure" color="accentText" allowFontScaling={false} size={28}>
         {t('common.appName')}
       </Text>
       <Svg aria-hidden width={13} height={13} viewBox="0 0 20 20">
@@ -28,5 +22,4 @@ export function Wordmark({ style }) {
 
 const styles = StyleSheet.create({
   wordmark: { flexDirection: 'row' },
-  name: { fontSize: 28, lineHeight: 36 },
 });

@@ -11,18 +11,14 @@ import { Text } from '../common/Text';
 
 export function SessionSummary({ session }) {
   const { t } = useTranslation();
-  const { formatDay, formatDuration, formatSpokenDuration, formatTime } = useFormatters();
+  const { formatDayTitle, formatDuration, formatSpokenDuration, formatTime } = useFormatters();
   const { completed, durationSec, targetSec } = session;
   const tone = completed ? 'success' : 'accent';
 
   return (
     <Card style={styles.card}>
       <ProgressRing progress={durationSec / targetSec} size={148} strokeWidth={12} color={tone}>
-        <Text
-          variant="figure"
-          aria-label={formatSpokenDuration(durationSec)}
-          style={styles.duration}
-        >
+        <Text variant="figure" aria-label={formatSpokenDuration(durationSec)} size={36}>
           {formatDuration(durationSec)}
         </Text>
         <Text variant="caption" color="secondaryText" isCentered>
@@ -34,7 +30,7 @@ export function SessionSummary({ session }) {
           {formatTime(getSessionMinuteOfDay(session))}
         </Text>
         <Text color="secondaryText" isCentered>
-          {formatDay(getSessionDayIndex(session, 0), 'fullDate')}
+          {formatDayTitle(getSessionDayIndex(session, 0), 'fullDate')}
         </Text>
       </View>
       <Pill
@@ -48,5 +44,4 @@ export function SessionSummary({ session }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
-  duration: { fontSize: 36, lineHeight: 44 },
 });

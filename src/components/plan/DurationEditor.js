@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
-import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { getRecommendedTargetSec, TARGET_SEC_RANGE } from '../../domain/plan';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
@@ -11,8 +10,6 @@ import { ProgressRing } from '../common/ProgressRing';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-const RING_MAX_FONT_SCALE = 1.15;
-
 function DurationRing({ targetSec }) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration } = useFormatters();
@@ -20,14 +17,12 @@ function DurationRing({ targetSec }) {
   return (
     <View accessible aria-label={summary}>
       <ProgressRing progress={targetSec / TARGET_SEC_RANGE.maximum} size={136} strokeWidth={12}>
-        <MaxFontScaleContext value={RING_MAX_FONT_SCALE}>
-          <Text variant="figure" style={styles.duration}>
-            {formatDuration(targetSec)}
-          </Text>
-          <Text variant="caption" color="secondaryText" isCentered>
-            {t('plan.duration.perSession')}
-          </Text>
-        </MaxFontScaleContext>
+        <Text variant="figure" size={36}>
+          {formatDuration(targetSec)}
+        </Text>
+        <Text variant="caption" color="secondaryText" isCentered>
+          {t('plan.duration.perSession')}
+        </Text>
       </ProgressRing>
     </View>
   );
@@ -75,7 +70,6 @@ export function DurationEditor({ plan, onChange }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   stepper: { gap: spacing.xxl },
-  duration: { fontSize: 36, lineHeight: 42 },
   // The height of the button, so that the card keeps its size when the button replaces the text.
   recommendation: { minHeight: MIN_TOUCH_SIZE + spacing.xs, justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ import { Touchable } from '../common/Touchable';
 
 export function ConsistencyCard({ statistics }) {
   const { t } = useTranslation();
-  const { formatDay, formatPercent } = useFormatters();
+  const { formatDayTitle, formatPercent } = useFormatters();
   const [explainedRingId, setExplainedRingId] = useState(null);
   const rings = [
     {
@@ -24,7 +24,7 @@ export function ConsistencyCard({ statistics }) {
     },
     {
       id: 'month',
-      title: formatDay(statistics.todayIndex, 'month'),
+      title: formatDayTitle(statistics.todayIndex, 'month'),
       color: 'success',
       percent: statistics.monthlyConsistencyPercent,
       range: statistics.monthToDate,

@@ -7,7 +7,7 @@ export function Quantity({ leading, value, unit, label = `${value} ${unit}` }) {
   return (
     <View accessible aria-label={label} style={styles.row}>
       {leading}
-      <Text variant="figure" style={styles.value}>
+      <Text variant="figure" size={28}>
         {value}
       </Text>
       <Text variant="secondary" color="secondaryText" style={styles.unit}>
@@ -25,6 +25,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  value: { fontSize: 28, lineHeight: 36 },
   unit: { alignSelf: 'flex-end', marginBottom: 3 },
 });

@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   countdown: { width: 128, alignItems: 'center' },
-  seconds: { marginBottom: -spacing.md },
+  seconds: { marginBottom: -spacing.xl },
   leadInHint: { position: 'absolute', top: '100%', width: 100 },
 });

@@ -14,7 +14,8 @@ export function WidgetStreak({ streak: { dayCount, countLabel, unitLabel, spoken
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.count, dayCount >= LONG_STREAK_DAY_COUNT && styles.longCount]}
+          size={dayCount >= LONG_STREAK_DAY_COUNT ? 28 : 44}
+          style={styles.count}
         >
           {countLabel}
         </Text>
@@ -29,6 +30,5 @@ export function WidgetStreak({ streak: { dayCount, countLabel, unitLabel, spoken
 const styles = StyleSheet.create({
   streak: { flexShrink: 1 },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  count: { flexShrink: 1, fontSize: 44, lineHeight: 52 },
-  longCount: { fontSize: 28 },
+  count: { flexShrink: 1 },
 });

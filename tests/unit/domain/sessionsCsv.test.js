@@ -1,10 +1,10 @@
 import { buildSessionsCsv } from '../../../src/domain/sessionsCsv';
-import { resources } from '../../../src/i18n/resources';
+import en from '../../../src/i18n/locales/en.json';
 import { setClock } from '../../utils/clock';
 import { buildIncompleteSession, buildSession } from '../../utils/sessions';
 
-const { sessionsCsv, timesOfDay } = resources.en.translation;
-const LABELS = { ...sessionsCsv, timesOfDay };
+const { sessionsCsv, timesOfDay } = en;
+const LABELS = { ...sessionsCsv, sources: en.history.sources, timesOfDay };
 
 function buildLines(sessions, options) {
   return buildSessionsCsv(sessions, { labels: LABELS, language: 'en', ...options }).split('\r\n');
@@ -23,8 +23,8 @@ test('each session is one row, oldest first', () => {
   ];
 
   expect(buildLines(sessions).slice(1)).toEqual([
-    '2027-01-20,07:05,Morning,120,120,Yes,Yes,12,Timer',
-    '2027-01-21,21:35,Evening,50,120,No,No,5,Timer',
+    '2027-01-20,07:05,Morning,120,120,Yes,Yes,12,Guided timer',
+    '2027-01-21,21:35,Evening,50,120,No,No,5,Guided timer',
   ]);
 });
 

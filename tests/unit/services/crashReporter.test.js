@@ -55,3 +55,12 @@ test('an error is captured with no extra context', () => {
 
   expect(Sentry.captureException).toHaveBeenCalledWith(error);
 });
+
+test.each(['Timer', 'SessionComplete', 'Celebration'])(
+  'the route %s leaves no breadcrumb',
+  (routeName) => {
+    createCrashReporter(DSN).recordRoute(routeName);
+
+    expect(Sentry.addBreadcrumb).not.toHaveBeenCalled();
+  },
+);

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Appearance, AppState, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
 
 import { createDevice } from '../../../src/services/device';
 
@@ -61,4 +61,23 @@ test.each([
   createDevice().setScreenAwake(isAwake);
 
   expect(expectedFunction).toHaveBeenCalledWith();
+});
+
+test('the link that launched the app is delivered once', () => {
+  Linking.getInitialURL.mockResolvedValue('glint://timer');
+  const device = createDevice();
+
+  device.addUrlListener(jest.fn());
+  device.addUrlListener(jest.fn());
+
+  expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
+});
+
+test('an announcement waits for VoiceOver to finish speaking', () => {
+  createDevice().queueAnnouncement('Session added');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Session added',
+    { queue: true },
+  );
 });

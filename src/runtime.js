@@ -1,6 +1,6 @@
 import { createI18n } from './i18n/createI18n';
-import { commitSessionChanges } from './store/commitSessionChanges';
 import { createAppStore } from './store/createAppStore';
+import { startAchievementSync } from './sync/achievementSync';
 import { startAppIconSync } from './sync/appIconSync';
 import { startClockSync } from './sync/clockSync';
 import { startEntitlementSync } from './sync/entitlementSync';
@@ -14,6 +14,7 @@ const SYNC_STARTERS = [
   startClockSync,
   startLanguageSync,
   startThemeSync,
+  startAchievementSync,
   startEntitlementSync,
   startReminderSync,
   startWidgetSync,
@@ -32,9 +33,6 @@ export async function startRuntime(services) {
   });
   await runtime.persistence.flushStorage();
   const stopSaving = runtime.persistence.startSaving();
-
-  // Termination between the writes of `sessions` and `achievements` can leave an unlock unstored.
-  commitSessionChanges(runtime.store, {});
 
   const stopFunctions = [stopSaving, ...SYNC_STARTERS.map((startSync) => startSync(runtime))];
   return { runtime, stopRuntime: () => stopFunctions.forEach((stopTask) => stopTask()) };

@@ -92,7 +92,7 @@ export function skipArea(timer, nowMs) {
   return {
     ...timer,
     positionMs: areaEndMs,
-    updatedAtMs: nowMs,
+    updatedAtMs: timer.pauseReason ? timer.updatedAtMs : nowMs,
     skippedMs: timer.skippedMs + areaEndMs - getTimerPositionMs(timer, nowMs),
     skippedAreaIndexes: [...timer.skippedAreaIndexes, activeAreaIndex],
   };
@@ -100,4 +100,15 @@ export function skipArea(timer, nowMs) {
 
 export function isPauseExpired(timer, nowMs) {
   return timer.pauseReason !== null && nowMs - timer.updatedAtMs > MAX_PAUSE_MS;
+}
+
+/** Keeps the position of `timer` when the device's clock has been set back since `previousNowMs`. */
+export function compensateClockChange(timer, previousNowMs, nowMs) {
+  if (nowMs >= previousNowMs) return timer;
+  const offsetMs = nowMs - previousNowMs;
+  return {
+    ...timer,
+    startedAtMs: timer.startedAtMs + offsetMs,
+    updatedAtMs: timer.updatedAtMs + offsetMs,
+  };
 }

@@ -15,6 +15,7 @@ import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { LANGUAGE_ROUTES, SETTINGS_ROUTES } from '../screens/settings/routes';
 import { TIMER_ROUTES } from '../screens/timer/routes';
 import { WIDGET_ROUTES } from '../screens/widgets/routes';
+import { selectHasUnreadData } from '../store/selectors';
 
 const Stack = createNativeStackNavigator();
 
@@ -40,7 +41,10 @@ function renderRoute(route) {
 }
 
 export function RootStack() {
-  const isOnboarded = useAppStore((state) => state.preferences.onboarded);
+  // Unread preferences look like a first launch, and onboarding would replace the stored plan.
+  const isOnboarded = useAppStore(
+    (state) => state.preferences.onboarded || selectHasUnreadData(state),
+  );
   return (
     <Stack.Navigator screenLayout={renderGuardedScreen} screenOptions={{ headerShown: false }}>
       {(isOnboarded ? MAIN_ROUTES : ONBOARDING_ROUTES).map(renderRoute)}

@@ -7,7 +7,10 @@ import { findProSubscription, PRODUCT_IDS } from '../domain/products';
  * @typedef {{ productId: string, expiresAt?: string }} Subscription `expiresAt` is an ISO timestamp.
  */
 
-/** Sells Pro through the App Store. Each asynchronous method rejects when StoreKit fails. */
+/**
+ * Sells Pro through the App Store. `currentEntitlement` reads StoreKit's offline cache, and the
+ * other asynchronous methods reject when StoreKit fails.
+ */
 export function createBilling() {
   const storeBilling = requireNativeModule('StoreBilling');
 

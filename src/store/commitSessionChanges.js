@@ -1,4 +1,4 @@
-import { selectStatistics } from './selectors';
+import { selectHasUnreadData, selectStatistics } from './selectors';
 import { evaluateAchievements } from '../domain/achievements';
 import { getCrossedMilestone } from '../domain/streaks';
 
@@ -13,7 +13,10 @@ export function commitSessionChanges(store, changes) {
 
   const nextState = { ...previousState, ...changes };
   const statistics = selectStatistics(nextState);
-  const achievements = evaluateAchievements(nextState.achievements, statistics, now);
+  // Against unread `achievements`, every stored badge would unlock again.
+  const achievements = selectHasUnreadData(nextState)
+    ? nextState.achievements
+    : evaluateAchievements(nextState.achievements, statistics, now);
   store.setState({ ...nextState, achievements });
 
   return getCrossedMilestone(previousStreak, statistics.currentStreak);

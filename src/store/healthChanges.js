@@ -1,10 +1,5 @@
-import { selectIsPro } from './selectors';
+import { selectIsHealthSyncActive, selectIsPro } from './selectors';
 import { pruneDeletedStarts } from '../domain/healthImport';
-
-/** Selects whether sync is in effect. The stored choice is kept, so sync returns with Pro. */
-export function selectIsHealthSyncActive(state) {
-  return state.preferences.healthSyncEnabled && selectIsPro(state);
-}
 
 function enqueueSession(healthQueue, { id, startedAt, healthSampleId }) {
   return [...healthQueue.filter((entry) => entry.id !== id), { id, startedAt, healthSampleId }];

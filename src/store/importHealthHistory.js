@@ -80,7 +80,6 @@ export async function importHealthHistory(dependencies, onProgress) {
   }
   if (samples === null) return { status: 'cancelled' };
 
-  const isEmpty = !hasExternalSample(samples, store.getState().sessions);
-  const counts = commitSamples(dependencies, samples);
-  return isEmpty ? { status: 'empty' } : { status: 'imported', ...counts };
+  if (!hasExternalSample(samples, store.getState().sessions)) return { status: 'empty' };
+  return { status: 'imported', ...commitSamples(dependencies, samples) };
 }

@@ -52,3 +52,13 @@ export function selectIconId(state) {
 export function selectHour(state) {
   return new Date(state.nowMs).getHours();
 }
+
+/** Selects whether a collection failed to load, and so holds its default instead of stored data. */
+export function selectHasUnreadData(state) {
+  return state.storageFailure === 'read';
+}
+
+/** Selects whether sync is in effect. The stored choice is kept, so sync returns with Pro. */
+export function selectIsHealthSyncActive(state) {
+  return state.preferences.healthSyncEnabled && selectIsPro(state);
+}

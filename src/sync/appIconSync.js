@@ -1,5 +1,5 @@
 import { startReconciler } from './startReconciler';
-import { selectIconId } from '../store/selectors';
+import { selectHasUnreadData, selectIconId } from '../store/selectors';
 
 /** Makes the Home Screen icon follow the icon in effect, which also depends on Pro. */
 export function startAppIconSync(runtime) {
@@ -19,11 +19,11 @@ export function startAppIconSync(runtime) {
       selectIconId(state),
       // iOS refuses a change in the background, so each return to the foreground retries it.
       state.foregroundCount,
-      state.storageFailure === 'read',
+      selectHasUnreadData(state),
     ],
     async reconcileState(state) {
       // Unread collections hold their defaults, which would reset the icon.
-      if (state.storageFailure === 'read') return;
+      if (selectHasUnreadData(state)) return;
       // iOS shows an alert for each change.
       const iconId = selectIconId(state);
       if (iconId !== services.appIcon.getIconId()) await changeIcon(iconId);

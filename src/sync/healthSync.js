@@ -1,6 +1,6 @@
 import { startReconciler } from './startReconciler';
 import { SECOND_MS } from '../domain/days';
-import { selectIsHealthSyncActive } from '../store/healthChanges';
+import { selectIsHealthSyncActive } from '../store/selectors';
 
 // During a storage failure `sessions` may be unread, and every entry would then mean a deletion.
 function canProcessQueue(state) {

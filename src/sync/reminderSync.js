@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { startReconciler } from './startReconciler';
 import { REMINDER_KINDS } from '../domain/reminders';
 import { selectReminderSchedule } from '../store/careSelectors';
-import { selectLanguage } from '../store/selectors';
+import { selectHasUnreadData, selectLanguage } from '../store/selectors';
 
 function createNotification({ id, messageId, routeName, timestampMs, repeatsDaily }, t) {
   const title = t(`notifications.${messageId}.title`);
@@ -52,7 +52,7 @@ export function startReminderSync(runtime) {
     // `nowMs` can be a minute old, and the notifier rejects a timestamp in the past.
     const state = { ...store.getState(), nowMs: Date.now() };
     // An unread collection holds its default value, which would cancel valid notifications.
-    if (state.storageFailure === 'read') return;
+    if (selectHasUnreadData(state)) return;
 
     const schedule = selectReminderSchedule(state);
     const t = i18n.getFixedT(selectLanguage(state));

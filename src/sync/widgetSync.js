@@ -2,7 +2,7 @@ import { startReconciler } from './startReconciler';
 import { buildWidgetSnapshot } from '../domain/widgetSnapshot';
 import { createFormatters } from '../i18n/createFormatters';
 import { getDefaultValues } from '../store/collections';
-import { selectLanguage, selectStatistics } from '../store/selectors';
+import { selectHasUnreadData, selectLanguage, selectStatistics } from '../store/selectors';
 
 /** Sends the widgets a snapshot after each change of sessions, day, plan or language. */
 export function startWidgetSync(runtime) {
@@ -35,11 +35,11 @@ export function startWidgetSync(runtime) {
       selectLanguage(state),
       state.plan.brushingTimes,
       state.preferences.onboarded,
-      state.storageFailure === 'read',
+      selectHasUnreadData(state),
     ],
     reconcileState(state) {
       // Unread collections hold their defaults, which would erase the streak on the Home Screen.
-      if (state.storageFailure === 'read') return;
+      if (selectHasUnreadData(state)) return;
       if (state.preferences.onboarded) publishSnapshot(state);
       else clearSnapshot();
     },

@@ -27,6 +27,15 @@ describe('storage', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  test('unreadable preferences do not start onboarding', async () => {
+    const services = createTestServices();
+    services.storage.faults.shouldFailRead = (key) => key.endsWith('.preferences');
+
+    await launchApp(services);
+
+    expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+  });
+
   test('a failed read is shown', async () => {
     const services = createTestServices();
     services.storage.faults.shouldFailRead = (key) => key.endsWith('.sessions');

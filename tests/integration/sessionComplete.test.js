@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setClock } from '../utils/clock';
-import { pressButton, toggleSwitch } from '../utils/interactions';
+import { advanceSeconds, pressButton, toggleSwitch } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
 import { completeSession, startBrushing, suspendApp } from '../utils/timer';
@@ -75,4 +75,16 @@ test('a session after midnight can be counted toward the night before', async ()
   await pressButton('Done');
 
   expect(screen.getByLabelText('Evening, Done at 12:30 AM')).toBeOnTheScreen();
+});
+
+test('a milestone reached by counting a session toward the night before is celebrated', async () => {
+  setClock('2027-01-23T00:30');
+  const services = await renderApp({ sessions: buildDailySessions('2027-01-21', 2) });
+  await completeSession(services);
+
+  await pressButton('Count it toward last night');
+  await pressButton('Done');
+  await advanceSeconds(1);
+
+  expect(screen.getByRole('heading', { name: 'Three in a row!' })).toBeOnTheScreen();
 });

@@ -130,6 +130,16 @@ describe('locks and calls', () => {
     expect(listCueNames(services)).toEqual(['area']);
   });
 
+  test('setting the clock back does not rewind the timer', async () => {
+    const services = await renderApp();
+    await startBrushing(15);
+
+    await suspendApp(services, -3600);
+    await advanceSeconds(1);
+
+    expect(screen.getByText('1:44 left')).toBeOnTheScreen();
+  });
+
   test('a call pauses the timer and says so', async () => {
     const services = await renderApp();
     await startBrushing(5);

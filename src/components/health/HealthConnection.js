@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../context/RuntimeContext';
-import { selectIsHealthSyncActive } from '../../store/healthChanges';
+import { selectIsHealthSyncActive } from '../../store/selectors';
 import { TONES } from '../../styles/colors';
 import { shapes, spacing } from '../../styles/layout';
 import { Mascot } from '../artwork/Mascot';

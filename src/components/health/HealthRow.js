@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../context/RuntimeContext';
-import { selectIsHealthSyncActive } from '../../store/healthChanges';
-import { selectIsPro } from '../../store/selectors';
+import { selectIsHealthSyncActive, selectIsPro } from '../../store/selectors';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenHealthAction } from './useOpenHealthAction';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
-import { selectIsHealthSyncActive } from '../../store/healthChanges';
+import { selectIsHealthSyncActive } from '../../store/selectors';
 import { ListGroup } from '../common/ListGroup';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';

@@ -9,7 +9,7 @@ import { Notice } from '../common/Notice';
 export function LateSessionOffer({ session }) {
   const { t } = useTranslation();
   const dayStartHour = useAppStore((state) => state.preferences.dayStartHour);
-  const { setDayStartHour } = useActions();
+  const { countLateSessionTowardPreviousDay } = useActions();
   if (!session.completed || getSessionHour(session) >= LATE_DAY_START_HOUR) return null;
 
   if (dayStartHour === LATE_DAY_START_HOUR) {
@@ -21,7 +21,7 @@ export function LateSessionOffer({ session }) {
       message={t('sessionComplete.lateSession.offer')}
       action={{
         label: t('sessionComplete.lateSession.accept'),
-        onPress: () => setDayStartHour(LATE_DAY_START_HOUR),
+        onPress: countLateSessionTowardPreviousDay,
       }}
     />
   );

@@ -43,7 +43,8 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
 
   function moveNewerRecord() {
     const { newerRecord } = conflicts;
-    updateRecord(newerRecord.id, { dayIndex, note: note.trim() || newerRecord.note });
+    const notes = [newerRecord.note, note.trim()].filter(Boolean);
+    updateRecord(newerRecord.id, { dayIndex, note: notes.join('\n') });
     closeScreen();
   }
 

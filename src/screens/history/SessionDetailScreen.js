@@ -7,11 +7,12 @@ import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { IncompleteNotice, PreviousDayNotice } from '../../components/history/SessionNotices';
 import { SessionSummary } from '../../components/history/SessionSummary';
-import { useActions } from '../../context/RuntimeContext';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
 import { getSessionDayIndex, getSessionMinuteOfDay } from '../../domain/days';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSession } from '../../hooks/useSession';
+import { selectIsHealthSyncActive } from '../../store/selectors';
 
 const SOURCE_ICONS = { app: 'timer', manual: 'create', health: 'heart' };
 
@@ -20,10 +21,11 @@ export function SessionDetailScreen({ navigation, route }) {
   const session = useSession(route.params.sessionId);
   const { deleteSession, setSessionFlossed, showToast } = useActions();
   const confirmAction = useConfirmation();
+  const isHealthSyncActive = useAppStore(selectIsHealthSyncActive);
   const isTimerSession = session.source === 'app';
 
   async function handleDelete() {
-    const isInHealth = isTimerSession && session.healthSampleId !== null;
+    const isInHealth = isHealthSyncActive && isTimerSession && session.healthSampleId !== null;
     const isConfirmed = await confirmAction({
       title: t('history.detail.deleteTitle'),
       message: t(

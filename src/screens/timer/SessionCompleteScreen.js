@@ -70,8 +70,8 @@ export function SessionCompleteScreen({ navigation, route }) {
           onChange={(flossed) => setSessionFlossed(sessionId, flossed)}
         />
       </ListGroup>
-      <SessionRewards session={session} milestone={milestone} />
       <LateSessionOffer session={session} />
+      <SessionRewards session={session} milestone={milestone} />
       <MissedAreas doneAreaIndexes={doneAreaIndexes} />
       <ListGroup>
         <ListRow

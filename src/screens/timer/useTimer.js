@@ -1,7 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useActions, useServices } from '../../context/RuntimeContext';
-import { createTimer, getTickDelayMs, getTimerProgress, pauseTimer } from '../../domain/timer';
+import {
+  compensateClockChange,
+  createTimer,
+  getTickDelayMs,
+  getTimerProgress,
+  pauseTimer,
+} from '../../domain/timer';
 
 const keepTimer = (timer) => timer;
 const interruptTimer = (timer, nowMs) => pauseTimer(timer, nowMs, 'interruption');
@@ -23,7 +29,10 @@ export function useTimer(plan) {
 
   const applyTransition = useCallback((transition) => {
     const nowMs = Date.now();
-    setSnapshot((previous) => ({ timer: transition(previous.timer, nowMs), nowMs }));
+    setSnapshot((previous) => ({
+      timer: transition(compensateClockChange(previous.timer, previous.nowMs, nowMs), nowMs),
+      nowMs,
+    }));
   }, []);
 
   useEffect(() => {

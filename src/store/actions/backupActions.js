@@ -5,7 +5,7 @@ import { buildSessionsCsv } from '../../domain/sessionsCsv';
 import { readBackupFile, serializeBackup } from '../backupFile';
 import { COLLECTION_NAMES } from '../collections';
 import { commitSessionChanges } from '../commitSessionChanges';
-import { selectLanguage } from '../selectors';
+import { selectHasUnreadData, selectLanguage } from '../selectors';
 
 const ERASED_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'entitlement');
 
@@ -19,7 +19,7 @@ export function createBackupActions({ store, services, persistence }) {
   // Flushing first retries the failed reads.
   async function hasUnreadCollections() {
     await persistence.flushStorage();
-    return store.getState().storageFailure === 'read';
+    return selectHasUnreadData(store.getState());
   }
 
   /** Resolves to the failure, 'unreadStorage' or 'unshared', or to null. */

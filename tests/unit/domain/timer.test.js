@@ -78,3 +78,9 @@ test.each([
 ])('a pause of %i ms has expired: %s', (pauseMs, expected) => {
   expect(isPauseExpired(pauseTimer(timer, 0), pauseMs)).toBe(expected);
 });
+
+test('a skip does not extend the time limit of a pause', () => {
+  const skippedTimer = skipArea(pauseTimer(timer, 0), 1_700_000);
+
+  expect(isPauseExpired(skippedTimer, 1_800_001)).toBe(true);
+});

@@ -1,13 +1,9 @@
 import { createFakeAppIcon } from './fakeAppIcon';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeCrashReporter } from './fakeCrashReporter';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeDialogs } from './fakeDialogs';
-import {
-  createFakeCrashReporter,
-  createFakeHaptics,
-  createFakeSpeech,
-  createFakeTimerAudio,
-} from './fakeFeedback';
+import { createFakeHaptics, createFakeSpeech, createFakeTimerAudio } from './fakeFeedback';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHealth } from './fakeHealth';
 import { createFakeImageSharing } from './fakeImageSharing';

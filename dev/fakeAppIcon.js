@@ -1,5 +1,5 @@
-export function createFakeAppIcon(initialState) {
-  const state = { iconId: 'honey', alertCount: 0, isInBackground: false, ...initialState };
+export function createFakeAppIcon() {
+  const state = { iconId: 'honey', alertCount: 0, isInBackground: false };
   return {
     getIconId: () => state.iconId,
     async setIconId(iconId) {

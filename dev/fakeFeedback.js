@@ -1,4 +1,4 @@
-// Stand-ins that only record what the phone would play or send.
+// Stand-ins that only record what the phone would play.
 import { createEmitter } from './createEmitter';
 
 export function createFakeHaptics() {
@@ -31,14 +31,5 @@ export function createFakeTimerAudio() {
     // Test controls
     state,
     emitInterruption: interruptionEmitter.emitEvent,
-  };
-}
-
-export function createFakeCrashReporter() {
-  const routeNames = [];
-  return {
-    routeNames,
-    recordRoute: (routeName) => routeNames.push(routeName),
-    reportError: (error) => console.error(error),
   };
 }

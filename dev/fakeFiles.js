@@ -1,6 +1,6 @@
 /** Files are `{ name, text }`. The picker returns `state.fileToPick`, and null cancels it. */
-export function createFakeFiles(initialState) {
-  const state = { sharedFiles: [], fileToPick: null, copyNames: [], ...initialState };
+export function createFakeFiles() {
+  const state = { sharedFiles: [], fileToPick: null, copyNames: [] };
   return {
     async shareFile(file) {
       state.copyNames.push(file.name);

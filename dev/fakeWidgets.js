@@ -2,8 +2,8 @@ function hasStarted({ start: { year, month, day, hour } }) {
   return new Date(year, month - 1, day, hour) <= new Date();
 }
 
-export function createFakeWidgets(initialState) {
-  const state = { snapshot: null, ...initialState };
+export function createFakeWidgets() {
+  const state = { snapshot: null };
   return {
     writeSnapshot(snapshot) {
       state.snapshot = snapshot;

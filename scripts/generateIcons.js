@@ -1,11 +1,16 @@
 // Draws the app icons, their previews, the splash image and the widget's mascot in Chromium.
-// Run it with `npm run generate:icons`. The shapes are those of src/components/artwork/Mascot.js.
+// Run it with `npm run generate:icons`.
 const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
 
 const playwrightConfig = require('../playwright.config');
-const { TOOTH_PATH } = require('../src/components/artwork/paths');
+const {
+  FACE_STROKE_WIDTH,
+  MASCOT_FACES,
+  SPARKLE_PATH,
+  TOOTH_PATH,
+} = require('../src/components/artwork/paths');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 
@@ -20,22 +25,9 @@ const ICONS = {
   charcoal: { gradient: ['#4A423C', '#171311'], mood: 'smile' },
 };
 
-const FEATURE_COLOR = '#3A2408';
-const LINE_STYLE = `fill="none" stroke="${FEATURE_COLOR}" stroke-width="2.8" stroke-linecap="round"`;
-
-const EXPRESSIONS = {
-  smile: `
-    <ellipse cx="36" cy="40" rx="3.6" ry="4.6" fill="${FEATURE_COLOR}"/>
-    <ellipse cx="64" cy="40" rx="3.6" ry="4.6" fill="${FEATURE_COLOR}"/>
-    <circle cx="37.2" cy="38.3" r="1.3" fill="#FFFFFF"/>
-    <circle cx="65.2" cy="38.3" r="1.3" fill="#FFFFFF"/>
-    <path d="M44 48q6 7 12 0" ${LINE_STYLE}/>`,
-  cheer: `
-    <path d="M31 41q5-7 10 0M59 41q5-7 10 0" ${LINE_STYLE}/>
-    <path d="M42 47h16c0 12-16 12-16 0Z" fill="${FEATURE_COLOR}"/>
-    <path d="M45.5 54q4.5-4 9 0-4.5 4-9 0Z" fill="#F58A8A"/>`,
-  sleep: `<path d="M31 40q5 5 10 0M59 40q5 5 10 0M44 48q6 7 12 0" ${LINE_STYLE}/>`,
-};
+function drawFacePath({ d, fill = 'none', stroke = 'none' }) {
+  return `<path d="${d}" fill="${fill}" stroke="${stroke}"/>`;
+}
 
 function defineGradient(id, [startColor, endColor]) {
   return `
@@ -47,17 +39,16 @@ function defineGradient(id, [startColor, endColor]) {
 
 function drawSparkle({ x, y, scale, color }) {
   return `
-    <path transform="translate(${x} ${y}) scale(${scale})" fill="${color}"
-      d="M0-10C1-3 3-1 10 0 3 1 1 3 0 10-1 3-3 1-10 0-3-1-1-3 0-10Z"/>`;
+    <path transform="translate(${x} ${y}) scale(${scale})" fill="${color}" d="${SPARKLE_PATH}"/>`;
 }
 
 function drawTooth(mood, outlineColor) {
   return `
     ${defineGradient('tooth', ['#FFFFFF', '#FFF3E4'])}
     <path d="${TOOTH_PATH}" fill="url(#tooth)" stroke="${outlineColor}" stroke-width="1.6"/>
-    ${EXPRESSIONS[mood]}
-    <ellipse cx="27" cy="49" rx="5.5" ry="3.5" fill="#FFC2B8"/>
-    <ellipse cx="73" cy="49" rx="5.5" ry="3.5" fill="#FFC2B8"/>`;
+    <g stroke-width="${FACE_STROKE_WIDTH}" stroke-linecap="round">
+      ${MASCOT_FACES[mood].map(drawFacePath).join('')}
+    </g>`;
 }
 
 function drawIcon({ gradient, mood }) {

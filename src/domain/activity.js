@@ -84,3 +84,11 @@ export function getAverageDurationSec(bars) {
 export function summarizePastYear({ days, todayIndex }) {
   return summarizeDayRange(days, todayIndex - 364, todayIndex);
 }
+
+/** Returns the first day of each of the last `weekCount` weeks. */
+export function listWeekStartIndexes({ currentWeek }, weekCount) {
+  return Array.from(
+    { length: weekCount },
+    (_, weekIndex) => currentWeek.firstDayIndex - (weekCount - 1 - weekIndex) * DAYS_PER_WEEK,
+  );
+}

@@ -2,6 +2,12 @@ import moment from 'moment';
 
 import { getMomentLocale } from './momentLocales';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/days';
+import { getCompletionThresholdSec } from '../domain/sessions';
+
+/** Returns `m:ss`. */
+function formatDuration(durationSec) {
+  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
+}
 
 /** Creates the date, time and number formatters of one language. `t` translates into it. */
 export function createFormatters({ t, language, uses24HourClock }) {
@@ -60,10 +66,9 @@ export function createFormatters({ t, language, uses24HourClock }) {
       return formatWallClock(hour * HOUR_MS, uses24HourClock ? 'time24' : 'hour12');
     },
 
-    /** Returns `m:ss`. */
-    formatDuration(durationSec) {
-      return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
-    },
+    formatDuration,
+
+    formatCompletionThreshold: (targetSec) => formatDuration(getCompletionThresholdSec(targetSec)),
 
     /** Returns the duration in words, because VoiceOver reads `m:ss` as a time of day. */
     formatSpokenDuration(durationSec) {

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { ensureCopyDirectory } from './copyDirectory';
+import { ensureCacheDirectory } from './cacheDirectory';
 
 // Mail and messaging apps can save a JSON attachment with a .txt extension.
 const PICKABLE_MIME_TYPES = ['application/json', 'text/plain'];
@@ -14,7 +14,7 @@ export function createFiles() {
      * report whether the file was shared or the sheet was cancelled.
      */
     async shareFile({ name, text }) {
-      const file = new File(ensureCopyDirectory(), name);
+      const file = new File(ensureCacheDirectory(), name);
       file.write(text);
       await shareAsync(file.uri);
     },
@@ -27,13 +27,13 @@ export function createFiles() {
       if (canceled) return null;
 
       // The picker returns a temporary copy, so moving it leaves the original in place.
-      await file.move(ensureCopyDirectory(), { overwrite: true });
+      await file.move(ensureCacheDirectory(), { overwrite: true });
       return { name: file.name, sizeBytes: file.size, readText: () => file.text() };
     },
 
     /** Deletes the app's copies of all shared and picked files. */
     async deleteCopies() {
-      ensureCopyDirectory().delete();
+      ensureCacheDirectory().delete();
     },
   };
 }

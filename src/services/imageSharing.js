@@ -2,14 +2,14 @@ import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { ensureCopyDirectory } from './copyDirectory';
+import { ensureCacheDirectory } from './cacheDirectory';
 
 export function createImageSharing() {
   return {
     /** Saves a view as a PNG file named `fileName`, and resolves to its URI. */
     async captureView(viewRef, fileName) {
       const capturePath = await captureRef(viewRef, { format: 'png', result: 'tmpfile' });
-      const imageFile = new File(ensureCopyDirectory(), fileName);
+      const imageFile = new File(ensureCacheDirectory(), fileName);
       await new File(`file://${capturePath}`).move(imageFile, { overwrite: true });
       return imageFile.uri;
     },

@@ -5,7 +5,7 @@ import { hasProAccess, isItemLocked } from '../domain/entitlement';
 import { DEFAULT_PREFERENCES, findSupportedLanguage } from '../domain/preferences';
 import { computeStatistics } from '../domain/statistics';
 
-const computeStatisticsOnce = memoizeOne((sessions, todayIndex, firstWeekday, dayStartHour) =>
+const computeStatisticsMemoized = memoizeOne((sessions, todayIndex, firstWeekday, dayStartHour) =>
   computeStatistics(sessions, { now: createLocalDate(todayIndex), firstWeekday, dayStartHour }),
 );
 
@@ -21,7 +21,7 @@ export function selectCalendarDayIndex(state) {
 
 /** Selects the statistics, which are computed once per change of sessions, day or calendar. */
 export function selectStatistics(state) {
-  return computeStatisticsOnce(
+  return computeStatisticsMemoized(
     state.sessions,
     selectTodayIndex(state),
     state.deviceSettings.firstWeekday,

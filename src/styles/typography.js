@@ -5,12 +5,12 @@ export const FONT_FAMILIES = {
   900: 'Nunito-Black',
 };
 
-/** `maxScale` limits Dynamic Type. A variant with `isNumeric` shows digits only. */
+/** `maxScale` limits Dynamic Type. A variant with `usesBrandFont` is Nunito in every language. */
 export const TEXT_VARIANTS = {
-  countdown: { fontSize: 84, weight: 900, maxScale: 1, isNumeric: true },
-  display: { fontSize: 52, weight: 900, maxScale: 1.1, isNumeric: true },
+  countdown: { fontSize: 84, weight: 900, maxScale: 1, usesBrandFont: true },
+  display: { fontSize: 52, weight: 900, maxScale: 1.1, usesBrandFont: true },
   title: { fontSize: 28, weight: 900, maxScale: 1.3 },
-  figure: { fontSize: 24, weight: 900, maxScale: 1.3, isNumeric: true },
+  figure: { fontSize: 24, weight: 900, maxScale: 1.3, usesBrandFont: true },
   heading: { fontSize: 18, weight: 800, maxScale: 1.6 },
   body: { fontSize: 16, weight: 600, maxScale: 1.8 },
   secondary: { fontSize: 14, weight: 600, maxScale: 1.8 },
@@ -28,13 +28,13 @@ const DIGIT_MARGIN_RATIO = -0.08;
 const SYSTEM_FONT_LANGUAGES = ['zh', 'hi'];
 
 export function getTextStyle({ variant, size, isBold, language }) {
-  const { weight, isNumeric } = TEXT_VARIANTS[variant];
+  const { weight, usesBrandFont } = TEXT_VARIANTS[variant];
   const fontSize = size ?? TEXT_VARIANTS[variant].fontSize;
   const fontWeight = isBold ? Math.max(weight, 800) : weight;
   const fontFamily = FONT_FAMILIES[fontWeight];
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
 
-  if (isNumeric)
+  if (usesBrandFont)
     return {
       fontSize,
       fontFamily,

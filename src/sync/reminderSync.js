@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 
 import { startReconciler } from './startReconciler';
 import { REMINDER_KINDS } from '../domain/reminders';
-import { selectReminderSchedule } from '../store/careSelectors';
+import { selectReminderSchedule } from '../store/reminderSelectors';
 import { selectHasUnreadData, selectLanguage } from '../store/selectors';
 
 function createNotification({ id, messageId, routeName, timestampMs, repeatsDaily }, t) {

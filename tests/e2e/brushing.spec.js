@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 
-test('a whole session with floss is still there after a reload', async ({
+test('a whole session with floss persists after a reload', async ({
   page,
   openScenario,
   pressControl,

@@ -17,6 +17,7 @@ async function openNightOwl() {
 test('acceptance: Floss streak shows 7 and unlocks its badge after seven manual floss days', async () => {
   await renderApp(createProState(new Date()));
 
+  // The 21st joins the run to today, so adding it last leaves all celebrations until the end.
   for (const day of [16, 17, 18, 19, 20, 22, 21])
     await addPastSession(`2027-01-${day}T08:00`, { flossed: true });
 

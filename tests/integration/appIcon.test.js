@@ -75,12 +75,19 @@ describe('with Pro', () => {
   });
 });
 
-test('losing Pro restores the default icon and keeps the choice', async () => {
+test('losing Pro restores the default icon', async () => {
   const services = await renderProApp({ iconId: 'mint' });
 
   await returnToForeground(services, AFTER_PRO_EXPIRY);
 
   expect(services.appIcon.state).toMatchObject({ iconId: 'honey', alertCount: 2 });
+});
+
+test('losing Pro keeps the stored choice of icon', async () => {
+  const services = await renderProApp({ iconId: 'mint' });
+
+  await returnToForeground(services, AFTER_PRO_EXPIRY);
+
   expect(readStored(services, 'preferences').iconId).toBe('mint');
 });
 

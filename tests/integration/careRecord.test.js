@@ -29,7 +29,7 @@ function typeNote(note) {
   fireEvent.changeText(queryNoteField(), note);
 }
 
-test('acceptance: Replacement reminder', async () => {
+test('acceptance: Replacement reminder for a brush started 89 days ago is tomorrow at 10:00', async () => {
   const services = await openForm('Started, Jan 22, 2027', [buildBrushRecord('2027-01-22')]);
   await pressButton('Date, Jan 22, 2027');
   await setPickerValue('date', '2026-10-25T12:00');

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { buildAchievement } from '../utils/achievements';
 import { setClock } from '../utils/clock';
 import { addPastSession } from '../utils/history';
-import { advanceSeconds, doubleTapButton, pressButton, toggleSwitch } from '../utils/interactions';
+import { advanceSeconds, pressButton, toggleSwitch } from '../utils/interactions';
 import { relaunchApp, renderApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
 import { completeSession, startBrushing } from '../utils/timer';
@@ -25,7 +25,8 @@ describe('a queue of unlocks', () => {
   test('advances by one on a double tap', async () => {
     await openQueue();
 
-    await doubleTapButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('heading', { name: 'Night Owl' })).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ function listDailyReminderTimes(services) {
     .sort();
 }
 
-test('acceptance: Onboarding plan', async () => {
+test('acceptance: Onboarding plan for braces has 150 s and reminders at 07:30 and 21:30', async () => {
   const services = await openOnboardingStep('AgeStep');
   await pressControl('radio', /^Adult/);
   await continueToStep('MouthStep');

@@ -34,12 +34,19 @@ function openWithPermission(permission) {
 }
 
 describe('settings', () => {
-  test('enabling a reminder schedules it and shows its next time', async () => {
+  test('enabling a reminder schedules it', async () => {
     const services = await openReminders();
 
     await toggleSwitch('Evening');
 
     expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
+  });
+
+  test('an enabled reminder shows its next time', async () => {
+    await openReminders();
+
+    await toggleSwitch('Evening');
+
     expect(screen.getByText('Next: today at 9:30 PM')).toBeOnTheScreen();
   });
 
@@ -51,13 +58,21 @@ describe('settings', () => {
     expect(listPendingTriggers(services)).toEqual(['daily 07:30']);
   });
 
-  test('a reminder outside the plan is scheduled without adding a dot', async () => {
+  test('a reminder outside the plan is scheduled', async () => {
     const services = await openReminders();
 
     await toggleSwitch('Afternoon');
     await pressButton('Back');
 
     expect(listPendingTriggers(services)).toEqual(['daily 13:00']);
+  });
+
+  test('a reminder outside the plan adds no dot', async () => {
+    await openReminders();
+
+    await toggleSwitch('Afternoon');
+    await pressButton('Back');
+
     expect(screen.queryByText('Afternoon')).toBeNull();
   });
 
@@ -99,7 +114,7 @@ describe('settings', () => {
 });
 
 describe('permission', () => {
-  test('acceptance: Notifications denied', async () => {
+  test('acceptance: Notifications denied shows the message and schedules nothing', async () => {
     const services = await openReminders({ fakeNotifier: { permission: 'denied' } });
 
     await toggleSwitch('Evening');

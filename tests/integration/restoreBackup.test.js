@@ -187,7 +187,7 @@ describe('from the welcome screen', () => {
     return services;
   }
 
-  test('a restore opens Home with the streak, and celebrates nothing again', async () => {
+  test('a restore opens Home with the streak', async () => {
     const history = buildDailySessions('2027-01-21', 10);
     const { achievements } = createUserScenario(history, new Date());
 
@@ -195,6 +195,15 @@ describe('from the welcome screen', () => {
     await advanceSeconds(2);
 
     expect(screen.getByLabelText('10 day streak')).toBeOnTheScreen();
+  });
+
+  test('a restore celebrates no badge again', async () => {
+    const history = buildDailySessions('2027-01-21', 10);
+    const { achievements } = createUserScenario(history, new Date());
+
+    await restoreOnFreshInstall({ sessions: history, achievements });
+    await advanceSeconds(2);
+
     expect(screen.getByRole('button', { name: 'Achievements' })).toBeOnTheScreen();
   });
 

@@ -84,12 +84,19 @@ describe('pacing', () => {
 });
 
 describe('sound', () => {
-  test('choosing a sound plays and stores it', async () => {
+  test('choosing a sound plays it', async () => {
     const services = await openSettingsPage('Sound, Chime');
 
     await pressControl('radio', /^Marimba/);
 
     expect(services.timerAudio.state.cues).toEqual([{ soundId: 'marimba', cueName: 'area' }]);
+  });
+
+  test('choosing a sound stores it', async () => {
+    const services = await openSettingsPage('Sound, Chime');
+
+    await pressControl('radio', /^Marimba/);
+
     expect(readStored(services, 'preferences').soundId).toBe('marimba');
   });
 

@@ -8,35 +8,35 @@ const COLLECTIONS = {
   unlocked: ['free', { achievements: BADGES.map(({ id }) => buildAchievement(id)) }],
 };
 
-async function openBadge(app, badgeId) {
-  await app.openScenario('free');
-  await app.tapTab('Achievements');
-  await app.tapButton(`achievements.names.${badgeId}`);
+async function openBadge(fixtures, badgeId) {
+  await fixtures.openScenario('free');
+  await fixtures.tapTab('Achievements');
+  await fixtures.tapButton(`achievements.names.${badgeId}`);
 }
 
 for (const [name, scenarioArguments] of Object.entries(COLLECTIONS)) {
   for (const [position, offset] of Object.entries({ top: 0, bottom: 1000 })) {
-    defineScreenshot(`achievements-${name}-${position}`, async (app) => {
-      await app.openScenario(...scenarioArguments);
-      await app.tapTab('Achievements');
-      await app.scrollBy(offset);
+    defineScreenshot(`achievements-${name}-${position}`, async (fixtures) => {
+      await fixtures.openScenario(...scenarioArguments);
+      await fixtures.tapTab('Achievements');
+      await fixtures.scrollBy(offset);
     });
   }
 }
 
-defineScreenshot('badge-locked', (app) => openBadge(app, 'streak100'));
-defineScreenshot('badge-unlocked', (app) => openBadge(app, 'floss30'));
+defineScreenshot('badge-locked', (fixtures) => openBadge(fixtures, 'streak100'));
+defineScreenshot('badge-unlocked', (fixtures) => openBadge(fixtures, 'floss30'));
 
-defineScreenshot('badge-share', async (app) => {
-  await openBadge(app, 'sessions100');
-  await app.tapButton('common.share');
-  await app.page.getByRole('dialog').waitFor();
+defineScreenshot('badge-share', async (fixtures) => {
+  await openBadge(fixtures, 'sessions100');
+  await fixtures.tapButton('common.share');
+  await fixtures.page.getByRole('dialog').waitFor();
 });
 
-defineScreenshot('badge-share-failed', async (app) => {
-  await openBadge(app, 'earlyBird');
-  await app.page.evaluate(() => (window.services.imageSharing.state.shouldFail = true));
-  await app.tapButton('common.share');
+defineScreenshot('badge-share-failed', async (fixtures) => {
+  await openBadge(fixtures, 'earlyBird');
+  await fixtures.page.evaluate(() => (window.services.imageSharing.state.shouldFail = true));
+  await fixtures.tapButton('common.share');
 });
 
 defineScreenshot('celebration-queue', async ({ openScenario, page }) => {
@@ -47,9 +47,9 @@ defineScreenshot('celebration-queue', async ({ openScenario, page }) => {
   await page.getByText(t('achievements.skipAll')).waitFor();
 });
 
-defineScreenshot('celebration-milestone', async (app) => {
-  await app.openScenario('two-day-streak');
-  await app.tapButton('common.startBrushing');
-  await app.page.clock.fastForward('03:00');
-  await app.tapButton('achievements.milestoneReached');
+defineScreenshot('celebration-milestone', async (fixtures) => {
+  await fixtures.openScenario('two-day-streak');
+  await fixtures.tapButton('common.startBrushing');
+  await fixtures.page.clock.fastForward('03:00');
+  await fixtures.tapButton('achievements.milestoneReached');
 });

@@ -2,7 +2,7 @@ import { defineScreenshot } from './defineScreenshot';
 
 async function openIconPage({ openScenario, tapButton }, scenarioName, iconId) {
   await openScenario(scenarioName, { preferences: { onboarded: true, iconId } });
-  await tapButton('home.openSettings');
+  await tapButton('settings.title');
   await tapButton('appIcon.title');
 }
 

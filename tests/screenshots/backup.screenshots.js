@@ -13,12 +13,11 @@ function buildScenarioBackupText(scenarioName, changes) {
 
 async function openBackups({ openScenario, tapButton }, scenarioName = 'free') {
   await openScenario(scenarioName);
-  await tapButton('home.openSettings');
+  await tapButton('settings.title');
   await tapButton('backups.title');
 }
 
 async function chooseFile({ page, tapButton }, text) {
-  await tapButton('restoreBackup.title');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tapButton('restoreBackup.chooseFile'),
@@ -32,17 +31,19 @@ async function chooseFile({ page, tapButton }, text) {
 
 async function chooseFileOnFreshInstall(fixtures, text) {
   await fixtures.openScenario('fresh-install');
+  await fixtures.tapButton('welcome.restore');
   await chooseFile(fixtures, text);
 }
 
 async function previewMerge(fixtures) {
   await openBackups(fixtures);
+  await fixtures.tapButton('restoreBackup.title');
   await chooseFile(fixtures, buildScenarioBackupText('streak-at-risk'));
 }
 
 async function openDeleteConfirmation({ openScenario, tapButton }) {
   await openScenario('free');
-  await tapButton('home.openSettings');
+  await tapButton('settings.title');
   await tapButton('deleteAllData.title');
 }
 
@@ -68,7 +69,7 @@ defineScreenshot('backups-exporting', async (fixtures) => {
 
 defineScreenshot('restore', async ({ openScenario, tapButton }) => {
   await openScenario('fresh-install');
-  await tapButton('restoreBackup.title');
+  await tapButton('welcome.restore');
 });
 
 defineScreenshot('restore-preview', (fixtures) =>

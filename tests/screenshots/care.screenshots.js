@@ -22,50 +22,52 @@ async function openCare({ openScenario, tapTab }, overrides) {
 
 async function openReminders({ openScenario, tapButton }, overrides) {
   await openScenario('free', overrides);
-  await tapButton('home.openReminders');
+  await tapButton('reminders.title');
 }
 
-defineScreenshot('care', (app) => openCare(app, { careRecords: SOON_RECORDS }));
-defineScreenshot('care-overdue', (app) => openCare(app, { careRecords: OVERDUE_RECORDS }));
-defineScreenshot('care-no-dates', (app) =>
-  openCare(app, { careRecords: [], fakeNotifier: { permission: 'denied' } }),
+defineScreenshot('care', (fixtures) => openCare(fixtures, { careRecords: SOON_RECORDS }));
+defineScreenshot('care-overdue', (fixtures) =>
+  openCare(fixtures, { careRecords: OVERDUE_RECORDS }),
+);
+defineScreenshot('care-no-dates', (fixtures) =>
+  openCare(fixtures, { careRecords: [], fakeNotifier: { permission: 'denied' } }),
 );
 
-defineScreenshot('care-replaced', async (app) => {
-  await openCare(app);
-  await app.tapButton('care.replacedToday');
+defineScreenshot('care-replaced', async (fixtures) => {
+  await openCare(fixtures);
+  await fixtures.tapButton('care.replacedToday');
 });
 
-defineScreenshot('care-records', async (app) => {
-  await openCare(app, { careRecords: MANY_RECORDS });
-  await app.scrollBy(1000);
+defineScreenshot('care-records', async (fixtures) => {
+  await openCare(fixtures, { careRecords: MANY_RECORDS });
+  await fixtures.scrollBy(1000);
 });
 
-defineScreenshot('care-log-visit', async (app) => {
-  await openCare(app);
-  await app.tapButton('care.dentist_visit.add');
+defineScreenshot('care-log-visit', async (fixtures) => {
+  await openCare(fixtures);
+  await fixtures.tapButton('care.dentist_visit.add');
 });
 
-defineScreenshot('care-older-date', async (app) => {
-  await openCare(app, { careRecords: [buildBrushRecord('2027-01-22')] });
-  await app.tapButton('care.replacedEarlier');
+defineScreenshot('care-older-date', async (fixtures) => {
+  await openCare(fixtures, { careRecords: [buildBrushRecord('2027-01-22')] });
+  await fixtures.tapButton('care.replacedEarlier');
 });
 
-defineScreenshot('care-duplicate-date', async (app) => {
-  await openCare(app, { careRecords: [buildVisitRecord('2027-01-22')] });
-  await app.tapButton('care.dentist_visit.add');
+defineScreenshot('care-duplicate-date', async (fixtures) => {
+  await openCare(fixtures, { careRecords: [buildVisitRecord('2027-01-22')] });
+  await fixtures.tapButton('care.dentist_visit.add');
 });
 
-defineScreenshot('care-edit-record', async (app) => {
-  await openCare(app, { careRecords: MANY_RECORDS });
-  await app.tapButton('care.dentist_visit.lastDate');
+defineScreenshot('care-edit-record', async (fixtures) => {
+  await openCare(fixtures, { careRecords: MANY_RECORDS });
+  await fixtures.tapButton('care.dentist_visit.lastDate');
 });
 
-defineScreenshot('care-discard-question', async (app) => {
-  await openCare(app);
-  await app.tapButton('care.dentist_visit.add');
-  await app.page.getByLabel(t('care.form.note')).fill('No cavities');
-  await app.tapButton('common.close');
+defineScreenshot('care-discard-question', async (fixtures) => {
+  await openCare(fixtures);
+  await fixtures.tapButton('care.dentist_visit.add');
+  await fixtures.page.getByLabel(t('care.form.note')).fill('No cavities');
+  await fixtures.tapButton('common.close');
 });
 
 defineScreenshot('care-home-notice', ({ openScenario }) =>
@@ -74,21 +76,23 @@ defineScreenshot('care-home-notice', ({ openScenario }) =>
   }),
 );
 
-defineScreenshot('reminders', (app) => openReminders(app));
-defineScreenshot('reminders-off', (app) => openReminders(app, { reminders: buildReminders([]) }));
-defineScreenshot('reminders-denied', (app) =>
-  openReminders(app, { fakeNotifier: { permission: 'denied' } }),
+defineScreenshot('reminders', (fixtures) => openReminders(fixtures));
+defineScreenshot('reminders-off', (fixtures) =>
+  openReminders(fixtures, { reminders: buildReminders([]) }),
 );
-defineScreenshot('reminders-undetermined', (app) =>
-  openReminders(app, { fakeNotifier: { permission: 'undetermined' } }),
+defineScreenshot('reminders-denied', (fixtures) =>
+  openReminders(fixtures, { fakeNotifier: { permission: 'denied' } }),
+);
+defineScreenshot('reminders-undetermined', (fixtures) =>
+  openReminders(fixtures, { fakeNotifier: { permission: 'undetermined' } }),
 );
 
-defineScreenshot('reminders-time-picker', async (app) => {
-  await openReminders(app);
-  await app.tapButton('reminders.timeLabel.morning', { time: '' });
+defineScreenshot('reminders-time-picker', async (fixtures) => {
+  await openReminders(fixtures);
+  await fixtures.tapButton('reminders.timeLabel.morning', { time: '' });
 });
 
-defineScreenshot('reminders-care', async (app) => {
-  await openReminders(app, { careRecords: [buildBrushRecord('2026-10-01')] });
-  await app.scrollBy(1000);
+defineScreenshot('reminders-care', async (fixtures) => {
+  await openReminders(fixtures, { careRecords: [buildBrushRecord('2026-10-01')] });
+  await fixtures.scrollBy(1000);
 });

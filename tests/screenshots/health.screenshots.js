@@ -2,43 +2,45 @@ import { defineScreenshot, t } from './defineScreenshot';
 
 async function openHealthSettings({ openScenario, tapButton, pressControl }, overrides) {
   await openScenario('pro', overrides);
-  await tapButton('home.openSettings');
+  await tapButton('settings.title');
   await pressControl('button', new RegExp(`^${t('health.title')}`));
 }
 
-async function enableSync(app, overrides) {
-  await openHealthSettings(app, overrides);
-  await app.pressControl('switch', t('health.sync.title'));
+async function enableSync(fixtures, overrides) {
+  await openHealthSettings(fixtures, overrides);
+  await fixtures.pressControl('switch', t('health.sync.title'));
 }
 
-async function startImport(app, fakeHealth) {
-  await enableSync(app, { fakeHealth });
-  await app.tapButton('health.import.start');
+async function startImport(fixtures, fakeHealth) {
+  await enableSync(fixtures, { fakeHealth });
+  await fixtures.tapButton('health.import.start');
 }
 
-defineScreenshot('health', (app) => openHealthSettings(app));
-defineScreenshot('health-denied', (app) =>
-  enableSync(app, { fakeHealth: { isWriteAllowed: false } }),
+defineScreenshot('health', (fixtures) => openHealthSettings(fixtures));
+defineScreenshot('health-denied', (fixtures) =>
+  enableSync(fixtures, { fakeHealth: { isWriteAllowed: false } }),
 );
-defineScreenshot('health-imported', (app) => startImport(app));
-defineScreenshot('health-import-empty', (app) => startImport(app, { isReadAllowed: false }));
-defineScreenshot('health-import-failed', (app) =>
-  startImport(app, { failingMethods: ['readBrushing'] }),
+defineScreenshot('health-imported', (fixtures) => startImport(fixtures));
+defineScreenshot('health-import-empty', (fixtures) =>
+  startImport(fixtures, { isReadAllowed: false }),
+);
+defineScreenshot('health-import-failed', (fixtures) =>
+  startImport(fixtures, { failingMethods: ['readBrushing'] }),
 );
 
-defineScreenshot('health-importing', async (app) => {
-  await startImport(app, { delaysMs: { readBrushing: 10_000 } });
-  await app.page.clock.fastForward(10_000);
+defineScreenshot('health-importing', async (fixtures) => {
+  await startImport(fixtures, { delaysMs: { readBrushing: 10_000 } });
+  await fixtures.page.clock.fastForward(10_000);
 });
 
-defineScreenshot('health-queued', (app) =>
-  enableSync(app, {
+defineScreenshot('health-queued', (fixtures) =>
+  enableSync(fixtures, {
     healthQueue: [{ id: 'deleted', startedAt: '2027-01-22T07:00:00Z', healthSampleId: null }],
     fakeHealth: { failingMethods: ['readBrushing'] },
   }),
 );
 
-defineScreenshot('health-locked', async (app) => {
-  await openHealthSettings(app);
-  await app.page.evaluate(() => window.services.billing.refundPurchase());
+defineScreenshot('health-locked', async (fixtures) => {
+  await openHealthSettings(fixtures);
+  await fixtures.page.evaluate(() => window.services.billing.refundPurchase());
 });

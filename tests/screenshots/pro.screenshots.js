@@ -5,37 +5,47 @@ const LONG_DELAY_MS = 60_000;
 
 async function openPaywall({ openScenario, tapButton }, fakeBilling) {
   await openScenario('free', { fakeBilling });
-  await tapButton('home.openSettings');
+  await tapButton('settings.title');
   await tapButton('pro.name');
 }
 
-async function startPurchase(app, fakeBilling) {
-  await openPaywall(app, fakeBilling);
-  await app.tapButton('pro.periods.yearly.subscribe', { price: '$14.99' });
+async function startPurchase(fixtures, fakeBilling) {
+  await openPaywall(fixtures, fakeBilling);
+  await fixtures.tapButton('pro.periods.yearly.subscribe', { price: '$14.99' });
 }
 
-function openSubscription(app, expiresAt) {
+function openSubscription(fixtures, expiresAt) {
   const subscription = { productId: PRODUCT_IDS.yearly, expiresAt };
-  return openPaywall(app, { subscription, isInGracePeriod: true });
+  return openPaywall(fixtures, { subscription, isInGracePeriod: true });
 }
 
-defineScreenshot('paywall', (app) => openPaywall(app));
-defineScreenshot('paywall-loading', (app) =>
-  openPaywall(app, { delaysMs: { getProducts: LONG_DELAY_MS } }),
+defineScreenshot('paywall', (fixtures) => openPaywall(fixtures));
+defineScreenshot('paywall-loading', (fixtures) =>
+  openPaywall(fixtures, { delaysMs: { getProducts: LONG_DELAY_MS } }),
 );
-defineScreenshot('paywall-unavailable', (app) => openPaywall(app, { products: [] }));
-defineScreenshot('paywall-purchasing', (app) =>
-  startPurchase(app, { delaysMs: { purchase: LONG_DELAY_MS } }),
+defineScreenshot('paywall-unavailable', (fixtures) => openPaywall(fixtures, { products: [] }));
+defineScreenshot('paywall-purchasing', (fixtures) =>
+  startPurchase(fixtures, { delaysMs: { purchase: LONG_DELAY_MS } }),
 );
-defineScreenshot('paywall-pending', (app) => startPurchase(app, { purchaseStatus: 'pending' }));
-defineScreenshot('paywall-cancelled', (app) => startPurchase(app, { purchaseStatus: 'cancelled' }));
-defineScreenshot('paywall-failed', (app) => startPurchase(app, { failingMethods: ['purchase'] }));
-defineScreenshot('paywall-subscribed', (app) => openSubscription(app, '2027-08-10T12:00:00Z'));
-defineScreenshot('paywall-renewal-due', (app) => openSubscription(app, '2027-01-10T12:00:00Z'));
+defineScreenshot('paywall-pending', (fixtures) =>
+  startPurchase(fixtures, { purchaseStatus: 'pending' }),
+);
+defineScreenshot('paywall-cancelled', (fixtures) =>
+  startPurchase(fixtures, { purchaseStatus: 'cancelled' }),
+);
+defineScreenshot('paywall-failed', (fixtures) =>
+  startPurchase(fixtures, { failingMethods: ['purchase'] }),
+);
+defineScreenshot('paywall-subscribed', (fixtures) =>
+  openSubscription(fixtures, '2027-08-10T12:00:00Z'),
+);
+defineScreenshot('paywall-renewal-due', (fixtures) =>
+  openSubscription(fixtures, '2027-01-10T12:00:00Z'),
+);
 
-defineScreenshot('paywall-nothing-to-restore', async (app) => {
-  await openPaywall(app);
-  await app.tapButton('pro.restore.title');
+defineScreenshot('paywall-nothing-to-restore', async (fixtures) => {
+  await openPaywall(fixtures);
+  await fixtures.tapButton('pro.restore.title');
 });
 
-defineScreenshot('paywall-purchased', (app) => startPurchase(app));
+defineScreenshot('paywall-purchased', (fixtures) => startPurchase(fixtures));

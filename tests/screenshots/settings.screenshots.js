@@ -5,7 +5,7 @@ const CUSTOM_PACING = { pacing: 'custom', areaWeights: [3, 4, 2, 3, 4, 2, 3, 4, 
 function defineListScreenshot(name, scrollDistance) {
   defineScreenshot(name, async ({ openScenario, tapButton, scrollBy }) => {
     await openScenario('free');
-    await tapButton('home.openSettings');
+    await tapButton('settings.title');
     await scrollBy(scrollDistance);
   });
 }
@@ -14,7 +14,7 @@ function defineListScreenshot(name, scrollDistance) {
 function definePageScreenshot(name, rowKey, { scenarioName = 'free', ...overrides } = {}) {
   defineScreenshot(`settings-${name}`, async ({ openScenario, tapButton }) => {
     await openScenario(scenarioName, overrides);
-    await tapButton('home.openSettings');
+    await tapButton('settings.title');
     await tapButton(rowKey);
   });
 }

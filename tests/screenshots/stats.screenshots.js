@@ -14,26 +14,28 @@ const SCROLL_OFFSETS = { top: 0, middle: 800, bottom: 3000 };
 
 for (const [historyName, scenarioArguments] of Object.entries(HISTORIES)) {
   for (const [position, offset] of Object.entries(SCROLL_OFFSETS)) {
-    defineScreenshot(`stats-${historyName}-${position}`, async (app) => {
-      await app.openScenario(...scenarioArguments);
-      await app.tapTab('Stats');
-      await app.scrollBy(offset);
+    defineScreenshot(`stats-${historyName}-${position}`, async (fixtures) => {
+      await fixtures.openScenario(...scenarioArguments);
+      await fixtures.tapTab('Stats');
+      await fixtures.scrollBy(offset);
     });
   }
 }
 
-defineScreenshot('stats-empty', async (app) => {
-  await app.openScenario('first-day');
-  await app.tapTab('Stats');
+defineScreenshot('stats-empty', async (fixtures) => {
+  await fixtures.openScenario('first-day');
+  await fixtures.tapTab('Stats');
 });
 
 for (const granularity of ['weekly', 'monthly']) {
-  defineScreenshot(`stats-${granularity}-detail`, async (app) => {
-    await app.openScenario('free', { pinnedStats: [] });
-    await app.tapTab('Stats');
-    await app.pressControl('radio', t(`stats.activity.${granularity}.name`));
-    await app.page.getByTestId('chart-plot').click({ force: true, position: { x: 240, y: 100 } });
-    await app.scrollBy(300);
+  defineScreenshot(`stats-${granularity}-detail`, async (fixtures) => {
+    await fixtures.openScenario('free', { pinnedStats: [] });
+    await fixtures.tapTab('Stats');
+    await fixtures.pressControl('radio', t(`stats.activity.${granularity}.name`));
+    await fixtures.page
+      .getByTestId('chart-plot')
+      .click({ force: true, position: { x: 240, y: 100 } });
+    await fixtures.scrollBy(300);
   });
 }
 

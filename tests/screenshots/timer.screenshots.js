@@ -12,31 +12,37 @@ async function brushFor(
   await page.clock.fastForward((seconds + 3) * 1000);
 }
 
-defineScreenshot('timer-lead-in', (app) => brushFor(-3, app));
-defineScreenshot('timer-outer', (app) => brushFor(31, app));
-defineScreenshot('timer-inner', (app) => brushFor(71, app));
-defineScreenshot('timer-upright', (app) => brushFor(13, app));
-defineScreenshot('timer-chewing', (app) => brushFor(111, app));
-defineScreenshot('timer-braces', (app) => brushFor(61, app, 'free', { plan: { braces: true } }));
-
-defineScreenshot('timer-interrupted', async (app) => {
-  await brushFor(82, app);
-  await app.page.evaluate(() => window.services.timerAudio.emitInterruption());
+defineScreenshot('timer-lead-in', async ({ openScenario, tapButton }) => {
+  await openScenario('free');
+  await tapButton('common.startBrushing');
 });
 
-defineScreenshot('timer-stop-question', async (app) => {
-  await brushFor(52, app);
-  await app.tapButton('timer.stop');
-});
-
-defineScreenshot('complete', (app) => brushFor(120, app));
-defineScreenshot('complete-milestone', (app) => brushFor(120, app, 'streak-at-risk'));
-defineScreenshot('complete-after-midnight', (app) =>
-  brushFor(120, app, 'free', { now: '2027-01-23T00:30' }),
+defineScreenshot('timer-outer', (fixtures) => brushFor(31, fixtures));
+defineScreenshot('timer-inner', (fixtures) => brushFor(71, fixtures));
+defineScreenshot('timer-upright', (fixtures) => brushFor(13, fixtures));
+defineScreenshot('timer-chewing', (fixtures) => brushFor(111, fixtures));
+defineScreenshot('timer-braces', (fixtures) =>
+  brushFor(61, fixtures, 'free', { plan: { braces: true } }),
 );
 
-defineScreenshot('complete-incomplete', async (app) => {
-  await brushFor(52, app);
-  await app.tapButton('timer.stop');
-  await app.tapButton('timer.stopQuestion.save');
+defineScreenshot('timer-interrupted', async (fixtures) => {
+  await brushFor(82, fixtures);
+  await fixtures.page.evaluate(() => window.services.timerAudio.emitInterruption());
+});
+
+defineScreenshot('timer-stop-question', async (fixtures) => {
+  await brushFor(52, fixtures);
+  await fixtures.tapButton('timer.stop');
+});
+
+defineScreenshot('complete', (fixtures) => brushFor(120, fixtures));
+defineScreenshot('complete-milestone', (fixtures) => brushFor(120, fixtures, 'streak-at-risk'));
+defineScreenshot('complete-after-midnight', (fixtures) =>
+  brushFor(120, fixtures, 'free', { now: '2027-01-23T00:30' }),
+);
+
+defineScreenshot('complete-incomplete', async (fixtures) => {
+  await brushFor(52, fixtures);
+  await fixtures.tapButton('timer.stop');
+  await fixtures.tapButton('timer.stopQuestion.save');
 });

@@ -11,8 +11,8 @@ const WIDGET_STATES = {
 for (const [name, [scenarioName, overrides]] of Object.entries(WIDGET_STATES)) {
   const openPage = async ({ openScenario, tapButton }) => {
     await openScenario(scenarioName, overrides);
-    await tapButton('home.openSettings');
-    await tapButton('settings.widgets');
+    await tapButton('settings.title');
+    await tapButton('widgets.title');
   };
 
   defineScreenshot(name, openPage);

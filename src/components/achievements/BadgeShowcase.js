@@ -10,12 +10,12 @@ import { FadeIn } from '../common/FadeIn';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 
-const SCREEN_HEIGHT_SHARE = 0.32;
+const SCREEN_HEIGHT_RATIO = 0.32;
 const SPRING = { damping: 11, stiffness: 130, mass: 1 };
 
 /** A large badge that springs in above its texts. `artwork` holds Badge props, and `pill` Pill props. */
 export function BadgeShowcase({ artwork, pill, title, description, children }) {
-  const size = useSafeAreaFrame().height * SCREEN_HEIGHT_SHARE;
+  const size = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
   const entrance = useSharedValue(artwork.isLocked ? 1 : 0);
   useEffect(() => entrance.set(withSpring(1, SPRING)), [entrance]);
   const entranceStyle = useAnimatedStyle(() => ({

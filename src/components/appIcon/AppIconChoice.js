@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppIconImage } from './AppIconImage';
@@ -7,13 +6,11 @@ import { isItemLocked } from '../../domain/entitlement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { selectIconId, selectIsPro } from '../../store/selectors';
 import { ChoiceRow } from '../common/ChoiceRow';
-import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
+import { LockedRow } from '../pro/LockedRow';
 
 /** The row that selects `iconId`, or opens the Paywall while that icon is locked. */
 export function AppIconChoice({ iconId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { updatePreferences } = useActions();
   const playPulse = useHaptics();
   const isPro = useAppStore(selectIsPro);
@@ -27,16 +24,7 @@ export function AppIconChoice({ iconId }) {
   }
 
   if (isItemLocked('icon', iconId, isPro)) {
-    return (
-      <ListRow
-        leading={image}
-        title={name}
-        label={t('appIcon.locked', { name })}
-        accessory={<Pill icon="lock-closed" label={t('common.pro')} />}
-        hasChevron={false}
-        onPress={() => navigation.navigate('Paywall')}
-      />
-    );
+    return <LockedRow leading={image} title={name} />;
   }
   return (
     <ChoiceRow

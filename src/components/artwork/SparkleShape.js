@@ -1,12 +1,8 @@
 import { Path } from 'react-native-svg';
 
+import { SPARKLE_PATH } from './paths';
+
 /** A four-pointed star for use inside an Svg, 20 units wide at `scale` 1. */
 export function SparkleShape({ x, y, scale = 1, color = '#F7A822' }) {
-  return (
-    <Path
-      transform={`translate(${x} ${y}) scale(${scale})`}
-      d="M0-10C1-3 3-1 10 0 3 1 1 3 0 10-1 3-3 1-10 0-3-1-1-3 0-10Z"
-      fill={color}
-    />
-  );
+  return <Path transform={`translate(${x} ${y}) scale(${scale})`} d={SPARKLE_PATH} fill={color} />;
 }

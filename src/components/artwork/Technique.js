@@ -15,12 +15,12 @@ const SCENE_OFFSETS = { outer: -7, inner: 7, chewing: 0, upright: 7 };
 
 /** One tooth of `jaw` in cross-section, with the brush at the angle for `face`. */
 export const Technique = memo(function Technique({ size, jaw, face, isUpright, hasBraces }) {
-  const grip = isUpright ? 'upright' : face;
+  const orientation = isUpright ? 'upright' : face;
   const jawTransform = jaw === 'lower' ? 'translate(0 72) scale(1 -1)' : '';
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 72 72">
       <Rect width={72} height={72} fill="#FFF1DC" />
-      <G transform={`${jawTransform} translate(${SCENE_OFFSETS[grip]} -3)`.trim()}>
+      <G transform={`${jawTransform} translate(${SCENE_OFFSETS[orientation]} -3)`.trim()}>
         <Path
           d="M22 14C16 30 18 52 28 53c5 0 5-3 8-3s3 3 8 3c10-1 12-23 6-39Z"
           fill="#FFFFFF"
@@ -35,7 +35,7 @@ export const Technique = memo(function Technique({ size, jaw, face, isUpright, h
             <Circle cx={36} cy={36} r={2} fill="#8E9AA6" />
           </>
         )}
-        <G transform={`${BRUSH_TRANSFORMS[grip]} scale(0.6 0.8)`}>
+        <G transform={`${BRUSH_TRANSFORMS[orientation]} scale(0.6 0.8)`}>
           <BristlesShape />
           <Rect
             x={isUpright ? -81 : -21}

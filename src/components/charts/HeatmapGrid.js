@@ -1,19 +1,12 @@
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
+import { listWeekStartIndexes } from '../../domain/activity';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
 
 // In units of the cell pitch. A square with a round-joined stroke is a rounded square.
 const SQUARE_SIZE = 0.4;
 const STROKE_WIDTH = 0.42;
-
-/** Returns the first day of each of the last `weekCount` weeks. */
-export function listWeekStartIndexes({ currentWeek }, weekCount) {
-  return Array.from(
-    { length: weekCount },
-    (_, weekIndex) => currentWeek.firstDayIndex - (weekCount - 1 - weekIndex) * DAYS_PER_WEEK,
-  );
-}
 
 /** A column per week and a cell per day up to today, `cellPitch` points apart, shaded by sessions. */
 export function HeatmapGrid({ statistics, weekCount, cellPitch }) {

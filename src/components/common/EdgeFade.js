@@ -8,10 +8,10 @@ const ZERO_ALPHA = '00';
 
 /** Fades scrolling content into the background at the 'top' or 'bottom' `edge` of its parent. */
 export function EdgeFade({ edge }) {
-  const { background, backgroundTop } = useTheme().colors;
+  const { background, backgroundNumberp } = useTheme().colors;
   return edge === 'top' ? (
     <LinearGradient
-      colors={[backgroundTop, backgroundTop + ZERO_ALPHA]}
+      colors={[backgroundNumberp, backgroundNumberp + ZERO_ALPHA]}
       style={[styles.fade, styles.top]}
     />
   ) : (

@@ -3,15 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { spacing } from '../../styles/layout';
 
-export function SectionTitle({ style, children }) {
+export function SectionTitle({ children }) {
   return (
-    <Text
-      role="heading"
-      variant="secondary"
-      color="secondaryText"
-      isBold
-      style={[styles.title, style]}
-    >
+    <Text role="heading" variant="secondary" color="secondaryText" isBold style={styles.title}>
       {children}
     </Text>
   );

@@ -44,7 +44,7 @@ export function CalendarDay({ date, marking, onPress }) {
         </Text>
         {completedCount > 0 && (
           <Text variant="caption" color={textColor} style={styles.count}>
-            {t('history.dayCount', { sessionCount: completedCount })}
+            {t('history.sessionCount', { sessionCount: completedCount })}
           </Text>
         )}
         {isFlossed && (

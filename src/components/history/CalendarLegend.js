@@ -23,7 +23,7 @@ export function CalendarLegend() {
     <View aria-hidden style={styles.legend}>
       <LegendItem label={t('history.sessions')}>
         <Text variant="caption" isBold>
-          {t('history.dayCount', { sessionCount: 2 })}
+          {t('history.sessionCount', { sessionCount: 2 })}
         </Text>
       </LegendItem>
       <LegendItem label={t('history.flossed')}>

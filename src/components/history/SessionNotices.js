@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
-import { getCompletionThresholdSec } from '../../domain/sessions';
 import { Notice } from '../common/Notice';
 
 export function IncompleteNotice({ targetSec }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const threshold = formatDuration(getCompletionThresholdSec(targetSec));
+  const { formatCompletionThreshold } = useFormatters();
+  const threshold = formatCompletionThreshold(targetSec);
   return <Notice message={t('history.incompleteNotice', { threshold })} />;
 }
 

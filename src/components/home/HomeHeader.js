@@ -14,12 +14,12 @@ export function HomeHeader() {
       <Wordmark style={styles.wordmark} />
       <IconButton
         icon="notifications-outline"
-        label={t('home.openReminders')}
+        label={t('reminders.title')}
         onPress={() => navigation.navigate('Reminders')}
       />
       <IconButton
         icon="settings-outline"
-        label={t('home.openSettings')}
+        label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />
     </View>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLanguage } from '../../context/LocaleContext';
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { MIN_TOUCH_SIZE, shapes, spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { NATIVE_LANGUAGE_NAMES } from '../settings/LanguageName';
 
 export function LanguageButton() {
   const { t } = useTranslation();

@@ -42,7 +42,6 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
 }
 
 const styles = StyleSheet.create({
-  // Every step has its button in the same position, so a double tap would otherwise skip a step.
   titles: { gap: spacing.xs, marginTop: spacing.xs },
   title: { paddingHorizontal: spacing.xs },
 });

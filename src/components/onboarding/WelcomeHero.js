@@ -6,12 +6,12 @@ import { Mascot } from '../artwork/Mascot';
 import { Rays } from '../artwork/Rays';
 import { Text } from '../common/Text';
 
-const SCREEN_HEIGHT_SHARE = 0.215;
+const SCREEN_HEIGHT_RATIO = 0.215;
 const RAYS_SIZE_RATIO = 1.9;
 
 export function WelcomeHero() {
   const { t } = useTranslation();
-  const mascotSize = useSafeAreaFrame().height * SCREEN_HEIGHT_SHARE;
+  const mascotSize = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
 
   return (
     <>

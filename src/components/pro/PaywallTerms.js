@@ -41,7 +41,7 @@ export function PaywallTerms({ isRestoreDisabled, onRestore }) {
           label={t('pro.terms')}
           onPress={() => device.openUrl(STANDARD_EULA_URL)}
         />
-        <TextLink label={t('pro.privacy')} onPress={() => navigation.navigate('Privacy')} />
+        <TextLink label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
       </View>
     </View>
   );

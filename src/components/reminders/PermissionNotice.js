@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActions, useAppStore, useServices } from '../../context/RuntimeContext';
-import { selectPermissionProblem } from '../../store/careSelectors';
+import { selectPermissionProblem } from '../../store/reminderSelectors';
 import { Notice } from '../common/Notice';
 
 /** Says why reminders cannot be delivered, and offers the step that fixes it. */

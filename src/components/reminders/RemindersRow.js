@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../context/RuntimeContext';
 import { countEnabledReminders } from '../../domain/reminders';
-import { selectPermissionProblem } from '../../store/careSelectors';
+import { selectPermissionProblem } from '../../store/reminderSelectors';
 import { ListRow } from '../common/ListRow';
 
 /** A ListRow that summarizes the reminders and opens them. */

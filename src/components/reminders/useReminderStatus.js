@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
-import { selectReminderSchedule } from '../../store/careSelectors';
+import { selectReminderSchedule } from '../../store/reminderSelectors';
 import { selectCalendarDayIndex } from '../../store/selectors';
 
 /** Returns the text that says when the reminder of `kind` fires next, or why it does not. */

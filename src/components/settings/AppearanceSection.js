@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NATIVE_LANGUAGE_NAMES } from './LanguageName';
 import { useLanguage } from '../../context/LocaleContext';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { THEMES } from '../../domain/preferences';
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { spacing } from '../../styles/layout';
 import { AppIconRow } from '../appIcon/AppIconRow';
 import { ListGroup } from '../common/ListGroup';
@@ -38,7 +38,7 @@ export function AppearanceSection() {
       />
       <ListRow
         icon="grid"
-        title={t('settings.widgets')}
+        title={t('widgets.title')}
         onPress={() => navigation.navigate('Widgets')}
       />
     </ListGroup>

@@ -1,17 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { getTextStyle } from '../../styles/typography';
 import { Text } from '../common/Text';
-
-/** Each language's name for itself, which is never translated. */
-export const NATIVE_LANGUAGE_NAMES = {
-  en: 'English',
-  de: 'Deutsch',
-  fr: 'Français',
-  es: 'Español',
-  zh: '简体中文',
-  hi: 'हिन्दी',
-};
 
 /** The native name of `language`, in a font that has its glyphs whatever the app's language. */
 export function LanguageName({ language }) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,11 @@ import { selectIsPro, selectSoundId } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
+import { LockedRow } from '../pro/LockedRow';
 
 /** A preview button beside the choice of one sound. A locked sound leads to the Paywall. */
 export function SoundRow({ soundId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { timerAudio } = useServices();
   const { updatePreferences } = useActions();
   const isLocked = isItemLocked('sound', soundId, useAppStore(selectIsPro));
@@ -44,14 +41,7 @@ export function SoundRow({ soundId }) {
       />
       <View style={styles.choice}>
         {isLocked ? (
-          <ListRow
-            title={name}
-            subtitle={description}
-            label={t('sounds.locked', { name })}
-            accessory={<Pill icon="lock-closed" label={t('common.pro')} />}
-            hasChevron={false}
-            onPress={() => navigation.navigate('Paywall')}
-          />
+          <LockedRow title={name} subtitle={description} />
         ) : (
           <ChoiceRow
             title={name}

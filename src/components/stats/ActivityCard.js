@@ -55,7 +55,7 @@ export function ActivityCard({ statistics }) {
         value={granularity}
         onChange={(value) => showPage({ granularity: value, pageIndex: 0 })}
       />
-      <ActivityTotals page={page} granularity={granularity} isRunning={pageIndex === 0} />
+      <ActivityTotals page={page} granularity={granularity} isCurrentPeriod={pageIndex === 0} />
       <PageSwipe testID="activity-swipe" {...paging}>
         <ActivityBars
           bars={page.bars}

@@ -14,7 +14,7 @@ function getChangeAppearance(change) {
 }
 
 /** The total, average and change of an activity `page`. */
-export function ActivityTotals({ page: { total, average, change }, granularity, isRunning }) {
+export function ActivityTotals({ page: { total, average, change }, granularity, isCurrentPeriod }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { direction, icon, tone } = getChangeAppearance(change);
@@ -36,7 +36,7 @@ export function ActivityTotals({ page: { total, average, change }, granularity, 
           />
           <Text variant="caption" color="secondaryText" style={styles.baseline}>
             {t(
-              isRunning
+              isCurrentPeriod
                 ? 'stats.activity.change.runningBaseline'
                 : 'stats.activity.change.baseline',
             )}

@@ -8,6 +8,7 @@ import { listActivityBars } from '../../domain/activity';
 import { DAYS_PER_WEEK } from '../../domain/days';
 import { ChartFigure } from '../charts/ChartFigure';
 import { TrendChart } from '../charts/TrendChart';
+import { CountFigure } from '../common/CountFigure';
 import { Figure } from '../common/Figure';
 
 export function FlossingCard({ statistics }) {
@@ -20,10 +21,7 @@ export function FlossingCard({ statistics }) {
   return (
     <StatCard statId="flossing">
       <View style={styles.figures}>
-        <Figure
-          value={formatNumber(currentFlossStreak)}
-          caption={t('stats.flossing.currentStreak', { count: currentFlossStreak })}
-        />
+        <CountFigure count={currentFlossStreak} unitKey="stats.flossing.currentStreak" />
         <Figure
           value={formatNumber(longestFlossStreak)}
           caption={t('stats.flossing.longestStreak')}

@@ -6,10 +6,10 @@ import { StatCard } from './StatCard';
 import { useFormatters } from '../../context/LocaleContext';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useTheme } from '../../context/ThemeContext';
-import { summarizePastYear } from '../../domain/activity';
+import { listWeekStartIndexes, summarizePastYear } from '../../domain/activity';
 import { DAYS_PER_WEEK, getMonthStartIndex, listRecentDayIndexes } from '../../domain/days';
 import { spacing } from '../../styles/layout';
-import { HeatmapGrid, listWeekStartIndexes } from '../charts/HeatmapGrid';
+import { HeatmapGrid } from '../charts/HeatmapGrid';
 import { Text } from '../common/Text';
 
 const WEEK_COUNT = 53;

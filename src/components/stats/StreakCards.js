@@ -16,6 +16,7 @@ function StreakCard({ statId, symbol, run, todayIndex }) {
     <StatCard statId={statId} isHalfWidth>
       <Quantity
         leading={symbol}
+        label={t('common.dayCount', { count: run.dayCount })}
         value={formatNumber(run.dayCount)}
         unit={t('stats.daysUnit', { count: run.dayCount })}
       />

@@ -5,12 +5,12 @@ import { Mascot } from '../artwork/Mascot';
 import { MOUTH_HEIGHT } from '../artwork/mouth/arch';
 import { Mouth } from '../artwork/mouth/Mouth';
 
-const SCREEN_HEIGHT_SHARE = 0.33;
+const SCREEN_HEIGHT_RATIO = 0.33;
 const MASCOT_SIZE = 120;
 
 /** The mouth as brushed, around the mascot. */
 export function BrushedMouth({ doneAreaIndexes, mood }) {
-  const scale = (useSafeAreaFrame().height * SCREEN_HEIGHT_SHARE) / MOUTH_HEIGHT;
+  const scale = (useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO) / MOUTH_HEIGHT;
   return (
     <View style={styles.container}>
       <Mouth scale={scale} doneAreaIndexes={doneAreaIndexes} />

@@ -7,14 +7,13 @@ import { AreaDurationsDiagram } from '../../components/plan/AreaDurationsDiagram
 import { DurationEditor } from '../../components/plan/DurationEditor';
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
-import { getCompletionThresholdSec } from '../../domain/sessions';
 
 export function DurationScreen() {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatCompletionThreshold } = useFormatters();
   const plan = useAppStore((state) => state.plan);
   const { updatePlan } = useActions();
-  const threshold = formatDuration(getCompletionThresholdSec(plan.targetSec));
+  const threshold = formatCompletionThreshold(plan.targetSec);
 
   return (
     <Screen kind="stack" title={t('plan.duration.title')}>

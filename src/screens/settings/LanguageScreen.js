@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
-import { LanguageName, NATIVE_LANGUAGE_NAMES } from '../../components/settings/LanguageName';
+import { LanguageName } from '../../components/settings/LanguageName';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { findSupportedLanguage, LANGUAGES } from '../../domain/preferences';
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
 
 export function LanguageScreen() {
   const { t } = useTranslation();

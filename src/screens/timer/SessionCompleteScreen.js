@@ -16,7 +16,6 @@ import { SessionFigures } from '../../components/timer/SessionFigures';
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
-import { getCompletionThresholdSec } from '../../domain/sessions';
 import { useSession } from '../../hooks/useSession';
 
 function getHeadlineKey(session, milestone) {
@@ -29,12 +28,12 @@ function getHeadlineKey(session, milestone) {
 
 export function SessionCompleteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatCompletionThreshold } = useFormatters();
   const { sessionId, doneAreaIndexes, milestone } = route.params;
   const session = useSession(sessionId);
   const { setSessionFlossed } = useActions();
   const headlineKey = getHeadlineKey(session, milestone);
-  const threshold = formatDuration(getCompletionThresholdSec(session.targetSec));
+  const threshold = formatCompletionThreshold(session.targetSec);
 
   return (
     <Screen

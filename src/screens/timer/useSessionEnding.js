@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions, useServices } from '../../context/RuntimeContext';
-import { getCompletionThresholdSec, isCompletedDuration } from '../../domain/sessions';
+import { isCompletedDuration } from '../../domain/sessions';
 import { getTimerProgress, isPauseExpired, pauseTimer, resumeTimer } from '../../domain/timer';
 
 /**
@@ -13,7 +13,7 @@ import { getTimerProgress, isPauseExpired, pauseTimer, resumeTimer } from '../..
  */
 export function useSessionEnding({ timer, progress, applyTransition }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatCompletionThreshold, formatDuration } = useFormatters();
   const navigation = useNavigation();
   const { device, dialogs } = useServices();
   const { flushStorage, saveTimerSession } = useActions();
@@ -24,7 +24,7 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
       title: t(canResume ? 'timer.stopQuestion.title' : 'timer.stopQuestion.endedTitle'),
       message: t('timer.stopQuestion.message', {
         duration: formatDuration(durationSec),
-        threshold: formatDuration(getCompletionThresholdSec(timer.targetSec)),
+        threshold: formatCompletionThreshold(timer.targetSec),
       }),
       buttons: [
         { id: 'save', label: t('timer.stopQuestion.save') },

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { IntroText } from '../../components/common/IntroText';
 import { Screen } from '../../components/common/Screen';
-import { Text } from '../../components/common/Text';
 import { WidgetCard } from '../../components/widgets/WidgetCard';
 import { WidgetInstructions } from '../../components/widgets/WidgetInstructions';
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { buildWidgetEntry } from '../../domain/widgetSnapshot';
 import { selectStatistics } from '../../store/selectors';
-import { spacing } from '../../styles/layout';
 
 export function WidgetsScreen() {
   const { t } = useTranslation();
@@ -21,9 +19,7 @@ export function WidgetsScreen() {
 
   return (
     <Screen kind="stack" title={t('widgets.title')}>
-      <Text color="secondaryText" style={styles.introduction}>
-        {t('widgets.introduction')}
-      </Text>
+      <IntroText>{t('widgets.introduction')}</IntroText>
       <WidgetCard size="small" entry={entry} />
       <WidgetCard size="medium" entry={entry} />
       <WidgetCard size="large" entry={entry} />
@@ -31,7 +27,3 @@ export function WidgetsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs },
-});

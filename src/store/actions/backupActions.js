@@ -1,6 +1,7 @@
-import { createReminderActions } from './reminderActions';
+import { requestNotificationPermission } from './reminderActions';
 import { buildBackup, getRestoreChanges, summarizeBackupSessions } from '../../domain/backup';
 import { formatIsoDate, getDayIndex } from '../../domain/days';
+import { countEnabledReminders } from '../../domain/reminders';
 import { buildSessionsCsv } from '../../domain/sessionsCsv';
 import { readBackupFile, serializeBackup } from '../backupFile';
 import { COLLECTION_NAMES } from '../collections';
@@ -14,15 +15,13 @@ function createFileName(baseName, extension) {
 }
 
 export function createBackupActions({ store, services, persistence }) {
-  const { requestNotificationPermission } = createReminderActions({ store, services });
-
   // Flushing first retries the failed reads.
   async function hasUnreadCollections() {
     await persistence.flushStorage();
     return selectHasUnreadData(store.getState());
   }
 
-  /** Resolves to the failure, 'unreadStorage' or 'unshared', or to null. */
+  /** Resolves to the failure, 'unreadStorage' or 'exportFailed', or to null. */
   async function exportFile(name, buildText) {
     if (await hasUnreadCollections()) return 'unreadStorage';
     try {
@@ -30,7 +29,7 @@ export function createBackupActions({ store, services, persistence }) {
       return null;
     } catch (error) {
       services.crashReporter.reportError(error);
-      return 'unshared';
+      return 'exportFailed';
     }
   }
 
@@ -75,8 +74,8 @@ export function createBackupActions({ store, services, persistence }) {
 
       commitSessionChanges(store, getRestoreChanges(store.getState(), backup));
       const isSaved = await persistence.flushStorage();
-      if (Object.values(backup.reminders).some((reminder) => reminder.enabled)) {
-        await requestNotificationPermission();
+      if (countEnabledReminders(backup.reminders) > 0) {
+        await requestNotificationPermission({ store, services });
       }
       return isSaved ? null : 'unsaved';
     },

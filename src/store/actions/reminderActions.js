@@ -1,3 +1,12 @@
+/** Shows the system prompt if it was never shown, and publishes the status. Never rejects. */
+export async function requestNotificationPermission({ store, services }) {
+  try {
+    store.setState({ notificationPermission: await services.notifier.requestPermission() });
+  } catch (error) {
+    services.crashReporter.reportError(error);
+  }
+}
+
 export function createReminderActions({ store, services }) {
   function updateReminder(kind, changes) {
     store.setState(({ reminders }) => ({
@@ -5,23 +14,14 @@ export function createReminderActions({ store, services }) {
     }));
   }
 
-  /** Shows the system prompt if it was never shown, and publishes the status. Never rejects. */
-  async function requestNotificationPermission() {
-    try {
-      store.setState({ notificationPermission: await services.notifier.requestPermission() });
-    } catch (error) {
-      services.crashReporter.reportError(error);
-    }
-  }
-
   return {
     updateReminder,
-    requestNotificationPermission,
+    requestNotificationPermission: () => requestNotificationPermission({ store, services }),
 
     /** A refusal leaves the reminder enabled, so it starts when permission is granted later. */
     async setReminderEnabled(kind, enabled) {
       updateReminder(kind, { enabled });
-      if (enabled) await requestNotificationPermission();
+      if (enabled) await requestNotificationPermission({ store, services });
     },
 
     /** While `isTimerRunning`, a brushing reminder that would interrupt the timer is skipped. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { subtractById } from '../../domain/records';
+
 /**
  * @typedef {object} Collection
  * @property {import('zod').ZodType} schema Accepts only a fully valid value.
@@ -10,6 +12,10 @@ import { z } from 'zod';
  */
 
 export const timestampSchema = z.iso.datetime({ offset: true });
+
+export function createRangeSchema({ minimum, maximum }) {
+  return z.int().min(minimum).max(maximum);
+}
 
 /** Defines a list of records that `id` identifies. @returns {Collection} */
 export function defineListCollection({ recordSchema, defaultValue = [] }) {
@@ -24,9 +30,7 @@ export function defineListCollection({ recordSchema, defaultValue = [] }) {
         .map((result) => result.data);
     },
     mergeValues(storedRecords, currentRecords) {
-      const storedIds = new Set(storedRecords.map((record) => record.id));
-      const addedRecords = currentRecords.filter((record) => !storedIds.has(record.id));
-      return [...storedRecords, ...addedRecords];
+      return [...storedRecords, ...subtractById(currentRecords, storedRecords)];
     },
   };
 }

@@ -6,7 +6,7 @@ import { defineListCollection, defineObjectCollection, timestampSchema } from '.
  * One entry per saved or deleted session that Apple Health does not reflect yet. `id` is the
  * session's. The sample is written when that session exists, and deleted when it does not.
  */
-const healthQueue = defineListCollection({
+export const healthQueue = defineListCollection({
   recordSchema: z.object({
     id: z.string().min(1),
     startedAt: timestampSchema,
@@ -15,15 +15,13 @@ const healthQueue = defineListCollection({
 });
 
 /** The start times of deleted sessions, which an import must not add again. */
-const healthDeletedStarts = {
+export const healthDeletedStarts = {
   ...defineListCollection({ recordSchema: timestampSchema }),
   mergeValues: (storedStarts, currentStarts) => [...storedStarts, ...currentStarts],
 };
 
 /** `isDenied` records that sync is off because write access was refused or revoked. */
-const healthAccess = defineObjectCollection({
+export const healthAccess = defineObjectCollection({
   defaultValue: { isDenied: false },
   fieldSchemas: { isDenied: z.boolean() },
 });
-
-export const HEALTH_COLLECTIONS = { healthQueue, healthDeletedStarts, healthAccess };

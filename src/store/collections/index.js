@@ -1,20 +1,22 @@
 import { achievements } from './achievements';
 import { careRecords } from './careRecords';
 import { entitlement } from './entitlement';
-import { HEALTH_COLLECTIONS } from './health';
+import { healthAccess, healthDeletedStarts, healthQueue } from './health';
 import { pinnedStats } from './pinnedStats';
 import { plan } from './plan';
 import { preferences } from './preferences';
 import { reminders } from './reminders';
 import { sessions } from './sessions';
-import { WIDGET_COLLECTIONS } from './widget';
+import { widgetSnapshot } from './widgetSnapshot';
 
 /**
  * The stored collections, in write order. Writes are atomic per key only, so a Health change is
  * queued before its session is saved or deleted, and `onboarded` follows the answers it stands for.
  */
 export const COLLECTIONS = {
-  ...HEALTH_COLLECTIONS,
+  healthQueue,
+  healthDeletedStarts,
+  healthAccess,
   sessions,
   achievements,
   careRecords,
@@ -23,7 +25,7 @@ export const COLLECTIONS = {
   pinnedStats,
   entitlement,
   preferences,
-  ...WIDGET_COLLECTIONS,
+  widgetSnapshot,
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

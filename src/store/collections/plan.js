@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineObjectCollection } from './defineCollection';
+import { createRangeSchema, defineObjectCollection } from './defineCollection';
 import { AREA_COUNT } from '../../domain/areas';
 import { FACE_WEIGHTS } from '../../domain/pacing';
 import { AGE_BANDS, DEFAULT_PLAN, PACING_MODES, TARGET_SEC_RANGE } from '../../domain/plan';
@@ -9,7 +9,7 @@ import { TIMES_OF_DAY } from '../../domain/timesOfDay';
 export const plan = defineObjectCollection({
   defaultValue: DEFAULT_PLAN,
   fieldSchemas: {
-    targetSec: z.int().min(TARGET_SEC_RANGE.minimum).max(TARGET_SEC_RANGE.maximum),
+    targetSec: createRangeSchema(TARGET_SEC_RANGE),
     pacing: z.enum(PACING_MODES),
     areaWeights: z.array(z.literal(Object.values(FACE_WEIGHTS))).length(AREA_COUNT),
     ageBand: z.enum(AGE_BANDS),

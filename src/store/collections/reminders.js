@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineObjectCollection } from './defineCollection';
+import { createRangeSchema, defineObjectCollection } from './defineCollection';
 import {
   BRUSH_INTERVAL_DAYS_RANGE,
   DEFAULT_REMINDERS,
@@ -9,10 +9,6 @@ import {
 
 const reminderSchema = z.object({ enabled: z.boolean(), scheduledIds: z.array(z.string()) });
 const brushingReminderSchema = reminderSchema.extend({ time: z.iso.time({ precision: -1 }) });
-
-function createRangeSchema({ minimum, maximum }) {
-  return z.int().min(minimum).max(maximum);
-}
 
 export const reminders = defineObjectCollection({
   defaultValue: DEFAULT_REMINDERS,

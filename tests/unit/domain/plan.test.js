@@ -5,12 +5,7 @@ import {
   getRecommendedTargetSec,
   toggleBrushingTime,
 } from '../../../src/domain/plan';
-import { DEFAULT_REMINDERS } from '../../../src/domain/reminders';
-
-function buildReminders(enabledKinds) {
-  const entries = enabledKinds.map((kind) => [kind, { ...DEFAULT_REMINDERS[kind], enabled: true }]);
-  return { ...DEFAULT_REMINDERS, ...Object.fromEntries(entries) };
-}
+import { buildReminders } from '../../utils/care';
 
 test.each([
   [false, 120],

@@ -14,7 +14,7 @@ let directory;
 let file;
 
 beforeEach(() => {
-  directory = { exists: true, create: jest.fn(), delete: jest.fn() };
+  directory = { create: jest.fn(), delete: jest.fn() };
   file = {
     uri: 'file:///cache/files/backup.json',
     name: 'backup.json',

@@ -52,8 +52,15 @@ test.each([
 test('requestPermission asks for alerts and sounds only', async () => {
   notifee.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
 
-  expect(await createNotifier().requestPermission()).toBe('denied');
+  await createNotifier().requestPermission();
+
   expect(notifee.requestPermission).toHaveBeenCalledWith({ badge: false, carPlay: false });
+});
+
+test('requestPermission resolves to the resulting status', async () => {
+  notifee.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  expect(await createNotifier().requestPermission()).toBe('denied');
 });
 
 test.each([

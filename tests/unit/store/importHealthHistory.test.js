@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '../../../src/domain/days';
-import { COLLECTION_NAMES } from '../../../src/store/collections';
 import { buildHealthSamples, createHealthServices } from '../../utils/health';
 import { launchRuntime } from '../../utils/launchRuntime';
 import { createTestServices } from '../../utils/renderApp';
@@ -153,14 +152,14 @@ test('does not run without Pro', async () => {
 });
 
 test('is cancelled by erasing all data, even when onboarding is finished again', async () => {
-  const { actions, health, persistence, runImport, store } = await launchWithSamples([START_TIME], {
+  const { actions, health, runImport, store } = await launchWithSamples([START_TIME], {
     delaysMs: { readBrushing: 1000 },
   });
   runImport();
   await jest.advanceTimersByTimeAsync(0);
   health.calls = [];
 
-  await persistence.eraseCollections(COLLECTION_NAMES.filter((name) => name !== 'entitlement'));
+  await actions.deleteAllData();
   actions.updatePreferences({ onboarded: true });
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 

@@ -59,10 +59,9 @@ async function interruptAtEachWrite(runAction, scenario = savedScenario) {
     interruptedDevices.push(services);
     services = createFakeServices(scenario);
   }
+  expect(interruptedDevices).not.toHaveLength(0);
   return interruptedDevices;
 }
-
-beforeEach(() => expect.hasAssertions());
 
 test.each([
   ['save', saveSession, savedSessions],

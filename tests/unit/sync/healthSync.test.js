@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '../../../src/domain/days';
-import { COLLECTION_NAMES } from '../../../src/store/collections';
 import { buildHealthSamples, createHealthServices } from '../../utils/health';
 import { launchRuntime } from '../../utils/launchRuntime';
 import { readStored } from '../../utils/store';
@@ -200,7 +199,7 @@ describe.each([
   });
 });
 
-test('unreadable sessions are not taken for deleted ones', async () => {
+test('unreadable sessions are not treated as deleted ones', async () => {
   const { services, health } = await terminateAfterWrite();
   services.storage.faults.shouldFailRead = (key) => key.endsWith('.sessions');
   health.calls = [];
@@ -217,10 +216,10 @@ test.each([
 ])(
   'erasing all data while a write is %s makes no Health call',
   async (_description, fakeHealth) => {
-    const { health, persistence, store } = await launchAndSave(fakeHealth);
+    const { actions, health, store } = await launchAndSave(fakeHealth);
     health.calls = [];
 
-    await persistence.eraseCollections(COLLECTION_NAMES.filter((name) => name !== 'entitlement'));
+    await actions.deleteAllData();
     await waitForRetry();
 
     expect(health.calls).toEqual([]);

@@ -1,8 +1,7 @@
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { MINUTE_MS } from '../../../src/domain/days';
 import { DEFAULT_REMINDERS, REMINDER_KINDS } from '../../../src/domain/reminders';
-import { startRuntime } from '../../../src/runtime';
-import { COLLECTION_NAMES } from '../../../src/store/collections';
+import de from '../../../src/i18n/locales/de.json';
 import { getStorageKey } from '../../../src/store/collectionStorage';
 import {
   buildBrushRecord,
@@ -11,6 +10,7 @@ import {
   listPendingTriggers,
 } from '../../utils/care';
 import { advanceSeconds, returnToForeground } from '../../utils/interactions';
+import { launchRuntime } from '../../utils/launchRuntime';
 import { buildSession } from '../../utils/sessions';
 import { readStored } from '../../utils/store';
 
@@ -25,14 +25,8 @@ function createServices(scenario) {
   });
 }
 
-async function launchRuntime(services = createServices()) {
-  const { runtime, stopRuntime } = await startRuntime(services);
-  await advanceSeconds(0);
-  return { ...runtime, stopRuntime };
-}
-
 test('the scheduled ids are stored with their reminder', async () => {
-  const { services } = await launchRuntime();
+  const { services } = await launchRuntime(createServices());
 
   expect(readStored(services, 'reminders').evening.scheduledIds).toEqual(['evening.daily.21:30']);
 });
@@ -56,7 +50,7 @@ test('the daily trigger returns on the first foreground after the skipped time',
   expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
 });
 
-test('three skipped brushing reminders leave room for all care reminders', async () => {
+test('three skipped brushing reminders and all care reminders stay within the limit of 64', async () => {
   const services = createServices({
     reminders: buildReminders(REMINDER_KINDS, { time: '21:30' }),
     sessions: ['08:00', '13:00', '19:00'].map((time) => buildSession(`2027-01-22T${time}`)),
@@ -71,21 +65,20 @@ test('three skipped brushing reminders leave room for all care reminders', async
 });
 
 test('a language change replaces the text', async () => {
-  const { services, actions, i18n } = await launchRuntime();
-  i18n.addResource('de', 'translation', 'notifications.evening.title', 'Zeit zum Putzen');
+  const { services, actions } = await launchRuntime(createServices());
 
   actions.updatePreferences({ language: 'de' });
   await advanceSeconds(0);
 
   expect(services.notifier.state.pendingNotifications).toMatchObject([
-    { title: 'Zeit zum Putzen' },
+    { title: de.notifications.evening.title },
   ]);
 });
 
 test('erasing all data cancels everything', async () => {
-  const { services, persistence } = await launchRuntime();
+  const { services, actions } = await launchRuntime(createServices());
 
-  await persistence.eraseCollections(COLLECTION_NAMES);
+  await actions.deleteAllData();
   await advanceSeconds(0);
 
   expect(listPendingTriggers(services)).toEqual([]);
@@ -93,7 +86,7 @@ test('erasing all data cancels everything', async () => {
 });
 
 test('restored settings without scheduledIds replace the previous notifications', async () => {
-  const { services, store } = await launchRuntime();
+  const { services, store } = await launchRuntime(createServices());
 
   store.setState({ reminders: buildReminders(['morning']) });
   await advanceSeconds(0);
@@ -102,7 +95,7 @@ test('restored settings without scheduledIds replace the previous notifications'
 });
 
 test('a launch completes a run that was terminated after it cancelled', async () => {
-  const { services, actions, stopRuntime } = await launchRuntime();
+  const { services, actions, stopRuntime } = await launchRuntime(createServices());
   jest.spyOn(services.notifier, 'schedule').mockReturnValueOnce(new Promise(() => {}));
   actions.updateReminder('evening', { time: '22:00' });
   await advanceSeconds(0);
@@ -115,7 +108,7 @@ test('a launch completes a run that was terminated after it cancelled', async ()
 
 describe('when nothing changed', () => {
   test('passing minutes do not call the notifier', async () => {
-    const { services } = await launchRuntime();
+    const { services } = await launchRuntime(createServices());
     const getPermissionStatus = jest.spyOn(services.notifier, 'getPermissionStatus');
 
     await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
@@ -124,7 +117,7 @@ describe('when nothing changed', () => {
   });
 
   test('a second launch neither schedules nor cancels', async () => {
-    const { services, stopRuntime } = await launchRuntime();
+    const { services, stopRuntime } = await launchRuntime(createServices());
     stopRuntime();
 
     await launchRuntime(services);
@@ -133,7 +126,7 @@ describe('when nothing changed', () => {
   });
 
   test('a return to the foreground does not store the reminders', async () => {
-    const { services } = await launchRuntime();
+    const { services } = await launchRuntime(createServices());
     const setItem = jest.spyOn(services.storage, 'setItem');
 
     await returnToForeground(services, '2027-01-23T07:00');
@@ -144,7 +137,7 @@ describe('when nothing changed', () => {
 
 describe('failures', () => {
   test('unreadable storage leaves the notifications pending', async () => {
-    const { services, stopRuntime } = await launchRuntime();
+    const { services, stopRuntime } = await launchRuntime(createServices());
     stopRuntime();
     services.storage.faults.shouldFailRead = () => true;
 
@@ -166,7 +159,7 @@ describe('failures', () => {
   });
 
   test('a rejected notification is retried on return to the foreground', async () => {
-    const { services, actions } = await launchRuntime();
+    const { services, actions } = await launchRuntime(createServices());
     services.crashReporter.reportError = jest.fn();
     jest.spyOn(services.notifier, 'schedule').mockRejectedValueOnce(new Error('Injected failure'));
     actions.updateReminder('evening', { time: '22:00' });
@@ -178,7 +171,7 @@ describe('failures', () => {
   });
 
   test('a failed permission request is reported instead of rejecting', async () => {
-    const { services, actions } = await launchRuntime();
+    const { services, actions } = await launchRuntime(createServices());
     const error = new Error('Injected failure');
     services.crashReporter.reportError = jest.fn();
     jest.spyOn(services.notifier, 'requestPermission').mockRejectedValue(error);

@@ -1,11 +1,5 @@
-import { startRuntime } from '../../../src/runtime';
+import { launchRuntime } from '../../utils/launchRuntime';
 import { createTestServices } from '../../utils/renderApp';
-
-async function startTestRuntime() {
-  const { runtime } = await startRuntime(createTestServices());
-  await jest.advanceTimersByTimeAsync(0);
-  return runtime;
-}
 
 async function listGoalTitles(services) {
   await jest.advanceTimersByTimeAsync(0);
@@ -13,7 +7,7 @@ async function listGoalTitles(services) {
 }
 
 test('a change of the brushing times reaches the widgets', async () => {
-  const { actions, services } = await startTestRuntime();
+  const { actions, services } = await launchRuntime(createTestServices());
 
   actions.updatePlan({ brushingTimes: ['afternoon'] });
 
@@ -21,8 +15,7 @@ test('a change of the brushing times reaches the widgets', async () => {
 });
 
 test('a change of language reaches the widgets', async () => {
-  const { actions, services, i18n } = await startTestRuntime();
-  i18n.addResource('de', 'translation', 'common.floss', 'Zahnseide');
+  const { actions, services } = await launchRuntime(createTestServices());
 
   actions.updatePreferences({ language: 'de' });
 

@@ -1,4 +1,4 @@
-// Holds the widget's Swift sources and resources against the JavaScript that they mirror.
+// Compares the widget's Swift sources and resources with the JavaScript that they mirror.
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { TIMES_OF_DAY } from '../../../src/domain/timesOfDay';

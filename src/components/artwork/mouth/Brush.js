@@ -31,8 +31,11 @@ const FOAM_LAYERS = [
 
 function FoamLayer({ bubbles, phaseOffset, positionMs, isStill }) {
   const animatedStyle = useAnimatedStyle(() => {
-    const swell = isStill ? 0 : Math.sin(getStrokePhase(positionMs.get()) / 2 + phaseOffset);
-    return { opacity: positionMs.get() < 0 ? 0 : 1, transform: [{ scale: 1 + swell * 0.14 }] };
+    const scaleOffset = isStill ? 0 : Math.sin(getStrokePhase(positionMs.get()) / 2 + phaseOffset);
+    return {
+      opacity: positionMs.get() < 0 ? 0 : 1,
+      transform: [{ scale: 1 + scaleOffset * 0.14 }],
+    };
   });
   return (
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>

@@ -3,7 +3,7 @@ import { getArchPoint, getQuadrantScale } from './arch';
 
 const FULL_TURN = 2 * Math.PI;
 const STROKE_PERIOD_MS = 520;
-const GLIDE_MS = 420;
+const TRANSITION_MS = 420;
 const BACK_T = 0.9;
 const FRONT_T = 0.14;
 const CIRCLE_RADIUS = 3.5;
@@ -48,14 +48,14 @@ function interpolatePose(from, to, weight) {
   };
 }
 
-/** Returns the pose at `positionMs`, which includes the glide from `previousArea`, if any. */
+/** Returns the pose at `positionMs`, which includes the transition from `previousArea`, if any. */
 export function getBrushPose({ area, previousArea, areaStartMs, areaEndMs }, positionMs) {
   'worklet';
   const elapsedMs = Math.max(positionMs - areaStartMs, 0);
   const strokePhase = getStrokePhase(Math.max(positionMs, 0));
   const pose = getAreaPose(area, Math.min(elapsedMs / (areaEndMs - areaStartMs), 1), strokePhase);
-  if (!previousArea || elapsedMs >= GLIDE_MS) return pose;
+  if (!previousArea || elapsedMs >= TRANSITION_MS) return pose;
 
-  const easedWeight = Math.sin(((elapsedMs / GLIDE_MS) * Math.PI) / 2);
+  const easedWeight = Math.sin(((elapsedMs / TRANSITION_MS) * Math.PI) / 2);
   return interpolatePose(getAreaPose(previousArea, 1, strokePhase), pose, easedWeight);
 }

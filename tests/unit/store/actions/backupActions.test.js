@@ -1,7 +1,7 @@
-import { createFakeServices } from '../../../dev/createFakeServices';
-import { createProState } from '../../../dev/createProState';
-import { createScenario } from '../../../dev/scenarios';
-import { loadAppStore } from '../../utils/store';
+import { createFakeServices } from '../../../../dev/createFakeServices';
+import { createProState } from '../../../../dev/createProState';
+import { createScenario } from '../../../../dev/scenarios';
+import { loadAppStore } from '../../../utils/store';
 
 /** Loads one install of the app with Pro. Its generated ids start with `installName`. */
 async function loadInstall(installName, scenario) {

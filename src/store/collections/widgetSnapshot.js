@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK } from '../../domain/days';
 const countSchema = z.int().nonnegative();
 
 /** The figures last sent to the widgets. Only the App Group holds the snapshot's `entries`. */
-const widgetSnapshot = defineObjectCollection({
+export const widgetSnapshot = defineObjectCollection({
   defaultValue: {
     currentStreak: 0,
     todayCount: 0,
@@ -22,5 +22,3 @@ const widgetSnapshot = defineObjectCollection({
     updatedAt: timestampSchema.nullable(),
   },
 });
-
-export const WIDGET_COLLECTIONS = { widgetSnapshot };

@@ -1,0 +1,3 @@
+export function createFakeCrashReporter() {
+  return { recordRoute() {}, reportError: (error) => console.error(error) };
+}

@@ -1,3 +1,0 @@
-import { AppIconScreen } from './AppIconScreen';
-
-export const APP_ICON_ROUTES = [{ name: 'AppIcon', component: AppIconScreen }];

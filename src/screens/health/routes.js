@@ -1,3 +1,0 @@
-import { HealthSettingsScreen } from './HealthSettingsScreen';
-
-export const HEALTH_ROUTES = [{ name: 'HealthSettings', component: HealthSettingsScreen }];

@@ -1,3 +1,0 @@
-import { RemindersScreen } from './RemindersScreen';
-
-export const REMINDER_ROUTES = [{ name: 'Reminders', component: RemindersScreen }];

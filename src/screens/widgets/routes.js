@@ -1,3 +1,0 @@
-import { WidgetsScreen } from './WidgetsScreen';
-
-export const WIDGET_ROUTES = [{ name: 'Widgets', component: WidgetsScreen }];

@@ -22,7 +22,7 @@ export const lightColors = {
   cardShadow: '0 4px 16px #8A4A1014',
   accentShadow: '0 6px 16px #F2922B40',
   text: '#33261C',
-  secondaryText: '#6E5D50',
+  secondaryText: '#67564A',
   accentText: '#A24B00',
   accentTint: '#FFF1DC',
   successText: '#177042',

@@ -141,6 +141,14 @@ describe('Delete record', () => {
   });
 });
 
+test('the form shows the due date that its date leads to', async () => {
+  await openForm('Log visit');
+
+  await setPickerValue('date', '2027-01-05T12:00');
+
+  expect(screen.getByText('Jul 5, 2027')).toBeOnTheScreen();
+});
+
 describe('closing the form', () => {
   async function closeWithNote() {
     const services = await openForm('Log visit');

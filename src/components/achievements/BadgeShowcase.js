@@ -27,8 +27,8 @@ export function BadgeShowcase({ artwork, pill, title, description, children }) {
 
   return (
     <View style={styles.showcase}>
-      <View>
-        {!artwork.isLocked && <Rays color="badgeRays" size={size * 1.9} />}
+      <View style={{ marginTop: size * 0.3 }}>
+        {!artwork.isLocked && <Rays color="badgeRays" size={size * 1.75} />}
         <Animated.View style={entranceStyle}>
           <Badge {...artwork} size={size} />
         </Animated.View>

@@ -13,7 +13,7 @@ const MIN_HEIGHT_RATIO = 0.04;
 /** Each of `bars` is `{ value, color, valueLabel, axisLabel }`, where `color` names a theme colour. */
 export function BarChart({ bars, height, yTicks = [] }) {
   const { colors } = useTheme();
-  const maxValue = Math.max(1, ...[...bars, ...yTicks].map(({ value }) => value));
+  const maxValue = Math.max(2, ...[...bars, ...yTicks].map(({ value }) => value));
   const data = bars.map((bar, barIndex) => ({
     x: barIndex,
     y: Math.max(bar.value, maxValue * MIN_HEIGHT_RATIO),

@@ -6,24 +6,30 @@ import { spacing } from '../../styles/layout';
 
 const ZERO_ALPHA = '00';
 
-/** Fades scrolling content into the background at the 'top' or 'bottom' `edge` of its parent. */
-export function EdgeFade({ edge }) {
-  const { background, backgroundNumberp } = useTheme().colors;
-  return edge === 'top' ? (
+const EDGES = {
+  top: { start: [0, 0], end: [0, 1], frame: { top: 0, left: 0, right: 0, height: spacing.sm } },
+  bottom: {
+    start: [0, 1],
+    end: [0, 0],
+    frame: { bottom: 0, left: 0, right: 0, height: spacing.lg },
+  },
+  left: { start: [0, 0], end: [1, 0], frame: { left: 0, top: 0, bottom: 0, width: spacing.xxl } },
+};
+
+/** Fades scrolling content into the theme colour `color` at one `edge` of its parent. */
+export function EdgeFade({ edge, color }) {
+  const { colors } = useTheme();
+  const { start, end, frame } = EDGES[edge];
+  return (
     <LinearGradient
-      colors={[backgroundNumberp, backgroundNumberp + ZERO_ALPHA]}
-      style={[styles.fade, styles.top]}
-    />
-  ) : (
-    <LinearGradient
-      colors={[background + ZERO_ALPHA, background]}
-      style={[styles.fade, styles.bottom]}
+      colors={[colors[color], colors[color] + ZERO_ALPHA]}
+      start={start}
+      end={end}
+      style={[styles.fade, frame]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  top: { top: 0, height: spacing.sm },
-  bottom: { bottom: 0, height: spacing.lg },
+  fade: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -5,7 +5,11 @@ import { Background } from './Background';
 import { EdgeFade } from './EdgeFade';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenMessages } from './ScreenMessages';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { spacing } from '../../styles/layout';
+
+// A footer does not scroll, so larger text would leave no space for the content.
+const FOOTER_MAX_FONT_SCALE = 1.25;
 
 /**
  * The frame of every screen: background, safe areas, header, content, footer and toasts.
@@ -52,13 +56,13 @@ export function Screen({
         ) : (
           children
         )}
-        {header && !backdrop && kind !== 'full' && <EdgeFade edge="top" />}
-        {isScrollable && footer && <EdgeFade edge="bottom" />}
+        {header && !backdrop && kind !== 'full' && <EdgeFade edge="top" color="backgroundTop" />}
+        {isScrollable && footer && <EdgeFade edge="bottom" color="background" />}
         <ScreenMessages bottomInset={contentInset} />
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-          {footer}
+          <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </View>
       )}
     </Background>

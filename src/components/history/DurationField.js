@@ -3,28 +3,38 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { MANUAL_DURATION_SEC_RANGE } from '../../domain/manualEntry';
-import { MIN_TOUCH_SIZE, shapes, spacing } from '../../styles/layout';
+import { isCompletedDuration } from '../../domain/sessions';
+import { shapes, spacing } from '../../styles/layout';
 import { FONT_FAMILIES } from '../../styles/typography';
-import { ListRow } from '../common/ListRow';
+import { Card } from '../common/Card';
+import { ProgressRing } from '../common/ProgressRing';
 import { Stepper } from '../common/Stepper';
+import { Text } from '../common/Text';
 
-/** A number of seconds that can be typed or stepped. `text` is kept as typed, even when invalid. */
-export function DurationField({ text, isInvalid, onChange }) {
+/**
+ * A number of seconds that can be typed or stepped, in a ring that fills up to `targetSec`.
+ * `text` is kept as typed, and `durationSec` is its value or null when it is invalid.
+ */
+export function DurationField({ text, durationSec, targetSec, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const title = t('history.form.duration');
+  const isValid = durationSec !== null;
+  const stepperValue = parseInt(text, 10) || 0;
+
   return (
-    <ListRow
-      icon="timer"
-      title={title}
-      subtitle={t('history.form.durationUnit')}
-      accessory={
-        <Stepper
-          label={title}
-          value={parseInt(text, 10) || 0}
-          range={MANUAL_DURATION_SEC_RANGE}
-          onChange={(durationSec) => onChange(String(durationSec))}
-          style={styles.stepper}
+    <Card>
+      <Stepper
+        label={t('history.form.duration')}
+        value={stepperValue}
+        range={MANUAL_DURATION_SEC_RANGE}
+        onChange={(value) => onChange(String(value))}
+        style={styles.stepper}
+      >
+        <ProgressRing
+          progress={isValid ? durationSec / targetSec : 0}
+          size={148}
+          strokeWidth={12}
+          color={isValid && isCompletedDuration(durationSec, targetSec) ? 'success' : 'accent'}
         >
           <TextInput
             aria-label={t('history.form.durationLabel')}
@@ -34,29 +44,34 @@ export function DurationField({ text, isInvalid, onChange }) {
             returnKeyType="done"
             inputAccessoryViewButtonLabel={t('common.done')}
             maxLength={4}
-            maxFontSizeMultiplier={1.2}
+            allowFontScaling={false}
             selectTextOnFocus
             selectionColor={colors.accent}
             style={[
               styles.input,
-              { color: colors.text, borderColor: isInvalid ? colors.dangerText : colors.track },
+              isValid
+                ? { color: colors.text, backgroundColor: colors.accentTint }
+                : { color: colors.dangerText, backgroundColor: colors.dangerTint },
             ]}
           />
-        </Stepper>
-      }
-    />
+          <Text aria-hidden variant="caption" color="secondaryText">
+            {t('timer.secondsUnit', { count: stepperValue })}
+          </Text>
+        </ProgressRing>
+      </Stepper>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: spacing.xs },
+  stepper: { gap: spacing.xxl },
   input: {
     ...shapes.control,
-    width: 62,
-    height: MIN_TOUCH_SIZE,
-    borderWidth: 1.5,
-    fontFamily: FONT_FAMILIES[800],
-    fontSize: 18,
+    width: 86,
+    height: 48,
+    marginBottom: 2,
+    fontFamily: FONT_FAMILIES[900],
+    fontSize: 32,
     textAlign: 'center',
   },
 });

@@ -40,7 +40,7 @@ export function StreakHero({ statistics, today }) {
             {getCaption()}
           </Text>
         </View>
-        <Mascot mood={isAllDone ? 'cheer' : 'smile'} size={104} />
+        <Mascot mood={isAllDone ? 'cheer' : 'smile'} size={98} />
       </View>
       {status === 'atRisk' && (
         <Notice icon="hourglass" message={t('home.streak.atRisk', { count: currentStreak })} />
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   hero: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
   streak: { flex: 1 },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CareDateRow } from './CareDateRow';
+import { DraftCareDayRow } from './DraftCareDayRow';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { selectCalendarDayIndex } from '../../store/selectors';
@@ -8,14 +8,15 @@ import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
 
 /** Adds, edits or removes the draft's optional dentist visit. */
-export function DentistVisitGroup({ title }) {
+export function DentistVisitGroup({ header }) {
   const { t } = useTranslation();
   const { draft, setCareDayIndex } = useOnboardingDraft();
   const todayIndex = useAppStore(selectCalendarDayIndex);
   const hasVisit = draft.careDayIndexes.dentist_visit !== null;
 
   return (
-    <ListGroup title={title}>
+    <ListGroup>
+      {header}
       <SwitchRow
         icon="medkit"
         title={t('onboarding.care.addVisit')}
@@ -23,7 +24,7 @@ export function DentistVisitGroup({ title }) {
         isOn={hasVisit}
         onChange={(isOn) => setCareDayIndex('dentist_visit', isOn ? todayIndex : null)}
       />
-      {hasVisit && <CareDateRow kind="dentist_visit" isInitiallyExpanded />}
+      {hasVisit && <DraftCareDayRow kind="dentist_visit" isInitiallyExpanded />}
     </ListGroup>
   );
 }

@@ -7,11 +7,12 @@ import { STEP_ROUTE_NAMES } from './steps';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { IntroText } from '../common/IntroText';
+import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 
 /** The frame of a route in STEP_ROUTE_NAMES. `footer` replaces the Continue button. */
-export function OnboardingStep({ title, message, canContinue = true, footer, children }) {
+export function OnboardingStep({ title, message, error, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stepIndex = STEP_ROUTE_NAMES.indexOf(useRoute().name);
@@ -19,7 +20,7 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
   const continueButton = (
     <Button
       label={t('common.continue')}
-      isDisabled={!canContinue}
+      isDisabled={Boolean(error)}
       onPress={() => navigation.navigate(STEP_ROUTE_NAMES[stepIndex + 1])}
     />
   );
@@ -28,7 +29,12 @@ export function OnboardingStep({ title, message, canContinue = true, footer, chi
     <Screen
       kind="stack"
       header={<StepHeader stepIndex={stepIndex} />}
-      footer={footer ?? continueButton}
+      footer={
+        <>
+          {error && <Notice tone="danger" message={error} />}
+          {footer ?? continueButton}
+        </>
+      }
     >
       <View style={styles.titles}>
         <Text role="heading" variant="title" style={styles.title}>

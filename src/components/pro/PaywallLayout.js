@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
 import { Mascot } from '../artwork/Mascot';
@@ -22,9 +21,6 @@ const BENEFIT_ICONS = {
 const MAX_MASCOT_SIZE = 160;
 const RAYS_SIZE_RATIO = 2.3;
 
-// The footer does not scroll, so larger text would leave no room for the content.
-const FOOTER_MAX_FONT_SCALE = 1.2;
-
 /** The mascot, `title`, `children` and the benefits. The mascot takes the height that remains. */
 export function PaywallLayout({ title, footer, children }) {
   const { t } = useTranslation();
@@ -40,7 +36,7 @@ export function PaywallLayout({ title, footer, children }) {
           <Rays size={mascotSize * RAYS_SIZE_RATIO} />
         </View>
       }
-      footer={<MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>}
+      footer={footer}
     >
       <View onLayout={handleArtworkLayout} style={styles.artwork}>
         <View style={styles.mascot}>

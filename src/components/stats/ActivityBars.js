@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBarLabels } from './useBarLabels';
 import { BarChart } from '../charts/BarChart';
+import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 /** The activity chart, with a control over each bar. It highlights the selected bar, or else today's. */
@@ -30,6 +31,11 @@ export function ActivityBars({
           axisLabel: getAxisLabel(bar, barIndex),
         }))}
       />
+      {bars.every((bar) => bar.sessionCount === 0) && (
+        <Text variant="secondary" color="secondaryText" isCentered style={styles.emptyMessage}>
+          {t('stats.activity.empty')}
+        </Text>
+      )}
       <View style={styles.targets}>
         {bars.map((bar, barIndex) => (
           <Touchable
@@ -50,4 +56,5 @@ export function ActivityBars({
 const styles = StyleSheet.create({
   targets: { position: 'absolute', inset: 0, flexDirection: 'row' },
   target: { flex: 1 },
+  emptyMessage: { position: 'absolute', top: '25%', left: 0, right: 0 },
 });

@@ -10,6 +10,7 @@ import { listWeekStartIndexes, summarizePastYear } from '../../domain/activity';
 import { DAYS_PER_WEEK, getMonthStartIndex, listRecentDayIndexes } from '../../domain/days';
 import { spacing } from '../../styles/layout';
 import { HeatmapGrid } from '../charts/HeatmapGrid';
+import { EdgeFade } from '../common/EdgeFade';
 import { Text } from '../common/Text';
 
 const WEEK_COUNT = 53;
@@ -75,16 +76,19 @@ export function HeatmapCard({ statistics }) {
               ),
             )}
           </View>
-          <ScrollView
-            ref={scrollRef}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.grid}
-            onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
-          >
-            <MonthLabels statistics={statistics} />
-            <HeatmapGrid statistics={statistics} weekCount={WEEK_COUNT} cellPitch={CELL_PITCH} />
-          </ScrollView>
+          <View style={styles.viewport}>
+            <ScrollView
+              ref={scrollRef}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.grid}
+              onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
+            >
+              <MonthLabels statistics={statistics} />
+              <HeatmapGrid statistics={statistics} weekCount={WEEK_COUNT} cellPitch={CELL_PITCH} />
+            </ScrollView>
+            <EdgeFade edge="left" color="card" />
+          </View>
         </View>
       </MaxFontScaleContext>
       <Legend />
@@ -93,7 +97,8 @@ export function HeatmapCard({ statistics }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: 6 },
+  chart: { flexDirection: 'row' },
+  viewport: { flex: 1 },
   weekdays: { paddingTop: MONTH_ROW_HEIGHT },
   weekday: { fontSize: 11, lineHeight: CELL_PITCH },
   // The right padding leaves space for a month label over the last column.

@@ -11,7 +11,7 @@ import {
 import { useAppStore } from '../../context/RuntimeContext';
 import { isItemLocked } from '../../domain/entitlement';
 import { listPinnedStatIds } from '../../domain/pinnedStats';
-import { selectIsPro, selectStatistics } from '../../store/selectors';
+import { selectIsPro } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
 const TILES = {
@@ -26,8 +26,7 @@ const TILES = {
 };
 
 /** The pinned statistics on Home, two to a row. */
-export function PinnedStats() {
-  const statistics = useAppStore(selectStatistics);
+export function PinnedStats({ statistics }) {
   const isPro = useAppStore(selectIsPro);
   const statIds = listPinnedStatIds(useAppStore((state) => state.pinnedStats));
   if (statIds.length === 0) return null;

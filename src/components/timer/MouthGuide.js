@@ -17,10 +17,10 @@ function Countdown({ countdownSec, isLeadIn, isPaused }) {
     : t('timer.secondsUnit', { count: countdownSec });
   return (
     <View accessible role="timer" style={styles.countdown}>
-      <Text variant="countdown" color={isLeadIn ? 'accentText' : 'text'} style={styles.seconds}>
+      <Text variant="countdown" color={isLeadIn ? 'accentText' : 'text'}>
         {countdownSec}
       </Text>
-      <Text variant="secondary" color="secondaryText" isBold isCentered>
+      <Text variant="secondary" color="secondaryText" isBold isCentered style={styles.caption}>
         {isPaused ? t('timer.paused') : runningCaption}
       </Text>
       {isLeadIn && (
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   countdown: { width: 128, alignItems: 'center' },
-  seconds: { marginBottom: -spacing.xl },
+  caption: { marginTop: -spacing.md },
   leadInHint: { position: 'absolute', top: '100%', width: 100 },
 });

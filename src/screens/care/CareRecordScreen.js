@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCareRecordForm } from './useCareRecordForm';
+import { CareDayRow } from '../../components/care/CareDayRow';
+import { DueDatePreview } from '../../components/care/DueDatePreview';
 import { NoteField } from '../../components/care/NoteField';
 import { Button } from '../../components/common/Button';
-import { DateTimeRow } from '../../components/common/DateTimeRow';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { useFormatters } from '../../context/LocaleContext';
-import { useAppStore } from '../../context/RuntimeContext';
-import { MAX_RECORD_AGE_DAYS } from '../../domain/care';
-import { createLocalDate, getDayIndex, parseIsoDate } from '../../domain/days';
-import { selectCalendarDayIndex } from '../../store/selectors';
+import { parseIsoDate } from '../../domain/days';
 
 /** `route.params` are the parameters of useCareRecordForm. */
 export function CareRecordScreen({ route }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const todayIndex = useAppStore(selectCalendarDayIndex);
   const form = useCareRecordForm(route.params);
   const { kind, recordId } = route.params;
   const isNew = !recordId;
@@ -30,16 +27,13 @@ export function CareRecordScreen({ route }) {
         <Button label={t('common.save')} isDisabled={form.isDuplicate} onPress={form.saveRecord} />
       }
     >
+      <DueDatePreview kind={kind} dueDayIndex={form.dueDayIndex} />
       <ListGroup>
-        <DateTimeRow
-          mode="date"
-          icon="calendar"
+        <CareDayRow
           title={t('care.form.date')}
-          value={createLocalDate(form.dayIndex)}
-          minimumDate={createLocalDate(todayIndex - MAX_RECORD_AGE_DAYS)}
-          maximumDate={createLocalDate(todayIndex)}
+          dayIndex={form.dayIndex}
           isInitiallyExpanded={isNew}
-          onChange={(date) => form.setDayIndex(getDayIndex(date))}
+          onChange={form.setDayIndex}
         />
       </ListGroup>
       {form.isDuplicate && <Notice tone="danger" message={t('care.form.duplicate')} />}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useCareLogging } from '../../components/care/useCareLogging';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
-import { findCareConflicts } from '../../domain/care';
-import { parseIsoDate } from '../../domain/days';
+import { findCareConflicts, getCareSummary } from '../../domain/care';
+import { formatIsoDate, parseIsoDate } from '../../domain/days';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { selectCalendarDayIndex } from '../../store/selectors';
 
@@ -15,6 +15,7 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
   const { deleteCareRecord, showToast, updateCareRecord } = useActions();
   const confirmAction = useConfirmation();
   const logCare = useCareLogging(kind);
+  const reminders = useAppStore((state) => state.reminders);
   const todayIndex = useAppStore(selectCalendarDayIndex);
 
   // A snapshot, so that a save or a delete does not change the form while its sheet closes.
@@ -29,6 +30,13 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
   const closeScreen = useDiscardGuard(note.trim() !== initialNote);
   const isStoredDate = Boolean(record) && dayIndex === initialDayIndex;
   const conflicts = findCareConflicts(kind, dayIndex, isStoredDate ? [] : otherRecords);
+
+  const editedRecords = [...otherRecords, { kind, date: formatIsoDate(dayIndex) }];
+  const { dueDayIndex } = getCareSummary(kind, {
+    careRecords: editedRecords,
+    reminders,
+    todayIndex,
+  });
 
   function updateRecord(id, fields) {
     updateCareRecord(id, fields);
@@ -62,6 +70,7 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
 
   return {
     dayIndex,
+    dueDayIndex,
     note,
     ...conflicts,
     setDayIndex,

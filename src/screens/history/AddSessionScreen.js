@@ -54,6 +54,22 @@ export function AddSessionScreen({ navigation, route }) {
         />
       }
     >
+      <DurationField
+        text={form.durationText}
+        durationSec={durationSec}
+        targetSec={targetSec}
+        onChange={(durationText) => updateForm({ durationText })}
+      />
+
+      {!durationSec && (
+        <Notice
+          tone="danger"
+          message={t('history.form.durationError', MANUAL_DURATION_SEC_RANGE)}
+        />
+      )}
+      {durationSec !== null && !isCompletedDuration(durationSec, targetSec) && (
+        <IncompleteNotice targetSec={targetSec} />
+      )}
       <ListGroup>
         <DateTimeRow
           icon="calendar"
@@ -75,22 +91,6 @@ export function AddSessionScreen({ navigation, route }) {
         <PreviousDayNotice dayIndex={form.dayIndex} minuteOfDay={form.minuteOfDay} />
       ) : (
         <Notice tone="danger" message={t('history.form.futureError')} />
-      )}
-      <ListGroup>
-        <DurationField
-          text={form.durationText}
-          isInvalid={!durationSec}
-          onChange={(durationText) => updateForm({ durationText })}
-        />
-      </ListGroup>
-      {!durationSec && (
-        <Notice
-          tone="danger"
-          message={t('history.form.durationError', MANUAL_DURATION_SEC_RANGE)}
-        />
-      )}
-      {durationSec !== null && !isCompletedDuration(durationSec, targetSec) && (
-        <IncompleteNotice targetSec={targetSec} />
       )}
       <ListGroup>
         <SwitchRow

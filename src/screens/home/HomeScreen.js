@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CareNotice } from '../../components/care/CareNotice';
@@ -14,15 +15,27 @@ import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
 import { selectStatistics } from '../../store/selectors';
 
-export function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const statistics = useAppStore(selectStatistics);
-  const plan = useAppStore((state) => state.plan);
+const Dashboard = memo(function Dashboard({ statistics, plan }) {
   const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
     getDayProgress(statistics, dayIndex, plan.brushingTimes),
   );
   const today = recentDays.at(-1);
+  return (
+    <>
+      <StreakHero statistics={statistics} today={today} />
+      <TodayCard today={today} hasFlossGoal={plan.flossGoal === 'daily'} />
+      <CareNotice />
+      <PinnedStats statistics={statistics} />
+      <WeekGrid days={recentDays} />
+    </>
+  );
+});
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const statistics = useDeferredValue(useAppStore(selectStatistics));
+  const plan = useAppStore((state) => state.plan);
 
   return (
     <Screen
@@ -37,11 +50,7 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
-      <StreakHero statistics={statistics} today={today} />
-      <TodayCard today={today} hasFlossGoal={plan.flossGoal === 'daily'} />
-      <CareNotice />
-      <PinnedStats />
-      <WeekGrid days={recentDays} />
+      <Dashboard statistics={statistics} plan={plan} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../components/common/ListGroup';
-import { CareDateRow } from '../../components/onboarding/CareDateRow';
 import { CareDueRow } from '../../components/onboarding/CareDueRow';
 import { DentistVisitGroup } from '../../components/onboarding/DentistVisitGroup';
+import { DraftCareDayRow } from '../../components/onboarding/DraftCareDayRow';
 import { DraftSheet } from '../../components/onboarding/DraftSheet';
 import { IntervalRow } from '../../components/reminders/IntervalRow';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
@@ -30,7 +30,7 @@ export function DraftCareScreen({ route }) {
         <DentistVisitGroup />
       ) : (
         <ListGroup>
-          <CareDateRow kind={kind} isInitiallyExpanded />
+          <DraftCareDayRow kind={kind} isInitiallyExpanded />
         </ListGroup>
       )}
     </DraftSheet>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/common/Notice';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { BrushingTimesChoice } from '../../components/plan/BrushingTimesChoice';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
@@ -14,7 +13,7 @@ export function TimesStepScreen() {
     <OnboardingStep
       title={t('onboarding.times.title')}
       message={t('onboarding.times.message')}
-      canContinue={hasBrushingTime}
+      error={hasBrushingTime ? null : t('plan.brushingTimeRequired')}
     >
       <BrushingTimesChoice
         brushingTimes={draft.plan.brushingTimes}
@@ -22,7 +21,6 @@ export function TimesStepScreen() {
         hasReminder={() => true}
         onChange={(brushingTimes) => updatePlan({ brushingTimes })}
       />
-      {!hasBrushingTime && <Notice tone="danger" message={t('plan.brushingTimeRequired')} />}
     </OnboardingStep>
   );
 }

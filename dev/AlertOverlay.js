@@ -13,7 +13,9 @@ export function AlertOverlay({ services }) {
     <SystemOverlay role="alertdialog" colors={colors}>
       <View style={styles.texts}>
         <Text style={[styles.title, { color: colors.text }]}>{alert.title}</Text>
-        <Text style={[styles.message, { color: colors.text }]}>{alert.message}</Text>
+        {alert.message && (
+          <Text style={[styles.message, { color: colors.text }]}>{alert.message}</Text>
+        )}
       </View>
       {alert.buttons.map(({ id, label, style }) => (
         <SystemButton

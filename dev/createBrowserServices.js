@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { captureRef } from 'react-native-view-shot';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -14,11 +14,11 @@ import { SOUND_FILES } from '../src/services/soundFiles';
 import { createSpeech } from '../src/services/speech';
 
 function getBrowserSettings() {
-  const [calendar] = getCalendars();
+  const weekInfo = new Intl.Locale(navigator.language).getWeekInfo?.();
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   return {
     // A browser numbers the weekdays from 1 (Monday) to 7, or reports none.
-    firstWeekday: (calendar.firstWeekday ?? 1) % 7,
+    firstWeekday: (weekInfo?.firstDay ?? 1) % 7,
     uses24HourClock: !hour12,
     languageCodes: getLocales().map((locale) => locale.languageCode),
   };

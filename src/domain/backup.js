@@ -31,7 +31,16 @@ function isSameCareEvent(first, second) {
   return first.kind === second.kind && first.date === second.date;
 }
 
-function mergeCareRecords(localRecords, restoredRecords) {
+// Onboarding on a new phone assumes a brush started today, which would hide the backup's date.
+function removeAssumedRecords(localRecords, restoredRecords) {
+  const replacedRecords = subtractById(localRecords, restoredRecords).filter(
+    (local) => local.isAssumed && restoredRecords.some(({ kind }) => kind === local.kind),
+  );
+  return subtractById(localRecords, replacedRecords);
+}
+
+function mergeCareRecords(allLocalRecords, restoredRecords) {
+  const localRecords = removeAssumedRecords(allLocalRecords, restoredRecords);
   const localOnly = subtractById(localRecords, restoredRecords);
   const restoredOnly = subtractById(restoredRecords, localRecords);
 

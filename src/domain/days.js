@@ -16,8 +16,8 @@ function getModulo(dividend, divisor) {
 
 /** Returns the device zone's offset at `date`, in minutes east of UTC. */
 export function getUtcOffsetMin(date) {
-  // Unary negation would return -0 in UTC.
-  return 0 - date.getTimezoneOffset();
+  // Historical offsets can be fractional. Unary negation would return -0 in UTC.
+  return 0 - Math.round(date.getTimezoneOffset());
 }
 
 /** Returns what the device's clock shows at `date`, as milliseconds since 1970-01-01 00:00. */

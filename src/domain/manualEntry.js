@@ -1,6 +1,14 @@
-import { createLocalDate, getDayIndex, getMinuteOfDay } from './days';
+import {
+  createLocalDate,
+  getDayIndex,
+  getMinuteOfDay,
+  getSessionMinuteOfDay,
+  parseIsoDate,
+} from './days';
 
 export const MANUAL_DURATION_SEC_RANGE = { minimum: 10, maximum: 600, step: 10 };
+
+export const MIN_MANUAL_DAY_INDEX = parseIsoDate('2000-01-01');
 
 const PAST_DAY_MINUTE_OF_DAY = 8 * 60;
 
@@ -20,4 +28,10 @@ export function parseManualEntry({ dayIndex, minuteOfDay, durationText }, now) {
     startDate: startDate <= now ? startDate : null,
     durationSec: durationSec >= minimum && durationSec <= maximum ? durationSec : null,
   };
+}
+
+/** Returns whether a session already starts in the wall-clock minute of `startDate`. */
+export function hasSessionAt({ days, dayStartHour }, startDate) {
+  const sessions = days.get(getDayIndex(startDate, dayStartHour))?.sessions ?? [];
+  return sessions.some((session) => getSessionMinuteOfDay(session) === getMinuteOfDay(startDate));
 }

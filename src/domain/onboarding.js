@@ -33,11 +33,12 @@ export function buildInitialReminders({ plan, reminders }) {
 }
 
 /** Returns one care record for each date in the draft. */
-export function buildInitialCareRecords({ careDayIndexes }, createId) {
+export function buildInitialCareRecords({ careDayIndexes }, { createId, todayIndex }) {
   return CARE_KINDS.filter((kind) => careDayIndexes[kind] !== null).map((kind) => ({
     id: createId(),
     kind,
     date: formatIsoDate(careDayIndexes[kind]),
     note: null,
+    ...(kind === 'brush_replaced' && careDayIndexes[kind] === todayIndex && { isAssumed: true }),
   }));
 }

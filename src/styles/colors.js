@@ -16,7 +16,7 @@ const sharedColors = {
 
 export const lightColors = {
   ...sharedColors,
-  backgroundNumberp: '#FFE3C3',
+  backgroundTop: '#FFE3C3',
   background: '#FFF9F2',
   card: '#FFFFFF',
   cardShadow: '0 4px 16px #8A4A1014',
@@ -51,7 +51,7 @@ export const lightColors = {
 
 export const darkColors = {
   ...sharedColors,
-  backgroundNumberp: '#3D2412',
+  backgroundTop: '#3D2412',
   background: '#1A1715',
   card: '#2C2825',
   cardShadow: undefined,

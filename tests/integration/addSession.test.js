@@ -93,3 +93,20 @@ test('a time before the late day boundary names the day that it counts toward', 
 
   expect(screen.getByText('This counts toward the night before (Tue, Jan 19).')).toBeOnTheScreen();
 });
+
+test('a time that already has a session says so', async () => {
+  await renderApp({ sessions: [buildSession('2027-01-20T08:00:40')] });
+
+  await openSessionForm('2027-01-20T08:00');
+
+  expect(screen.getByText('You already have a session at this time.')).toBeOnTheScreen();
+});
+
+test('closing an edited form asks first', async () => {
+  await renderApp();
+  await openSessionForm('2027-01-20T08:00');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

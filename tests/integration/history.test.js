@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildAchievement } from '../utils/achievements';
 import { setClock } from '../utils/clock';
-import { openTab, pressButton, toggleSwitch } from '../utils/interactions';
+import { openTab, pressButton, returnToForeground, toggleSwitch } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
 import { readStored } from '../utils/store';
@@ -54,6 +54,15 @@ describe('the calendar', () => {
     );
 
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
+  });
+
+  test('stays on the month of the selected day when a new month begins', async () => {
+    const services = await openHistory([buildSession('2027-01-20T08:15')]);
+    await pressButton(/January 20, 2027/);
+
+    await returnToForeground(services, '2027-02-01T00:01');
+
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
   });
 
   test('returns to the current month with Jump to today', async () => {

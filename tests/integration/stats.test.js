@@ -50,6 +50,16 @@ describe('activity', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  test('opens at this week from the pinned card', async () => {
+    await openStats();
+    await pressButton('Earlier period');
+    await openTab('Home');
+
+    await pressButton(/^This week/);
+
+    expect(screen.getByText('Jan 18 – Jan 24')).toBeOnTheScreen();
+  });
+
   test('shows the detail of a tapped bar', async () => {
     await openStats();
 

@@ -92,6 +92,15 @@ test('Discard returns to Home and stores nothing', async () => {
   expect(readStored(services, 'sessions')).toBeNull();
 });
 
+test('Stop before the first second closes the Timer without asking', async () => {
+  await renderApp();
+  await startBrushing();
+
+  await pressButton('Stop');
+
+  expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+});
+
 test('Keep brushing continues from the moment of Stop', async () => {
   await renderApp();
   await startBrushing(5);

@@ -63,7 +63,7 @@ describe('the app', () => {
       return `#${[red, green, blue].map(formatByte).join('')}`.toUpperCase();
     });
 
-    expect(splashColors).toEqual([lightColors.backgroundNumberp, darkColors.backgroundNumberp]);
+    expect(splashColors).toEqual([lightColors.backgroundTop, darkColors.backgroundTop]);
   });
 });
 

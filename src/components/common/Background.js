@@ -7,7 +7,7 @@ export function Background({ style, children }) {
   const { colors } = useTheme();
   return (
     <LinearGradient
-      colors={[colors.backgroundNumberp, colors.background]}
+      colors={[colors.backgroundTop, colors.background]}
       // The colour is constant behind the header, where EdgeFade repeats it.
       locations={[0.13, 0.48]}
       style={[styles.background, style]}

@@ -81,7 +81,8 @@ export const MonthCalendar = memo(function MonthCalendar({ statistics, view, onV
   const { formatDayTitle } = useFormatters();
   const { selectedDayIndex } = view;
   const currentMonthStartIndex = getMonthStartIndex(statistics.todayIndex);
-  const monthStartIndex = view.monthStartIndex ?? currentMonthStartIndex;
+  const monthStartIndex =
+    view.monthStartIndex ?? getMonthStartIndex(selectedDayIndex ?? statistics.todayIndex);
   const nextMonthStartIndex = getMonthStartIndex(monthStartIndex, 1);
   const paging = {
     previous: {

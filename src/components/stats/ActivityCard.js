@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityBars } from './ActivityBars';
@@ -13,11 +14,15 @@ import { PageSwitcher } from '../common/PageSwitcher';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
 
+const INITIAL_VIEW = { granularity: 'daily', pageIndex: 0, selectedBarIndex: null };
+
 export function ActivityCard({ statistics }) {
   const { t } = useTranslation();
   const { formatDay, formatDayRange } = useFormatters();
   const now = new Date(useAppStore((state) => state.nowMs));
-  const [view, setView] = useState({ granularity: 'daily', pageIndex: 0, selectedBarIndex: null });
+  const [view, setView] = useState(INITIAL_VIEW);
+  // The pinned card on Home shows this week, so a tap on it must too.
+  useFocusEffect(useCallback(() => setView(INITIAL_VIEW), [setView]));
   const { granularity, pageIndex, selectedBarIndex } = view;
   const showPage = (changes) => setView({ ...view, ...changes, selectedBarIndex: null });
 

@@ -80,7 +80,7 @@ export function HeatmapCard({ statistics }) {
             <ScrollView
               ref={scrollRef}
               horizontal
-              showsHorizontalScrollIndicator={false}
+
               contentContainerStyle={styles.grid}
               onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
             >
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   weekdays: { paddingTop: MONTH_ROW_HEIGHT },
   weekday: { fontSize: 11, lineHeight: CELL_PITCH },
   // The right padding leaves space for a month label over the last column.
-  grid: { paddingTop: MONTH_ROW_HEIGHT, paddingRight: spacing.md },
+  grid: { paddingTop: MONTH_ROW_HEIGHT, paddingRight: spacing.md, paddingBottom: 6 },
   monthLabel: { position: 'absolute', top: 0 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   legendTitle: { flex: 1 },

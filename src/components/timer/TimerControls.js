@@ -39,7 +39,6 @@ export function TimerControls({ isPaused, canSkip, onStop, onPause, onResume, on
         isPrimary
         icon={isPaused ? 'play' : 'pause'}
         label={t(isPaused ? 'timer.resume' : 'timer.pause')}
-        isRepeatable
         onPress={isPaused ? onResume : onPause}
       />
       <Control

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from './useDiscardGuard';
 import { useCareLogging } from '../../components/care/useCareLogging';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { findCareConflicts, getCareSummary } from '../../domain/care';
 import { formatIsoDate, parseIsoDate } from '../../domain/days';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectCalendarDayIndex } from '../../store/selectors';
 
 /** Edits the record `recordId` or, without one, a new record of `kind` dated `daysAgo`. */

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { Button } from '../../components/common/Button';
 import { DateTimeRow } from '../../components/common/DateTimeRow';
@@ -13,32 +14,38 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { createLocalDate, getDayIndex, getMinuteOfDay } from '../../domain/days';
 import {
   getDefaultManualStart,
+  hasSessionAt,
   MANUAL_DURATION_SEC_RANGE,
+  MIN_MANUAL_DAY_INDEX,
   parseManualEntry,
 } from '../../domain/manualEntry';
 import { isCompletedDuration } from '../../domain/sessions';
-import { selectTodayIndex } from '../../store/selectors';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectStatistics } from '../../store/selectors';
 
 /** The route's optional parameters are `dayIndex` and `flossed`. */
-export function AddSessionScreen({ navigation, route }) {
+export function AddSessionScreen({ route }) {
   const { t } = useTranslation();
   const now = new Date(useAppStore((state) => state.nowMs));
-  const todayIndex = useAppStore(selectTodayIndex);
-  const dayStartHour = useAppStore((state) => state.preferences.dayStartHour);
+  // A snapshot, so that the saved session does not count as a duplicate while the sheet closes.
+  const [statistics] = useState(useAppStore(selectStatistics));
+  const { dayStartHour, todayIndex } = statistics;
   const targetSec = useAppStore((state) => state.plan.targetSec);
   const { saveManualSession, showToast } = useActions();
 
-  const [form, setForm] = useState({
+  const [initialForm] = useState({
     ...getDefaultManualStart(route.params.dayIndex ?? todayIndex, { now, dayStartHour }),
     durationText: String(targetSec),
     flossed: route.params.flossed ?? false,
   });
+  const [form, setForm] = useState(initialForm);
+  const closeScreen = useDiscardGuard(!shallow(form, initialForm));
   const updateForm = (changes) => setForm({ ...form, ...changes });
   const { startDate, durationSec } = parseManualEntry(form, now);
 
   function handleSave() {
     saveManualSession({ startDate, durationSec, flossed: form.flossed });
-    navigation.goBack();
+    closeScreen();
     showToast({ message: t('history.form.saved') });
   }
 
@@ -76,6 +83,7 @@ export function AddSessionScreen({ navigation, route }) {
           title={t('history.form.date')}
           mode="date"
           value={createLocalDate(form.dayIndex, 0)}
+          minimumDate={createLocalDate(MIN_MANUAL_DAY_INDEX, 0)}
           maximumDate={now}
           onChange={(date) => updateForm({ dayIndex: getDayIndex(date) })}
         />
@@ -87,6 +95,9 @@ export function AddSessionScreen({ navigation, route }) {
           onChange={(date) => updateForm({ minuteOfDay: getMinuteOfDay(date) })}
         />
       </ListGroup>
+      {startDate && hasSessionAt(statistics, startDate) && (
+        <Notice message={t('history.form.duplicate')} />
+      )}
       {startDate ? (
         <PreviousDayNotice dayIndex={form.dayIndex} minuteOfDay={form.minuteOfDay} />
       ) : (

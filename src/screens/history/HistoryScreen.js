@@ -35,8 +35,9 @@ export function HistoryScreen({ navigation }) {
   useScrollToTop(listRef);
 
   const hasSessions = statistics.dayIndexes.length > 0;
+  if (!hasSessions && view !== INITIAL_VIEW) setView(INITIAL_VIEW);
   const hasSelection = view.selectedDayIndex !== null;
-  const canJumpToToday = hasSessions && (hasSelection || view.monthStartIndex !== null);
+  const canJumpToToday = hasSelection || view.monthStartIndex !== null;
 
   function jumpToToday() {
     setView(INITIAL_VIEW);

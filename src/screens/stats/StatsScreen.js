@@ -32,7 +32,8 @@ const ROWS = [
 const StatRow = memo(function StatRow({ statId, Content, statistics }) {
   const isPro = useAppStore(selectIsPro);
   if (isItemLocked('stat', statId, isPro)) return <LockedStatCard statId={statId} />;
-  return <Content statistics={statistics} />;
+  // A card's page and selection are relative to today, so a new day resets them.
+  return <Content key={statistics.todayIndex} statistics={statistics} />;
 });
 
 /** The route's optional parameter `statId` scrolls to that statistic. */

@@ -37,7 +37,7 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
   /** Resolves to 'save', 'discard' or 'resume'. */
   async function decideOutcome(pausedTimer) {
     const { phase, durationSec } = getTimerProgress(pausedTimer, Date.now());
-    if (phase === 'leadIn') return 'discard';
+    if (durationSec === 0 && phase !== 'ended') return 'discard';
     if (isCompletedDuration(durationSec, timer.targetSec)) return 'save';
 
     const canResume = phase === 'brushing' && !isPauseExpired(pausedTimer, Date.now());

@@ -17,7 +17,7 @@ export function createCareActions({ store, services }) {
       const fields = createRecordFields({ dayIndex, note });
       store.setState(({ careRecords }) => ({
         careRecords: careRecords.map((record) =>
-          record.id === recordId ? { ...record, ...fields } : record,
+          record.id === recordId ? { id: record.id, kind: record.kind, ...fields } : record,
         ),
       }));
     },

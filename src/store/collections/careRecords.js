@@ -9,5 +9,7 @@ export const careRecords = defineListCollection({
     kind: z.enum(CARE_KINDS),
     date: z.iso.date(),
     note: z.string().nullable().default(null),
+    // Set on onboarding's default start date, which nobody entered.
+    isAssumed: z.boolean().optional(),
   }),
 });

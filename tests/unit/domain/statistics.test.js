@@ -137,3 +137,7 @@ describe('weeks and months', () => {
     );
   });
 });
+
+test('a session from before standard time has a whole UTC offset', () => {
+  expect(buildSession('1890-05-05T08:00').utcOffsetMin).toBe(53);
+});

@@ -1,6 +1,6 @@
 import { darkColors, lightColors, TONES } from '../../../src/styles/colors';
 
-const SURFACES = ['card', 'background', 'backgroundNumberp'];
+const SURFACES = ['card', 'background', 'backgroundTop'];
 const TEXT_PAIRS = [
   ...['text', 'secondaryText', 'accentText', 'successText', 'flossText'].flatMap((foreground) =>
     SURFACES.map((background) => [foreground, background]),

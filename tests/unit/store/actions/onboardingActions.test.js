@@ -1,8 +1,11 @@
 import { createFakeServices } from '../../../../dev/createFakeServices';
-import { parseIsoDate } from '../../../../src/domain/days';
+import { getDayIndex, parseIsoDate } from '../../../../src/domain/days';
 import { createDraft } from '../../../../src/domain/onboarding';
 import { DEFAULT_PLAN } from '../../../../src/domain/plan';
 import { createAppStore } from '../../../../src/store/createAppStore';
+import { buildTestBackup } from '../../../utils/backups';
+import { buildBrushRecord } from '../../../utils/care';
+import { loadAppStore } from '../../../utils/store';
 
 const draft = {
   ...createDraft(parseIsoDate('2027-01-22')),
@@ -33,4 +36,16 @@ test('completeOnboarding keeps the language chosen on the welcome screen', () =>
   actions.completeOnboarding(draft);
 
   expect(store.getState().preferences.language).toBe('hi');
+});
+
+test.each([
+  ['replaces the default brush date', 0, ['2026-11-01']],
+  ['keeps an entered brush date', 2, ['2027-01-20', '2026-11-01']],
+])('a restore after onboarding %s', async (_description, daysAgo, expectedDates) => {
+  const { actions, store } = await loadAppStore(createFakeServices());
+  actions.completeOnboarding(createDraft(getDayIndex(new Date()) - daysAgo));
+
+  await actions.restoreBackup(buildTestBackup({ careRecords: [buildBrushRecord('2026-11-01')] }));
+
+  expect(store.getState().careRecords.map(({ date }) => date)).toEqual(expectedDates);
 });

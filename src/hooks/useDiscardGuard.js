@@ -2,13 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useConfirmation } from './useConfirmation';
 
 /**
- * Asks before the screen closes while it `hasUnsavedText`.
+ * Asks before the screen closes while it `hasUnsavedInput`.
  * Returns a function that closes it without asking.
  */
-export function useDiscardGuard(hasUnsavedText) {
+export function useDiscardGuard(hasUnsavedInput) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmAction = useConfirmation();
@@ -16,13 +16,13 @@ export function useDiscardGuard(hasUnsavedText) {
 
   function confirmDiscard() {
     return confirmAction({
-      title: t('care.form.discardTitle'),
-      message: t('care.form.discardMessage'),
-      confirmLabel: t('care.form.discard'),
+      title: t('common.discardTitle'),
+
+      confirmLabel: t('common.discard'),
     });
   }
 
-  usePreventRemove(hasUnsavedText, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (isCloseAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 

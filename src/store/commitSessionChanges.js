@@ -1,5 +1,6 @@
 import { selectHasUnreadData, selectStatistics } from './selectors';
 import { evaluateAchievements } from '../domain/achievements';
+import { MINUTE_MS } from '../domain/days';
 import { getCrossedMilestone } from '../domain/streaks';
 
 /**
@@ -8,7 +9,10 @@ import { getCrossedMilestone } from '../domain/streaks';
  */
 export function commitSessionChanges(store, changes) {
   const now = new Date();
-  const previousState = { ...store.getState(), nowMs: now.getTime() };
+  const state = store.getState();
+  // `nowMs` is outdated after a suspension. Keeping a current value avoids needless renders.
+  const isClockCurrent = Math.floor(state.nowMs / MINUTE_MS) === Math.floor(now / MINUTE_MS);
+  const previousState = isClockCurrent ? state : { ...state, nowMs: now.getTime() };
   const previousStreak = selectStatistics(previousState).currentStreak;
 
   const nextState = { ...previousState, ...changes };

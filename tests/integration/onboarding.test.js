@@ -95,7 +95,13 @@ describe('questions', () => {
     await finishOnboarding();
 
     expect(readStored(services, 'careRecords')).toEqual([
-      { id: 'generated-1', kind: 'brush_replaced', date: '2027-01-22', note: null },
+      {
+        id: 'generated-1',
+        kind: 'brush_replaced',
+        date: '2027-01-22',
+        note: null,
+        isAssumed: true,
+      },
     ]);
   });
 

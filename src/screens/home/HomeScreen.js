@@ -13,6 +13,7 @@ import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
+import { useTabPreload } from '../../navigation/useTabPreload';
 import { selectStatistics } from '../../store/selectors';
 
 const Dashboard = memo(function Dashboard({ statistics, plan }) {
@@ -36,6 +37,7 @@ export function HomeScreen({ navigation }) {
   const { formatDuration } = useFormatters();
   const statistics = useDeferredValue(useAppStore(selectStatistics));
   const plan = useAppStore((state) => state.plan);
+  useTabPreload(navigation);
 
   return (
     <Screen

@@ -44,7 +44,7 @@ test('buildInitialReminders enables the planned times and both care reminders', 
 });
 
 test('buildInitialCareRecords omits a kind that has no date', () => {
-  expect(buildInitialCareRecords(draft, () => 'record-1')).toEqual([
+  expect(buildInitialCareRecords(draft, { createId: () => 'record-1' })).toEqual([
     { id: 'record-1', kind: 'brush_replaced', date: '2027-01-22', note: null },
   ]);
 });

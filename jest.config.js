@@ -17,5 +17,5 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   clearMocks: true,
   // On a cold cache, the first render of a suite includes Babel's transforms.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

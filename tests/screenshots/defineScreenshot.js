@@ -32,6 +32,7 @@ export function defineScreenshot(name, prepareScreen) {
       },
     });
 
+    await page.getByRole('button').first().waitFor();
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await page.screenshot({ path: `${outputDirectory}/${name}.png` });
   });

@@ -22,7 +22,7 @@ function GoalContent({ kind, isDone, title, caption }) {
       <Text variant="secondary" isBold numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
         {title}
       </Text>
-      <Text variant="caption" color="secondaryText" isCentered>
+      <Text variant="caption" color="secondaryText" isCentered style={styles.caption}>
         {caption}
       </Text>
     </>
@@ -89,4 +89,5 @@ const styles = StyleSheet.create({
   goals: { alignSelf: 'stretch', flexDirection: 'row' },
   goal: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   title: { marginTop: spacing.xs },
+  caption: { paddingHorizontal: spacing.xs },
 });

@@ -54,11 +54,15 @@ export function AddSessionScreen({ route }) {
       kind="sheet"
       title={t('common.addPastSession')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={!startDate || !durationSec}
-          onPress={handleSave}
-        />
+        <>
+          {/* An expanded picker would push this error out of view. */}
+          {!startDate && <Notice tone="danger" message={t('history.form.futureError')} />}
+          <Button
+            label={t('common.save')}
+            isDisabled={!startDate || !durationSec}
+            onPress={handleSave}
+          />
+        </>
       }
     >
       <DurationField
@@ -98,11 +102,7 @@ export function AddSessionScreen({ route }) {
       {startDate && hasSessionAt(statistics, startDate) && (
         <Notice message={t('history.form.duplicate')} />
       )}
-      {startDate ? (
-        <PreviousDayNotice dayIndex={form.dayIndex} minuteOfDay={form.minuteOfDay} />
-      ) : (
-        <Notice tone="danger" message={t('history.form.futureError')} />
-      )}
+      <PreviousDayNotice dayIndex={form.dayIndex} minuteOfDay={form.minuteOfDay} />
       <ListGroup>
         <SwitchRow
           icon="floss"

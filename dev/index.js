@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { createBrowserServices } from './createBrowserServices';
 import { PhoneFrame } from './PhoneFrame';
 import { PreviewApp } from './PreviewApp';
+
+// Detaches inactive tabs, as iOS does by default.
+enableScreens();
 
 const services = createBrowserServices();
 

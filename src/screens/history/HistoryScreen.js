@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -25,12 +25,20 @@ function listVisibleDays({ dayIndexes }, { monthStartIndex, selectedDayIndex }) 
   return dayIndexes.filter((dayIndex) => dayIndex < endIndex).reverse();
 }
 
+function renderDay({ item: dayIndex }) {
+  return <DayGroup dayIndex={dayIndex} />;
+}
+
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const statistics = useDeferredValue(useAppStore(selectStatistics));
   const [view, setView] = useState(INITIAL_VIEW);
   // The calendar answers a tap first, and the list follows in the next render.
   const listedView = useDeferredValue(view, null);
+  const dayIndexes = useMemo(
+    () => (listedView ? listVisibleDays(statistics, listedView) : []),
+    [listedView, statistics],
+  );
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -69,9 +77,9 @@ export function HistoryScreen({ navigation }) {
       {hasSessions ? (
         <FlatList
           ref={listRef}
-          data={listedView ? listVisibleDays(statistics, listedView) : []}
+          data={dayIndexes}
           keyExtractor={String}
-          renderItem={({ item: dayIndex }) => <DayGroup dayIndex={dayIndex} />}
+          renderItem={renderDay}
           initialNumToRender={3}
           maxToRenderPerBatch={3}
           windowSize={3}

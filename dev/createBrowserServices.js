@@ -35,6 +35,14 @@ function addAudibleCues(timerAudio) {
   };
 }
 
+function renderImage(viewRef) {
+  // In a browser, view-shot clones the whole document, which takes seconds with all of its SVGs.
+  for (const svg of document.querySelectorAll('svg')) {
+    svg.toggleAttribute('data-html2canvas-ignore', !viewRef.current.contains(svg));
+  }
+  return captureRef(viewRef, { result: 'data-uri' });
+}
+
 function createInMemoryServices(scenario) {
   const fakeDevice = { ...getBrowserSettings(), ...scenario.fakeDevice };
   const services = createFakeServices({ ...scenario, fakeDevice });
@@ -42,7 +50,7 @@ function createInMemoryServices(scenario) {
     ...services,
     createId: randomUUID,
     files: createBrowserFiles(),
-    imageSharing: createFakeImageSharing((viewRef) => captureRef(viewRef, { result: 'data-uri' })),
+    imageSharing: createFakeImageSharing(renderImage),
     speech: createSpeech(),
     timerAudio: addAudibleCues(services.timerAudio),
     DatePicker: BrowserDatePicker,

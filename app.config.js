@@ -3,7 +3,10 @@ const { version } = require('./package.json');
 
 const LOCALES = ['en', 'de', 'fr', 'es', 'zh-Hans', 'hi'];
 const FONT_NAMES = ['Nunito-SemiBold', 'Nunito-ExtraBold', 'Nunito-Black'];
-const ALTERNATE_ICON_NAMES = ['Mint', 'Midnight', 'Berry', 'Charcoal'];
+const ALTERNATE_ICONS = ['Mint', 'Midnight', 'Berry', 'Charcoal'].map((name) => ({
+  name,
+  ios: `./assets/icons/${name.toLowerCase()}.png`,
+}));
 
 // 1C8F.1 covers the App Group. The other reasons are those that the linked libraries declare.
 const API_REASONS = {
@@ -80,13 +83,8 @@ module.exports = {
         dark: { image: './assets/splash.png', backgroundColor: '#3D2412' },
       },
     ],
-    [
-      'expo-alternate-app-icons',
-      ALTERNATE_ICON_NAMES.map((name) => ({
-        name,
-        ios: `./assets/icons/${name.toLowerCase()}.png`,
-      })),
-    ],
+    ['expo-alternate-app-icons', ALTERNATE_ICONS],
+    ['./plugins/withOpaqueAlternateIcons', ALTERNATE_ICONS],
     ['@kingstinct/react-native-healthkit', { ...permissionStrings, background: false }],
     ...sentryPlugins,
     '@bacons/apple-targets',

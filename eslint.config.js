@@ -6,12 +6,28 @@ const jest = require('eslint-plugin-jest');
 const reactNative = require('eslint-plugin-react-native');
 const globals = require('globals');
 
-const UI_LAYERS = ['components', 'context', 'hooks', 'navigation', 'screens'];
+// The directories of src that each directory may import, in addition to itself.
+const LAYER_IMPORTS = {
+  utils: [],
+  styles: [],
+  domain: [],
+  i18n: ['domain'],
+  presenters: ['domain'],
+  services: ['domain'],
+  store: ['domain', 'utils'],
+  sync: ['domain', 'utils', 'i18n', 'presenters', 'store'],
+  context: ['domain', 'styles', 'i18n', 'store'],
+  hooks: ['domain', 'styles', 'store', 'context'],
+  components: ['domain', 'styles', 'i18n', 'presenters', 'store', 'context', 'hooks'],
+  screens: ['domain', 'styles', 'i18n', 'presenters', 'store', 'context', 'hooks', 'components'],
+  navigation: ['domain', 'styles', 'store', 'context', 'hooks', 'components', 'screens'],
+};
 
-function forbidImports(targetLayers, importedLayers) {
-  const getPath = (layer) => `./src/${layer}`;
-  return { target: targetLayers.map(getPath), from: importedLayers.map(getPath) };
-}
+const layerZones = Object.entries(LAYER_IMPORTS).map(([layer, importedLayers]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...importedLayers].map((name) => `./${name}`),
+}));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'coverage', 'test-results']),
@@ -40,7 +56,14 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto'],
-      'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Platform'] }],
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Platform'] },
+        {
+          name: 'victory-native',
+          message: 'Its index bundles every chart. Import from lib/components.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
@@ -69,11 +92,8 @@ module.exports = defineConfig([
         {
           zones: [
             { target: ['./src', './index.js'], from: ['./dev', './tests'] },
-            { target: './src/domain', from: './src', except: ['./domain'] },
-            { target: './src/domain', from: './node_modules', except: ['./moment', './papaparse'] },
-            forbidImports(['store', 'sync', 'services', 'i18n'], UI_LAYERS),
-            forbidImports([...UI_LAYERS, 'store', 'sync'], ['services']),
-            forbidImports(['components'], ['screens']),
+            { target: './src/domain', from: './node_modules', except: ['./moment'] },
+            ...layerZones,
           ],
         },
       ],
@@ -93,7 +113,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', 'scripts/**', 'tests/**'],
+    files: ['**/*.config.js', 'plugins/**', 'scripts/**', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {

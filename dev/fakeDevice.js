@@ -6,7 +6,9 @@ export function createFakeDevice(initialState) {
     firstWeekday: 1,
     uses24HourClock: false,
     languageCodes: ['en'],
+    timeZone: 'Europe/Berlin',
     launchUrl: null,
+    reloadCount: 0,
     theme: 'system',
     isScreenAwake: false,
     announcements: [],
@@ -22,15 +24,20 @@ export function createFakeDevice(initialState) {
 
   return {
     getSettings() {
-      const { firstWeekday, uses24HourClock, languageCodes } = state;
-      return { firstWeekday, uses24HourClock, languageCodes };
+      const { firstWeekday, uses24HourClock, timeZone, languageCodes } = state;
+      return { firstWeekday, uses24HourClock, timeZone, languageCodes };
     },
     getAppVersion: () => packageJson.version,
     addForegroundListener: foregroundEmitter.addListener,
-    addUrlListener(listener) {
-      if (state.launchUrl) Promise.resolve(state.launchUrl).then(listener);
-      return urlEmitter.addListener(listener);
+    async consumeLaunchUrl() {
+      const { launchUrl } = state;
+      state.launchUrl = null;
+      return launchUrl;
     },
+    async reloadApp() {
+      state.reloadCount += 1;
+    },
+    addUrlListener: urlEmitter.addListener,
     setTheme(theme) {
       state.theme = theme;
     },

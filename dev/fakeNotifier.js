@@ -31,7 +31,7 @@ export function createFakeNotifier(initialState) {
       return state.permission;
     },
     getPendingNotifications: async () =>
-      state.pendingNotifications.map(({ id, title, body }) => ({ id, title, body })),
+      state.pendingNotifications.map(({ id, revision }) => ({ id, revision })),
     async schedule(notification) {
       calls.push('schedule');
       if (notification.timestampMs <= Date.now()) {

@@ -1,4 +1,4 @@
-import { AREA_COUNT } from '../src/domain/areas';
+import { AREA_COUNT, AREA_IDS } from '../src/domain/areas';
 import { createLocalDate, getDayIndex, listRecentDayIndexes } from '../src/domain/days';
 import { createSession } from '../src/domain/sessions';
 
@@ -31,7 +31,7 @@ function generateSession({ dayIndex, slot, canBeIncomplete, getRandom }) {
     startDate,
     durationSec,
     targetSec: TARGET_SEC,
-    areasDone: Math.floor((durationSec * AREA_COUNT) / TARGET_SEC),
+    unfinishedAreaIds: AREA_IDS.slice(Math.floor((durationSec * AREA_COUNT) / TARGET_SEC)),
     flossed: getRandom() < slot.flossProbability,
     now: startDate,
   });

@@ -4,9 +4,10 @@ import { createProState } from './createProState';
 import { generateHistory } from './generateHistory';
 import { evaluateAchievements } from '../src/domain/achievements';
 import { DAY_MS, formatIsoDate, getDayIndex } from '../src/domain/days';
+import { listNewMilestones } from '../src/domain/milestones';
 import { DEFAULT_REMINDERS } from '../src/domain/reminders';
-import { computeStatistics } from '../src/domain/statistics';
-import { COLLECTION_NAMES, COLLECTIONS } from '../src/store/collections';
+import { computeStatistics, listSessionRuns } from '../src/domain/statistics';
+import { COLLECTION_NAMES, getDefaultValue } from '../src/store/collections';
 import { getStorageKey } from '../src/store/collectionStorage';
 
 export const STAND_IN_STATE_KEY = 'preview.standIns';
@@ -36,6 +37,7 @@ export function createUserScenario(sessions, now) {
     preferences: { onboarded: true },
     sessions,
     achievements: sessions.length > 0 ? replayAchievements(sessions) : [],
+    milestones: listNewMilestones([], { previousRuns: [], runs: listSessionRuns(sessions, now) }),
     reminders: Object.fromEntries(
       ['morning', 'evening', 'brush_replace', 'dentist'].map(enableReminder),
     ),
@@ -81,7 +83,7 @@ export function getStorageEntries(scenario) {
   return COLLECTION_NAMES.filter((name) => name in scenario).map((name) => {
     const value = Array.isArray(scenario[name])
       ? scenario[name]
-      : { ...COLLECTIONS[name].defaultValue, ...scenario[name] };
+      : { ...getDefaultValue(name), ...scenario[name] };
     return [getStorageKey(name), JSON.stringify(value)];
   });
 }

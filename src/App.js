@@ -8,9 +8,9 @@ import { RuntimeContext } from './context/RuntimeContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { AppNavigator } from './navigation/AppNavigator';
 import { startRuntime } from './runtime';
-import { CrashScreen } from './screens/crash/CrashScreen';
+import { CrashScreen } from './screens/recovery/CrashScreen';
 
-/** `services` holds one implementation of each native capability; see services/createServices.js. */
+/** @param {{ services: import('./services/createServices').Services }} props */
 export function App({ services }) {
   const [runtime, setRuntime] = useState(null);
 
@@ -22,9 +22,11 @@ export function App({ services }) {
     };
   }, [services]);
 
-  useEffect(() => {
-    if (runtime) services.device.hideSplashScreen();
-  }, [runtime, services]);
+  function handleRenderError(error) {
+    services.crashReporter.reportError(error);
+    // An error in the first render occurs before AppNavigator hides the splash screen.
+    services.device.hideSplashScreen();
+  }
 
   if (!runtime) return null;
 
@@ -34,10 +36,7 @@ export function App({ services }) {
         <RuntimeContext value={runtime}>
           <LocaleProvider i18n={runtime.i18n}>
             <ThemeProvider>
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={(error) => services.crashReporter.reportError(error)}
-              >
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
                 <AppNavigator />
               </ErrorBoundary>
             </ThemeProvider>

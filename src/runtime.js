@@ -1,20 +1,20 @@
 import { createI18n } from './i18n/createI18n';
+import { commitHistoryChanges } from './store/commitHistoryChanges';
 import { createAppStore } from './store/createAppStore';
-import { startAchievementSync } from './sync/achievementSync';
+import { startLanguageSync, startThemeSync } from './sync/appearanceSync';
 import { startAppIconSync } from './sync/appIconSync';
 import { startClockSync } from './sync/clockSync';
 import { startEntitlementSync } from './sync/entitlementSync';
 import { startHealthSync } from './sync/healthSync';
-import { startLanguageSync } from './sync/languageSync';
 import { startReminderSync } from './sync/reminderSync';
-import { startThemeSync } from './sync/themeSync';
+import { startStorageSync } from './sync/storageSync';
+import { startTimeZoneSync } from './sync/timeZoneSync';
 import { startWidgetSync } from './sync/widgetSync';
 
 const SYNC_STARTERS = [
   startClockSync,
-  startLanguageSync,
-  startThemeSync,
-  startAchievementSync,
+  startTimeZoneSync,
+  startStorageSync,
   startEntitlementSync,
   startReminderSync,
   startWidgetSync,
@@ -23,17 +23,28 @@ const SYNC_STARTERS = [
 ];
 
 /**
- * Loads the stored data and starts everything that runs outside React.
- * Resolves to `{ runtime, stopRuntime }`.
+ * Loads the stored data and starts everything that runs outside React. While a collection is
+ * unreadable, only the language and theme are applied. Resolves to `{ runtime, stopRuntime }`.
+ *
+ * @param {import('./services/createServices').Services} services
  */
 export async function startRuntime(services) {
-  const runtime = { ...createAppStore(services), services, i18n: createI18n() };
-  runtime.i18n.on('missingKey', (_languages, _namespace, key) => {
+  const runtime = { ...(await createAppStore(services)), services, i18n: createI18n() };
+  const { store, i18n } = runtime;
+  i18n.on('missingKey', (_languages, _namespace, key) => {
     services.crashReporter.reportError(new Error(`No translation for key ${key}`));
   });
-  await runtime.persistence.flushStorage();
-  const stopSaving = runtime.persistence.startSaving();
+  const stopFunctions = [startLanguageSync(runtime), startThemeSync(runtime)];
 
-  const stopFunctions = [stopSaving, ...SYNC_STARTERS.map((startSync) => startSync(runtime))];
-  return { runtime, stopRuntime: () => stopFunctions.forEach((stopTask) => stopTask()) };
+  function startSyncs() {
+    // Termination between the writes of `sessions` and `achievements` can omit an unlock.
+    commitHistoryChanges(store, {});
+    stopFunctions.push(...SYNC_STARTERS.map((startSync) => startSync(runtime)));
+  }
+
+  if (store.getState().unreadableNames.length === 0) startSyncs();
+  // Only discardUnreadableCollections changes unreadableNames.
+  else stopFunctions.push(store.subscribe((state) => state.unreadableNames.length, startSyncs));
+
+  return { runtime, stopRuntime: () => stopFunctions.forEach((stopSync) => stopSync()) };
 }

@@ -7,8 +7,12 @@ export const QUADRANTS = [
   { id: 'lowerRight', jaw: 'lower', side: 'right' },
 ];
 
-/** The areas in brushing order. */
-export const AREAS = QUADRANTS.flatMap((quadrant) => FACES.map((face) => ({ quadrant, face })));
+/** The areas in the default brushing order. Sessions store their ids. */
+export const AREAS = QUADRANTS.flatMap((quadrant) =>
+  FACES.map((face) => ({ id: `${quadrant.id}.${face}`, quadrant, face })),
+);
+
+export const AREA_IDS = AREAS.map(({ id }) => id);
 
 export const AREA_COUNT = AREAS.length;
 

@@ -1,6 +1,8 @@
 import { getSessionDayIndex } from './days';
+import { listNewMilestones, mergeMilestones } from './milestones';
 import { subtractById } from './records';
 import { mergeSessions } from './sessionMerge';
+import { listSessionRuns } from './statistics';
 
 // Scheduled notifications belong to one install.
 function clearScheduledIds(reminders) {
@@ -20,7 +22,10 @@ export function buildBackup(collections, now) {
     reminders: clearScheduledIds(collections.reminders),
     pinnedStats: collections.pinnedStats,
     careRecords: collections.careRecords,
+    dentistAppointment: collections.dentistAppointment,
     achievements: collections.achievements,
+    milestones: collections.milestones,
+    flossDates: collections.flossDates,
     healthDeletedStarts: collections.healthDeletedStarts,
     sessions: collections.sessions,
   };
@@ -66,15 +71,32 @@ function mergeAchievements(localAchievements, restoredAchievements) {
   return [...achievementsById.values()];
 }
 
+function restoreMilestones(collections, backup, { mergedSessions, now }) {
+  const runs = listSessionRuns(mergedSessions, now);
+  const previousRuns = [collections, backup].flatMap(({ sessions }) =>
+    listSessionRuns(sessions, now),
+  );
+  const milestones = mergeMilestones(collections.milestones, backup.milestones, runs);
+  return [...milestones, ...listNewMilestones(milestones, { previousRuns, runs })];
+}
+
+function getUnion(firstValues, secondValues) {
+  return [...new Set([...firstValues, ...secondValues])];
+}
+
 /** Returns the changes that restore `backup`: records are merged, and settings are replaced. */
-export function getRestoreChanges(collections, backup) {
+export function getRestoreChanges(collections, backup, now) {
+  const mergedSessions = mergeSessions(collections.sessions, backup.sessions);
   return {
-    sessions: mergeSessions(collections.sessions, backup.sessions),
+    sessions: mergedSessions,
+    flossDates: getUnion(collections.flossDates, backup.flossDates),
     careRecords: mergeCareRecords(collections.careRecords, backup.careRecords),
+    dentistAppointment: {
+      date: collections.dentistAppointment.date ?? backup.dentistAppointment.date,
+    },
     achievements: mergeAchievements(collections.achievements, backup.achievements),
-    healthDeletedStarts: [
-      ...new Set([...collections.healthDeletedStarts, ...backup.healthDeletedStarts]),
-    ],
+    milestones: restoreMilestones(collections, backup, { mergedSessions, now }),
+    healthDeletedStarts: getUnion(collections.healthDeletedStarts, backup.healthDeletedStarts),
     plan: backup.plan,
     reminders: clearScheduledIds(backup.reminders),
     pinnedStats: backup.pinnedStats,
@@ -85,7 +107,7 @@ export function getRestoreChanges(collections, backup) {
 /** Describes the sessions of `backup`. The day indexes are undefined when it has none. */
 export function summarizeBackupSessions(backup, localSessions) {
   const dayIndexes = backup.sessions
-    .map((session) => getSessionDayIndex(session, backup.preferences.dayStartHour))
+    .map(getSessionDayIndex)
     .sort((first, second) => first - second);
   const addedCount = mergeSessions(localSessions, backup.sessions).length - localSessions.length;
   return {

@@ -43,8 +43,14 @@ export function getDayIndex(date, dayStartHour = 0) {
   return getWallClockDayIndex(getWallClockMs(date), dayStartHour);
 }
 
-export function getSessionDayIndex(session, dayStartHour) {
-  return getWallClockDayIndex(getSessionWallClockMs(session), dayStartHour);
+/** Returns the day that `session` counts toward. */
+export function getSessionDayIndex(session) {
+  return getWallClockDayIndex(getSessionWallClockMs(session), session.dayStartHour);
+}
+
+/** Returns the calendar date of the session's start, which ignores its `dayStartHour`. */
+export function getSessionCalendarDayIndex(session) {
+  return getWallClockDayIndex(getSessionWallClockMs(session), 0);
 }
 
 export function getSessionHour(session) {
@@ -75,9 +81,31 @@ export function getMonthStartIndex(dayIndex, monthOffset = 0) {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset, 1) / DAY_MS;
 }
 
+/** Returns the range of the month that is `monthOffset` months after the month of `dayIndex`. */
+export function getMonthRange(dayIndex, monthOffset = 0) {
+  return {
+    firstDayIndex: getMonthStartIndex(dayIndex, monthOffset),
+    lastDayIndex: getMonthStartIndex(dayIndex, monthOffset + 1) - 1,
+  };
+}
+
 /** Returns the `dayCount` days that end with `lastDayIndex`, in ascending order. */
 export function listRecentDayIndexes(lastDayIndex, dayCount) {
   return Array.from({ length: dayCount }, (_, offset) => lastDayIndex - dayCount + 1 + offset);
+}
+
+/** Returns the days from `firstDayIndex` to `lastDayIndex` inclusive, in ascending order. */
+export function listDayIndexes({ firstDayIndex, lastDayIndex }) {
+  return listRecentDayIndexes(lastDayIndex, lastDayIndex - firstDayIndex + 1);
+}
+
+export function containsDay({ firstDayIndex, lastDayIndex }, dayIndex) {
+  return firstDayIndex <= dayIndex && dayIndex <= lastDayIndex;
+}
+
+/** Returns whether two `{ firstDayIndex, lastDayIndex }` ranges share a day. */
+export function haveOverlap(first, second) {
+  return first.firstDayIndex <= second.lastDayIndex && second.firstDayIndex <= first.lastDayIndex;
 }
 
 /** Returns `YYYY-MM-DD`, with ASCII digits in every language. */

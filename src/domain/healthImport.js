@@ -88,12 +88,20 @@ export function hasExternalSample(samples, sessions) {
 }
 
 /** Builds the session for `sample`. It is completed whatever its duration. */
-export function createImportedSession(sample, { id, targetSec, now }) {
+export function createImportedSession(sample, { id, dayStartHour, targetSec, now }) {
   const { startDate, endDate } = sample;
   const sampleDurationSec = Math.round((endDate - startDate) / SECOND_MS);
   const durationSec = Math.min(sampleDurationSec, MAX_IMPORTED_DURATION_SEC);
   return {
-    ...createSession({ id, source: 'health', startDate, durationSec, targetSec, now }),
+    ...createSession({
+      id,
+      source: 'health',
+      startDate,
+      dayStartHour,
+      durationSec,
+      targetSec,
+      now,
+    }),
     completed: true,
     healthSampleId: sample.id,
   };

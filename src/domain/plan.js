@@ -12,10 +12,29 @@ export const PACING_MODES = ['even', 'custom'];
 
 export const AGE_BANDS = ['child', 'teen', 'adult'];
 
+export const BRUSH_TYPES = ['manual', 'electric'];
+
+/**
+ * @typedef {object} Plan
+ * @property {number} targetSec
+ * @property {'even' | 'custom'} pacing
+ * @property {number[]} areaWeights One of FACE_WEIGHTS per area, used when `pacing` is 'custom'.
+ * @property {string} startQuadrantId The id of the quadrant that the timer starts in.
+ * @property {'manual' | 'electric'} brushType
+ * @property {'child' | 'teen' | 'adult'} ageBand
+ * @property {boolean} braces
+ * @property {boolean} sensitiveGums
+ * @property {'none' | 'daily'} flossGoal
+ * @property {string[]} brushingTimes At least one of TIMES_OF_DAY.
+ */
+
+/** @type {Plan} */
 export const DEFAULT_PLAN = {
   targetSec: STANDARD_TARGET_SEC,
   pacing: 'even',
   areaWeights: AREAS.map(() => FACE_WEIGHTS.normal),
+  startQuadrantId: 'upperRight',
+  brushType: 'manual',
   ageBand: 'adult',
   braces: false,
   sensitiveGums: false,

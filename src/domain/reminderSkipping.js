@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  getSessionDayIndex,
   getSessionHour,
   getSessionWallClockMs,
   getWallClockDayIndex,
@@ -27,7 +26,7 @@ export function isFulfilledBySession({ kind, dayIndex, minuteOfDay }, session) {
   const targetDayIndex =
     kind === 'morning' ? dayIndex : getWallClockDayIndex(wallClockMs, LATE_DAY_START_HOUR);
   const isInTargetBucket =
-    getSessionDayIndex(session, LATE_DAY_START_HOUR) === targetDayIndex &&
+    getWallClockDayIndex(getSessionWallClockMs(session), LATE_DAY_START_HOUR) === targetDayIndex &&
     getTimeOfDay(getSessionHour(session)) === kind;
   if (isInTargetBucket) return true;
 

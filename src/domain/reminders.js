@@ -6,6 +6,7 @@ export const DEFAULT_REMINDERS = {
   morning: { enabled: false, scheduledIds: [], time: '07:30' },
   afternoon: { enabled: false, scheduledIds: [], time: '13:00' },
   evening: { enabled: false, scheduledIds: [], time: '21:30' },
+  floss: { enabled: false, scheduledIds: [], time: '21:45' },
   brush_replace: { enabled: false, scheduledIds: [], intervalDays: 90 },
   dentist: { enabled: false, scheduledIds: [], intervalMonths: 6 },
 };

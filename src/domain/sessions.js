@@ -1,4 +1,23 @@
+import { AREA_COUNT } from './areas';
 import { getUtcOffsetMin } from './days';
+
+/**
+ * @typedef {object} Session
+ * @property {string} id
+ * @property {string} startedAt An ISO timestamp, as are `createdAt` and `updatedAt`.
+ * @property {number} utcOffsetMin The device's offset at `startedAt`, in minutes east of UTC.
+ * @property {0 | 4} dayStartHour A start before this hour counts toward the previous day.
+ * @property {number} durationSec
+ * @property {number} targetSec The plan's target when the session was saved.
+ * @property {boolean} completed
+ * @property {boolean} flossed
+ * @property {number} areasDone 0 unless `source` is 'app'.
+ * @property {?string[]} unfinishedAreaIds Skipped or unreached areas, or null when unknown.
+ * @property {'app' | 'manual' | 'health'} source 'app' is the timer.
+ * @property {?string} healthSampleId
+ * @property {string} createdAt
+ * @property {string} updatedAt The time of the user's last edit.
+ */
 
 const COMPLETION_PERCENT = 80;
 
@@ -11,14 +30,15 @@ export function isCompletedDuration(durationSec, targetSec) {
   return durationSec >= getCompletionThresholdSec(targetSec);
 }
 
-/** Builds a session record. `startDate` and `now` are Dates. Only the timer knows `areasDone`. */
+/** Builds a {@link Session}. `startDate` and `now` are Dates. */
 export function createSession({
   id,
   source,
   startDate,
+  dayStartHour = 0,
   durationSec,
   targetSec,
-  areasDone = 0,
+  unfinishedAreaIds = null,
   flossed = false,
   now,
 }) {
@@ -26,16 +46,28 @@ export function createSession({
     id,
     startedAt: startDate.toISOString(),
     utcOffsetMin: getUtcOffsetMin(startDate),
+    dayStartHour,
     durationSec,
     targetSec,
     completed: isCompletedDuration(durationSec, targetSec),
     flossed,
-    areasDone,
+    areasDone: unfinishedAreaIds ? AREA_COUNT - unfinishedAreaIds.length : 0,
+    unfinishedAreaIds,
     source,
     healthSampleId: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
+}
+
+/** Applies the device's UTC offset to each timer session created at or after `sinceTimestamp`. */
+export function correctUtcOffsets(sessions, sinceTimestamp) {
+  const sinceMs = Date.parse(sinceTimestamp);
+  return sessions.map((session) =>
+    session.source === 'app' && Date.parse(session.createdAt) >= sinceMs
+      ? { ...session, utcOffsetMin: getUtcOffsetMin(new Date(session.startedAt)) }
+      : session,
+  );
 }
 
 /** Returns a copy of `sessions` in ascending order of start. */

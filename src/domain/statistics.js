@@ -19,12 +19,12 @@ import { findStreakRuns } from './streaks';
  */
 
 // The only pass over all sessions. Everything else reads the per-day summaries.
-function summarizeSessions(sessions, dayStartHour) {
+function summarizeSessions(sessions, defaultDayStartHour) {
   const days = new Map();
   const hourCounts = new Array(24).fill(0);
   for (const session of sessions) {
     const wallClockMs = getSessionWallClockMs(session);
-    const dayIndex = getWallClockDayIndex(wallClockMs, dayStartHour);
+    const dayIndex = getWallClockDayIndex(wallClockMs, session.dayStartHour ?? defaultDayStartHour);
     let day = days.get(dayIndex);
     if (day === undefined) {
       day = { sessions: [], completedCount: 0, completedDurationSec: 0, isFlossDay: false };
@@ -104,4 +104,9 @@ export function computeStatistics(sessions, { now, firstWeekday, dayStartHour = 
     weeklyConsistencyPercent: computePercent(currentWeek.activeDayCount, currentWeek.dayCount),
     monthlyConsistencyPercent: computePercent(monthToDate.activeDayCount, monthToDate.dayCount),
   };
+}
+
+/** Returns the runs of active days in `sessions`. */
+export function listSessionRuns(sessions, now) {
+  return computeStatistics(sessions, { now, firstWeekday: 0 }).streakRuns.all;
 }

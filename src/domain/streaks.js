@@ -1,48 +1,49 @@
-const STREAK_MILESTONES = [3, 7, 14, 30, 60, 100, 365];
+import { MILESTONE_DAY_COUNTS } from './milestones';
+
+/**
+ * @typedef {object} Run Consecutive days. The indexes are null when `dayCount` is 0.
+ * @property {number} dayCount
+ * @property {?number} firstDayIndex
+ * @property {?number} lastDayIndex
+ */
 
 const EMPTY_RUN = { dayCount: 0, firstDayIndex: null, lastDayIndex: null };
 
-function createRun(dayCount, lastDayIndex) {
-  return { dayCount, firstDayIndex: lastDayIndex - dayCount + 1, lastDayIndex };
+function listRuns(dayIndexes) {
+  const runs = [];
+  let run;
+  for (const dayIndex of dayIndexes) {
+    if (run?.lastDayIndex !== dayIndex - 1) {
+      run = { dayCount: 0, firstDayIndex: dayIndex, lastDayIndex: dayIndex };
+      runs.push(run);
+    }
+    run.dayCount += 1;
+    run.lastDayIndex = dayIndex;
+  }
+  return runs;
 }
 
 /**
- * Returns the current and the longest run of consecutive days in `dayIndexes`, which is ascending
- * and has no duplicates. Of equally long runs, the latest is the longest.
+ * Returns `{ all, current, longest }` for `dayIndexes`, which is ascending and has no duplicates.
+ * Of equally long runs, the latest is `longest`.
  */
 export function findStreakRuns(dayIndexes, todayIndex) {
-  if (dayIndexes.length === 0) return { current: EMPTY_RUN, longest: EMPTY_RUN };
-
-  let dayCount = 0;
-  let lastDayIndex = -Infinity;
-  let longestDayCount = 0;
-  let longestLastDayIndex = null;
-  for (const dayIndex of dayIndexes) {
-    dayCount = dayIndex === lastDayIndex + 1 ? dayCount + 1 : 1;
-    lastDayIndex = dayIndex;
-    if (dayCount >= longestDayCount) {
-      longestDayCount = dayCount;
-      longestLastDayIndex = dayIndex;
-    }
-  }
-
-  // After westward travel, lastDayIndex can be later than todayIndex.
-  const isCurrent = lastDayIndex >= todayIndex - 1;
+  // A run can end after todayIndex when utcOffsetMin decreases. Only a wrong clock starts one there.
+  const all = listRuns(dayIndexes).filter((run) => run.firstDayIndex <= todayIndex);
   return {
-    current: isCurrent ? createRun(dayCount, lastDayIndex) : EMPTY_RUN,
-    longest: createRun(longestDayCount, longestLastDayIndex),
+    all,
+    current: all.find((run) => run.lastDayIndex >= todayIndex - 1) ?? EMPTY_RUN,
+    longest: all.reduce(
+      (longest, run) => (run.dayCount >= longest.dayCount ? run : longest),
+      EMPTY_RUN,
+    ),
   };
 }
 
 /** Returns the highest milestone above `previousStreak` and at most `currentStreak`, or null. */
 export function getCrossedMilestone(previousStreak, currentStreak) {
-  const crossedMilestones = STREAK_MILESTONES.filter(
+  const crossedMilestones = MILESTONE_DAY_COUNTS.filter(
     (milestone) => previousStreak < milestone && milestone <= currentStreak,
   );
   return crossedMilestones.at(-1) ?? null;
-}
-
-/** Returns the lowest milestone above `streak`, or null after the last one. */
-export function getNextMilestone(streak) {
-  return STREAK_MILESTONES.find((milestone) => milestone > streak) ?? null;
 }

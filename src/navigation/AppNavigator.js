@@ -7,16 +7,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
 
 import { RootStack } from './RootStack';
-import { useExternalRoutes } from './useExternalRoutes';
+import { useLinkingOptions } from './useLinkingOptions';
 import { useServices } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 
 export function AppNavigator() {
   const { colors, colorScheme } = useTheme();
-  const { crashReporter } = useServices();
+  const { crashReporter, device } = useServices();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useExternalRoutes(navigationRef, isReady);
+  const linkingOptions = useLinkingOptions(navigationRef, isReady);
 
   const isDark = colorScheme === 'dark';
   const navigationTheme = useMemo(
@@ -28,11 +28,17 @@ export function AppNavigator() {
     [colors, isDark],
   );
 
+  function handleReady() {
+    setIsReady(true);
+    device.hideSplashScreen();
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={() => setIsReady(true)}
+      linking={linkingOptions}
+      onReady={handleReady}
       onStateChange={() => crashReporter.recordRoute(navigationRef.getCurrentRoute().name)}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />

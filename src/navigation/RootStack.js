@@ -1,9 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { MAIN_ROUTES, ONBOARDING_ROUTES, SHARED_ROUTES } from './routes';
-import { renderGuardedScreen } from './TransitionGuard';
+import { ROUTES_BY_PHASE, SHARED_ROUTES } from './routes';
 import { useAppStore } from '../context/RuntimeContext';
-import { selectHasUnreadData } from '../store/selectors';
+import { selectAppPhase } from '../store/selectors';
 
 const Stack = createNativeStackNavigator();
 
@@ -12,17 +11,12 @@ function renderRoute(route) {
 }
 
 export function RootStack() {
-  // Unread preferences look like a first launch, and onboarding would replace the stored plan.
-  const isOnboarded = useAppStore(
-    (state) => state.preferences.onboarded || selectHasUnreadData(state),
-  );
+  const appPhase = useAppStore(selectAppPhase);
   return (
-    <Stack.Navigator screenLayout={renderGuardedScreen} screenOptions={{ headerShown: false }}>
-      {(isOnboarded ? MAIN_ROUTES : ONBOARDING_ROUTES).map(renderRoute)}
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {ROUTES_BY_PHASE[appPhase].map(renderRoute)}
       {/* A change of navigationKey closes the shared screens too. */}
-      <Stack.Group navigationKey={isOnboarded ? 'main' : 'onboarding'}>
-        {SHARED_ROUTES.map(renderRoute)}
-      </Stack.Group>
+      <Stack.Group navigationKey={appPhase}>{SHARED_ROUTES.map(renderRoute)}</Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -2,26 +2,27 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
 import { useCelebrationLauncher } from './useCelebrationLauncher';
-import { AchievementsScreen } from '../screens/achievements/AchievementsScreen';
-import { CareScreen } from '../screens/care/CareScreen';
-import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { StatsScreen } from '../screens/stats/StatsScreen';
+import { useTimeZoneReload } from './useTimeZoneReload';
 
 const Tab = createBottomTabNavigator();
 
+const TAB_LOADERS = {
+  Home: () => require('../screens/home/HomeScreen').HomeScreen,
+  History: () => require('../screens/history/HistoryScreen').HistoryScreen,
+  Stats: () => require('../screens/stats/StatsScreen').StatsScreen,
+  Achievements: () => require('../screens/achievements/AchievementsScreen').AchievementsScreen,
+  Care: () => require('../screens/care/CareScreen').CareScreen,
+};
+
 export function TabNavigator() {
   useCelebrationLauncher();
+  useTimeZoneReload();
+  // freezeOnBlur stays off: in react-native-screens 4.26 it can leave the wrong tab visible.
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Stats" component={StatsScreen} />
-      <Tab.Screen name="Achievements" component={AchievementsScreen} />
-      <Tab.Screen name="Care" component={CareScreen} />
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {Object.entries(TAB_LOADERS).map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
     </Tab.Navigator>
   );
 }

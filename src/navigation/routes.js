@@ -1,61 +1,61 @@
-import { FULL_SCREEN_OPTIONS, SHEET_OPTIONS } from './presentations';
-import { TabNavigator } from './TabNavigator';
-import { BadgeDetailScreen } from '../screens/achievements/BadgeDetailScreen';
-import { CelebrationScreen } from '../screens/achievements/CelebrationScreen';
-import { AppIconScreen } from '../screens/appIcon/AppIconScreen';
-import { BackupsScreen } from '../screens/backup/BackupsScreen';
-import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
-import { CareRecordScreen } from '../screens/care/CareRecordScreen';
-import { HealthSettingsScreen } from '../screens/health/HealthSettingsScreen';
-import { AddSessionScreen } from '../screens/history/AddSessionScreen';
-import { SessionDetailScreen } from '../screens/history/SessionDetailScreen';
-import { OnboardingNavigator } from '../screens/onboarding/OnboardingNavigator';
-import { PaywallScreen } from '../screens/pro/PaywallScreen';
-import { RemindersScreen } from '../screens/reminders/RemindersScreen';
-import { BrushingTimesScreen } from '../screens/settings/BrushingTimesScreen';
-import { DurationScreen } from '../screens/settings/DurationScreen';
-import { HapticsScreen } from '../screens/settings/HapticsScreen';
-import { LanguageScreen } from '../screens/settings/LanguageScreen';
-import { PacingScreen } from '../screens/settings/PacingScreen';
-import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
-import { ProfileScreen } from '../screens/settings/ProfileScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { SoundScreen } from '../screens/settings/SoundScreen';
-import { SessionCompleteScreen } from '../screens/timer/SessionCompleteScreen';
-import { TimerScreen } from '../screens/timer/TimerScreen';
-import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
+import { FULL_SCREEN_OPTIONS, PUSH_OPTIONS, SHEET_OPTIONS } from './presentations';
 
-export const ONBOARDING_ROUTES = [
-  { name: 'Onboarding', component: OnboardingNavigator, options: FULL_SCREEN_OPTIONS },
+/** `getComponent` defers the evaluation of a screen and its libraries until the screen first opens. */
+function defineRoutes(options, loadersByName) {
+  return Object.entries(loadersByName).map(([name, getComponent]) => ({
+    name,
+    getComponent,
+    options,
+  }));
+}
+
+const MAIN_ROUTES = [
+  ...defineRoutes(FULL_SCREEN_OPTIONS, {
+    Tabs: () => require('./TabNavigator').TabNavigator,
+    Timer: () => require('../screens/timer/TimerScreen').TimerScreen,
+    SessionComplete: () => require('../screens/timer/SessionCompleteScreen').SessionCompleteScreen,
+    Celebration: () => require('../screens/achievements/CelebrationScreen').CelebrationScreen,
+  }),
+  ...defineRoutes(SHEET_OPTIONS, {
+    BadgeDetail: () => require('../screens/achievements/BadgeDetailScreen').BadgeDetailScreen,
+    AddSession: () => require('../screens/history/AddSessionScreen').AddSessionScreen,
+    SessionDetail: () => require('../screens/history/SessionDetailScreen').SessionDetailScreen,
+    CareRecord: () => require('../screens/care/CareRecordScreen').CareRecordScreen,
+    Paywall: () => require('../screens/pro/PaywallScreen').PaywallScreen,
+    Privacy: () => require('../screens/settings/PrivacyScreen').PrivacyScreen,
+  }),
+  ...defineRoutes(PUSH_OPTIONS, {
+    Reminders: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
+    Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+    Duration: () => require('../screens/settings/DurationScreen').DurationScreen,
+    Pacing: () => require('../screens/settings/PacingScreen').PacingScreen,
+    Sound: () => require('../screens/settings/SoundScreen').SoundScreen,
+    Haptics: () => require('../screens/settings/HapticsScreen').HapticsScreen,
+    BrushingTimes: () => require('../screens/settings/BrushingTimesScreen').BrushingTimesScreen,
+    Profile: () => require('../screens/settings/ProfileScreen').ProfileScreen,
+    HealthSettings: () => require('../screens/health/HealthSettingsScreen').HealthSettingsScreen,
+    AppIcon: () => require('../screens/appIcon/AppIconScreen').AppIconScreen,
+    Widgets: () => require('../screens/widgets/WidgetsScreen').WidgetsScreen,
+  }),
 ];
 
-export const MAIN_ROUTES = [
-  { name: 'Tabs', component: TabNavigator, options: FULL_SCREEN_OPTIONS },
-  { name: 'Timer', component: TimerScreen, options: FULL_SCREEN_OPTIONS },
-  { name: 'SessionComplete', component: SessionCompleteScreen, options: FULL_SCREEN_OPTIONS },
-  { name: 'Celebration', component: CelebrationScreen, options: FULL_SCREEN_OPTIONS },
-  { name: 'BadgeDetail', component: BadgeDetailScreen, options: SHEET_OPTIONS },
-  { name: 'AddSession', component: AddSessionScreen, options: SHEET_OPTIONS },
-  { name: 'SessionDetail', component: SessionDetailScreen, options: SHEET_OPTIONS },
-  { name: 'CareRecord', component: CareRecordScreen, options: SHEET_OPTIONS },
-  { name: 'Paywall', component: PaywallScreen, options: SHEET_OPTIONS },
-  { name: 'Privacy', component: PrivacyScreen, options: SHEET_OPTIONS },
-  { name: 'Reminders', component: RemindersScreen },
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'Duration', component: DurationScreen },
-  { name: 'Pacing', component: PacingScreen },
-  { name: 'Sound', component: SoundScreen },
-  { name: 'Haptics', component: HapticsScreen },
-  { name: 'BrushingTimes', component: BrushingTimesScreen },
-  { name: 'Profile', component: ProfileScreen },
-  { name: 'HealthSettings', component: HealthSettingsScreen },
-  { name: 'AppIcon', component: AppIconScreen },
-  { name: 'Widgets', component: WidgetsScreen },
-];
+/** The routes of each result of selectAppPhase. The first route of a phase is its initial one. */
+export const ROUTES_BY_PHASE = {
+  unreadable: defineRoutes(FULL_SCREEN_OPTIONS, {
+    UnreadableData: () => require('../screens/recovery/UnreadableDataScreen').UnreadableDataScreen,
+  }),
+  damaged: defineRoutes(FULL_SCREEN_OPTIONS, {
+    DamagedData: () => require('../screens/recovery/DamagedDataScreen').DamagedDataScreen,
+  }),
+  onboarding: defineRoutes(FULL_SCREEN_OPTIONS, {
+    Onboarding: () => require('./OnboardingNavigator').OnboardingNavigator,
+  }),
+  main: MAIN_ROUTES,
+};
 
-/** Reachable both before and after onboarding. */
-export const SHARED_ROUTES = [
-  { name: 'Language', component: LanguageScreen },
-  { name: 'Backups', component: BackupsScreen },
-  { name: 'RestoreBackup', component: RestoreBackupScreen },
-];
+/** Routes that more than one phase opens. */
+export const SHARED_ROUTES = defineRoutes(PUSH_OPTIONS, {
+  Language: () => require('../screens/settings/LanguageScreen').LanguageScreen,
+  Backups: () => require('../screens/backup/BackupsScreen').BackupsScreen,
+  RestoreBackup: () => require('../screens/backup/RestoreBackupScreen').RestoreBackupScreen,
+});

@@ -17,7 +17,29 @@ import { createSpeech } from './speech';
 import { createTimerAudio } from './timerAudio';
 import { createWidgets } from './widgets';
 
-/** Creates the iOS implementation of every service that App takes. */
+/**
+ * @typedef {object} Services One implementation of each native capability. Each factory documents
+ *   its methods.
+ * @property {ReturnType<typeof createAppIcon>} appIcon
+ * @property {ReturnType<typeof createBilling>} billing
+ * @property {ReturnType<typeof createCrashReporter>} crashReporter
+ * @property {() => string} createId
+ * @property {ReturnType<typeof createDevice>} device
+ * @property {ReturnType<typeof createDialogs>} dialogs
+ * @property {ReturnType<typeof createFiles>} files
+ * @property {ReturnType<typeof createHaptics>} haptics
+ * @property {ReturnType<typeof createHealthStore>} healthStore
+ * @property {ReturnType<typeof createImageSharing>} imageSharing
+ * @property {ReturnType<typeof createNotifier>} notifier
+ * @property {ReturnType<typeof createSpeech>} speech
+ * @property {typeof AsyncStorage} storage
+ * @property {ReturnType<typeof createTimerAudio>} timerAudio
+ * @property {ReturnType<typeof createWidgets>} widgets
+ * @property {typeof DatePicker} DatePicker
+ * @property {typeof Switch} Switch
+ */
+
+/** Creates the iOS implementation of every service. @returns {Services} */
 export function createServices() {
   return {
     // First, so that it reports errors thrown while the other services are created.

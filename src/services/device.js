@@ -1,13 +1,19 @@
+import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Linking, Settings } from 'react-native';
+
+// A key in UserDefaults, which unlike a JavaScript variable survives reloadApp.
+const RELOAD_KEY = 'glint.isReloading';
 
 /** System settings and app lifecycle. Each `add…Listener` returns a function that removes it. */
 export function createDevice() {
   SplashScreen.preventAutoHideAsync();
-  let isLaunchUrlDelivered = false;
+  // Linking.getInitialURL returns the launch URL for the life of the process.
+  let isLaunchUrlConsumed = Boolean(Settings.get(RELOAD_KEY));
+  Settings.set({ [RELOAD_KEY]: false });
 
   return {
     /** `firstWeekday` is 0 (Sunday) to 6, and `languageCodes` is in order of preference. */
@@ -17,6 +23,7 @@ export function createDevice() {
         // iOS numbers the weekdays from 1 (Sunday).
         firstWeekday: calendar.firstWeekday - 1,
         uses24HourClock: calendar.uses24hourClock,
+        timeZone: calendar.timeZone,
         languageCodes: getLocales().map((locale) => locale.languageCode),
       };
     },
@@ -30,11 +37,20 @@ export function createDevice() {
       return () => subscription.remove();
     },
 
-    /** Calls `listener(url)` for the deep link that launched the app, and for each later one. */
+    /** Resolves to the deep link that launched the process on the first call, and otherwise to null. */
+    async consumeLaunchUrl() {
+      if (isLaunchUrlConsumed) return null;
+      isLaunchUrlConsumed = true;
+      return Linking.getInitialURL();
+    },
+
+    /** Restarts JavaScript, which resets the time zone that Hermes caches. */
+    reloadApp() {
+      Settings.set({ [RELOAD_KEY]: true });
+      return reloadAppAsync();
+    },
+
     addUrlListener(listener) {
-      // getInitialURL keeps returning the launch URL for the life of the process.
-      if (!isLaunchUrlDelivered) Linking.getInitialURL().then((url) => url && listener(url));
-      isLaunchUrlDelivered = true;
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },

@@ -43,23 +43,23 @@ export function createNotifier() {
       );
     },
 
-    /** Resolves to the `{ id, title, body }` of each notification that awaits its trigger. */
+    /** Resolves to the `{ id, revision }` of each notification that awaits its trigger. */
     async getPendingNotifications() {
       const requests = await notifee.getTriggerNotifications();
-      return requests.map(({ notification: { id, title, body } }) => ({ id, title, body }));
+      return requests.map(({ notification: { id, data } }) => ({ id, revision: data.revision }));
     },
 
     /**
      * Adds the notification `id`, or replaces it. iOS keeps the wall-clock time of `timestampMs`,
      * which must be in the future, and with `repeatsDaily` discards its date.
      */
-    async schedule({ id, title, body, routeName, timestampMs, repeatsDaily }) {
+    async schedule({ id, revision, title, body, routeName, timestampMs, repeatsDaily }) {
       await notifee.createTriggerNotification(
         {
           id,
           title,
           body,
-          data: { routeName },
+          data: { revision, routeName },
           ios: { sound: 'default', foregroundPresentationOptions: { sound: false } },
         },
         {

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { COLLECTIONS } from './collections';
-import { timestampSchema } from './collections/defineCollection';
+import { getDefaultValue } from './collections';
+import { SCHEMAS, timestampSchema } from './schemas';
+import { upgradeHistory } from '../domain/upgrade';
 
 export const MAX_BACKUP_SIZE_MB = 20;
 
 const BYTES_PER_MB = 1_000_000;
 const BACKUP_FORMAT = 'glint-backup';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 
 function hasUniqueValues(records, field) {
   return new Set(records.map((record) => record[field])).size === records.length;
@@ -15,22 +16,25 @@ function hasUniqueValues(records, field) {
 
 // z.object drops every key that it does not list, so a file cannot set `entitlement`.
 const backupSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
+  version: z.literal([1, BACKUP_VERSION]),
   exportedAt: timestampSchema,
-  plan: COLLECTIONS.plan.schema,
-  preferences: COLLECTIONS.preferences.schema.omit({
+  plan: SCHEMAS.plan,
+  preferences: SCHEMAS.preferences.omit({
     healthSyncEnabled: true,
     lastHealthImportAt: true,
     onboarded: true,
   }),
-  reminders: COLLECTIONS.reminders.schema,
-  pinnedStats: COLLECTIONS.pinnedStats.schema.refine(
+  reminders: SCHEMAS.reminders,
+  pinnedStats: SCHEMAS.pinnedStats.refine(
     (pins) => hasUniqueValues(pins, 'statId') && hasUniqueValues(pins, 'position'),
   ),
-  careRecords: COLLECTIONS.careRecords.schema.refine((records) => hasUniqueValues(records, 'id')),
-  achievements: COLLECTIONS.achievements.schema,
-  healthDeletedStarts: COLLECTIONS.healthDeletedStarts.schema,
-  sessions: COLLECTIONS.sessions.schema,
+  careRecords: SCHEMAS.careRecords.refine((records) => hasUniqueValues(records, 'id')),
+  dentistAppointment: SCHEMAS.dentistAppointment.default(getDefaultValue('dentistAppointment')),
+  achievements: SCHEMAS.achievements,
+  milestones: SCHEMAS.milestones.default([]),
+  flossDates: SCHEMAS.flossDates.default([]),
+  healthDeletedStarts: SCHEMAS.healthDeletedStarts,
+  sessions: SCHEMAS.sessions,
 });
 
 export function serializeBackup(backup) {
@@ -61,7 +65,7 @@ export function parseBackup(text) {
     return { failure: 'invalid', invalidPath: result.error.issues[0].path.join('.') };
   }
   const { version, ...backup } = result.data;
-  return { backup };
+  return { backup: { ...backup, ...upgradeHistory(backup, new Date()) } };
 }
 
 /** Parses a picked `file` as parseBackup does, with the further causes 'tooLarge' and 'unreadable'. */

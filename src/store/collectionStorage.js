@@ -1,41 +1,79 @@
-import { COLLECTIONS } from './collections';
+import hashText from '@emotion/hash';
+import { jsonrepair } from 'jsonrepair';
+import { z } from 'zod';
 
-const FORMAT_VERSION = 1;
+import { getDefaultValue } from './collections';
+import { SCHEMAS } from './schemas';
+
 const BACKUP_KEY_PREFIX = 'glint.backup.';
 
+/** Format version 2 only adds fields and collections, so it keeps the keys of version 1. */
 export function getStorageKey(collectionName) {
-  return `glint.v${FORMAT_VERSION}.${collectionName}`;
-}
-
-function parseJsonOrNull(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
+  return `glint.v1.${collectionName}`;
 }
 
 export function writeCollection(storage, collectionName, value) {
   return storage.setItem(getStorageKey(collectionName), JSON.stringify(value));
 }
 
+function parseOrNull(parseText) {
+  try {
+    return parseText();
+  } catch {
+    return null;
+  }
+}
+
+function recoverValidRecords(collectionName, json, isSyntaxValid) {
+  if (!Array.isArray(json)) {
+    return { value: getDefaultValue(collectionName), keptCount: 0, lostCount: null };
+  }
+  const value = json
+    .map((record) => SCHEMAS[collectionName].element.safeParse(record))
+    .filter((result) => result.success)
+    .map((result) => result.data);
+  // Truncated text does not reveal how many records followed.
+  const lostCount = isSyntaxValid ? json.length - value.length : null;
+  return { value, keptCount: value.length, lostCount };
+}
+
+function recoverValidFields(collectionName, json) {
+  const entries = Object.entries(SCHEMAS[collectionName].shape).map(([field, fieldSchema]) => [
+    field,
+    fieldSchema.catch(getDefaultValue(collectionName)[field]).parse(json?.[field]),
+  ]);
+  return { value: Object.fromEntries(entries), keptCount: null, lostCount: null };
+}
+
+function parseCollection(collectionName, text) {
+  const schema = SCHEMAS[collectionName];
+  const json = parseOrNull(() => JSON.parse(text));
+  const result = schema.safeParse(json);
+  if (result.success) return { status: 'valid', value: result.data };
+
+  const repairedJson = json ?? parseOrNull(() => JSON.parse(jsonrepair(text)));
+  const { value, ...counts } =
+    schema instanceof z.ZodArray
+      ? recoverValidRecords(collectionName, repairedJson, json !== null)
+      : recoverValidFields(collectionName, repairedJson);
+  // The key depends on `text`, so reading the same corrupt value again adds no second copy.
+  const backupKey = `${BACKUP_KEY_PREFIX}${collectionName}.${hashText(text)}`;
+  return { status: 'corrupt', value, text, report: { collectionName, backupKey, ...counts } };
+}
+
 /**
- * Reads and validates one collection. A corrupt value is copied to a new backup key and then
- * replaced by its valid parts. Rejects when `storage` does.
+ * Resolves to `{ status, value }`, and writes nothing. `status` is 'valid', 'missing', 'unreadable'
+ * or 'corrupt'. A corrupt result has the valid parts as `value`, the stored `text` and a `report`.
  */
 export async function readCollection(storage, collectionName) {
-  const { schema, defaultValue, salvageValue } = COLLECTIONS[collectionName];
-  const text = await storage.getItem(getStorageKey(collectionName));
-  if (text === null) return defaultValue;
-
-  const json = parseJsonOrNull(text);
-  const result = schema.safeParse(json);
-  if (result.success) return result.data;
-
-  const salvagedValue = salvageValue(json);
-  await storage.setItem(`${BACKUP_KEY_PREFIX}${collectionName}.${Date.now()}`, text);
-  await writeCollection(storage, collectionName, salvagedValue);
-  return salvagedValue;
+  const value = getDefaultValue(collectionName);
+  let text;
+  try {
+    text = await storage.getItem(getStorageKey(collectionName));
+  } catch {
+    return { status: 'unreadable', value };
+  }
+  return text === null ? { status: 'missing', value } : parseCollection(collectionName, text);
 }
 
 export async function removeBackupKeys(storage) {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { subscribeWithSelector } from 'zustand/middleware';
 
 import { createAchievementActions } from './actions/achievementActions';
 import { createBackupActions } from './actions/backupActions';
@@ -6,33 +7,47 @@ import { createBillingActions } from './actions/billingActions';
 import { createCareActions } from './actions/careActions';
 import { createHealthActions } from './actions/healthActions';
 import { createOnboardingActions } from './actions/onboardingActions';
-import { createPinnedStatActions } from './actions/pinnedStatActions';
 import { createReminderActions } from './actions/reminderActions';
 import { createSessionActions } from './actions/sessionActions';
 import { createSettingsActions } from './actions/settingsActions';
+import { createStorageActions } from './actions/storageActions';
 import { createToastActions } from './actions/toastActions';
-import { COLLECTION_NAMES, getDefaultValues } from './collections';
+import { loadCollections } from './loadCollections';
 import { createPersistence } from './persistence';
 
-function createInitialState(services) {
-  return {
-    ...getDefaultValues(COLLECTION_NAMES),
+/**
+ * @typedef {object} AppState One field per collection in schemas.js, and these unstored fields.
+ * @property {number} nowMs Updated each minute and on return to the foreground.
+ * @property {number} foregroundCount The number of returns to the foreground.
+ * @property {object} deviceSettings The result of `device.getSettings()`.
+ * @property {string} launchTimeZone `deviceSettings.timeZone` at launch.
+ * @property {'undetermined' | 'granted' | 'denied'} notificationPermission
+ * @property {string[]} unreadableNames Collections of user data whose read failed.
+ * @property {string[]} failedSyncNames Syncs whose latest run failed or timed out.
+ * @property {number} syncRequestCount Incremented to run every sync again.
+ * @property {?import('./actions/toastActions').Toast} toast
+ */
 
-    // The remaining fields are never stored.
-    nowMs: Date.now(),
-    foregroundCount: 0,
-    deviceSettings: services.device.getSettings(),
-    notificationPermission: 'undetermined',
-    isTimerRunning: false,
-    pendingMilestone: null,
-    storageFailure: null,
-    toast: null,
-  };
-}
-
-export function createAppStore(services) {
-  const store = createStore(() => createInitialState(services));
-  const persistence = createPersistence(store, services.storage);
+/** Reads storage, and resolves to `{ store, persistence, actions }`. */
+export async function createAppStore(services) {
+  const { initialState, ...storageContents } = await loadCollections(services);
+  const deviceSettings = services.device.getSettings();
+  const store = createStore(
+    subscribeWithSelector(() => ({
+      ...initialState,
+      nowMs: Date.now(),
+      foregroundCount: 0,
+      deviceSettings,
+      launchTimeZone: deviceSettings.timeZone,
+      notificationPermission: 'undetermined',
+      isTimerRunning: false,
+      pendingMilestone: null,
+      failedSyncNames: [],
+      syncRequestCount: 0,
+      toast: null,
+    })),
+  );
+  const persistence = createPersistence(store, services.storage, storageContents);
   const dependencies = { store, services, persistence };
   const actions = {
     ...createAchievementActions(dependencies),
@@ -41,12 +56,12 @@ export function createAppStore(services) {
     ...createCareActions(dependencies),
     ...createHealthActions(dependencies),
     ...createOnboardingActions(dependencies),
-    ...createPinnedStatActions(dependencies),
     ...createReminderActions(dependencies),
     ...createSessionActions(dependencies),
     ...createSettingsActions(dependencies),
+    ...createStorageActions(dependencies),
     ...createToastActions(dependencies),
-    flushStorage: persistence.flushStorage,
+    retrySyncs: () => store.setState((state) => ({ syncRequestCount: state.syncRequestCount + 1 })),
   };
   return { store, persistence, actions };
 }

@@ -1,5 +1,4 @@
-import { applyTimeout } from './applyTimeout';
-import { commitSessionChanges } from './commitSessionChanges';
+import { commitHistoryChanges } from './commitHistoryChanges';
 import { selectIsPro } from './selectors';
 import { SECOND_MS } from '../domain/days';
 import {
@@ -9,6 +8,7 @@ import {
   listImportRanges,
   pruneDeletedStarts,
 } from '../domain/healthImport';
+import { applyTimeout } from '../utils/applyTimeout';
 
 const READ_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -48,10 +48,15 @@ function commitSamples({ store, services }, samples) {
   const { sessions, healthDeletedStarts: deletedStarts, plan, preferences } = store.getState();
   const { newSamples, ...skippedCounts } = classifySamples(samples, { sessions, deletedStarts });
   const newSessions = newSamples.map((sample) =>
-    createImportedSession(sample, { id: services.createId(), targetSec: plan.targetSec, now }),
+    createImportedSession(sample, {
+      id: services.createId(),
+      dayStartHour: preferences.dayStartHour,
+      targetSec: plan.targetSec,
+      now,
+    }),
   );
 
-  const milestone = commitSessionChanges(store, {
+  const milestone = commitHistoryChanges(store, {
     sessions: newSessions.length > 0 ? [...sessions, ...newSessions] : sessions,
     healthDeletedStarts: pruneDeletedStarts(deletedStarts, now),
     preferences: { ...preferences, lastHealthImportAt: now.toISOString() },
@@ -63,14 +68,12 @@ function commitSamples({ store, services }, samples) {
 /**
  * Adds all new samples as sessions in one update, or none. Calls
  * `onProgress({ progress, sampleCount })` after each read. Resolves to `{ status }`: 'failed',
- * 'storageFailed', 'cancelled', 'empty', or 'imported' with `addedCount`, `duplicateCount` and
+ * 'cancelled', 'empty', or 'imported' with `addedCount`, `duplicateCount` and
  * `deletedCount`.
  */
 export async function importHealthHistory(dependencies, onProgress) {
   const { store } = dependencies;
   if (!isImportAllowed(store.getState())) return { status: 'cancelled' };
-  // Unread sessions would be imported again as duplicates.
-  if (store.getState().storageFailure) return { status: 'storageFailed' };
 
   let samples;
   try {

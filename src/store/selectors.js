@@ -53,12 +53,23 @@ export function selectHour(state) {
   return new Date(state.nowMs).getHours();
 }
 
-/** Selects whether a collection failed to load, and so holds its default instead of stored data. */
-export function selectHasUnreadData(state) {
-  return state.storageFailure === 'read';
+/** Selects whether `Date` still uses the zone of the launch, which Hermes caches until a reload. */
+export function selectIsTimeZoneStale(state) {
+  return state.deviceSettings.timeZone !== state.launchTimeZone;
+}
+
+/** Selects the set of screens to show: 'unreadable', 'damaged', 'onboarding' or 'main'. */
+export function selectAppPhase({ unreadableNames, damageReports, preferences }) {
+  if (unreadableNames.length > 0) return 'unreadable';
+  if (damageReports.length > 0) return 'damaged';
+  return preferences.onboarded ? 'main' : 'onboarding';
 }
 
 /** Selects whether sync is in effect. The stored choice is kept, so sync returns with Pro. */
 export function selectIsHealthSyncActive(state) {
   return state.preferences.healthSyncEnabled && selectIsPro(state);
+}
+
+export function selectHasSaveFailed(state) {
+  return state.failedSyncNames.includes('storage');
 }

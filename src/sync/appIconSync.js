@@ -1,32 +1,18 @@
 import { startReconciler } from './startReconciler';
-import { selectHasUnreadData, selectIconId } from '../store/selectors';
+import { selectIconId } from '../store/selectors';
 
-/** Makes the Home Screen icon follow the icon in effect, which also depends on Pro. */
+/** Sets the Home Screen icon to the icon in effect, which also depends on Pro. */
 export function startAppIconSync(runtime) {
-  const { actions, services, i18n } = runtime;
-
-  async function changeIcon(iconId) {
-    try {
-      await services.appIcon.setIconId(iconId);
-    } catch (error) {
-      actions.showToast({ message: i18n.t('appIcon.changeFailed') });
-      throw error;
-    }
-  }
-
+  const { appIcon } = runtime.services;
   return startReconciler(runtime, {
-    selectInputs: (state) => [
-      selectIconId(state),
-      // iOS refuses a change in the background, so each return to the foreground retries it.
-      state.foregroundCount,
-      selectHasUnreadData(state),
-    ],
+    name: 'appIcon',
+    selectInputs: (state) => [selectIconId(state)],
     async reconcileState(state) {
-      // Unread collections hold their defaults, which would reset the icon.
-      if (selectHasUnreadData(state)) return;
-      // iOS shows an alert for each change.
+      // iOS shows an alert for each call of setIconId.
       const iconId = selectIconId(state);
-      if (iconId !== services.appIcon.getIconId()) await changeIcon(iconId);
+      if (iconId !== appIcon.getIconId()) await appIcon.setIconId(iconId);
     },
+    // iOS rejects a change in the background.
+    isFailureExpected: true,
   });
 }

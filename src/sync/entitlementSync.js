@@ -6,7 +6,8 @@ export function startEntitlementSync(runtime) {
   const { checkEntitlement } = runtime.actions;
   const removeListener = runtime.services.billing.addTransactionListener(checkEntitlement);
   const stopReconciler = startReconciler(runtime, {
-    selectInputs: (state) => [state.foregroundCount, isPastExpiry(state.entitlement, state.nowMs)],
+    name: 'entitlement',
+    selectInputs: (state) => [isPastExpiry(state.entitlement, state.nowMs)],
     reconcileState: checkEntitlement,
   });
 

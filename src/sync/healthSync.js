@@ -2,15 +2,10 @@ import { startReconciler } from './startReconciler';
 import { SECOND_MS } from '../domain/days';
 import { selectIsHealthSyncActive } from '../store/selectors';
 
-// During a storage failure `sessions` may be unread, and every entry would then mean a deletion.
-function canProcessQueue(state) {
-  return selectIsHealthSyncActive(state) && state.storageFailure === null;
-}
-
 /** Must be checked before each Health call, because the state can change during the previous one. */
 function canProcessEntry(store, entry) {
   const state = store.getState();
-  return canProcessQueue(state) && state.healthQueue.includes(entry);
+  return selectIsHealthSyncActive(state) && state.healthQueue.includes(entry);
 }
 
 /** Removes `entry`, unless a deletion has replaced or erased it. */
@@ -31,7 +26,7 @@ async function writeSample({ store, services, persistence }, entry, session) {
     sessions: sessions.map((other) => (other.id === session.id ? { ...other, ...changes } : other)),
   }));
   // Until the sample id is stored, only the entry records that the session has a sample.
-  if (await persistence.flushStorage()) completeEntry(store, entry);
+  if (await persistence.saveCollections()) completeEntry(store, entry);
 }
 
 // The sample is looked up first: its id may never have been stored, and HealthKit can reject the
@@ -77,12 +72,8 @@ async function processQueue(runtime, healthQueue) {
 /** Applies `healthQueue` to Apple Health, and retries each minute and in the foreground. */
 export function startHealthSync(runtime) {
   return startReconciler(runtime, {
-    selectInputs: (state) => [
-      state.healthQueue,
-      canProcessQueue(state),
-      state.nowMs,
-      state.foregroundCount,
-    ],
+    name: 'health',
+    selectInputs: (state) => [state.healthQueue, selectIsHealthSyncActive(state), state.nowMs],
     reconcileState: (state) => processQueue(runtime, state.healthQueue),
   });
 }

@@ -1,18 +1,21 @@
 import { shallow } from 'zustand/shallow';
 
 import { startReconciler } from './startReconciler';
+import { getUtcOffsetMin } from '../domain/days';
 import { REMINDER_KINDS } from '../domain/reminders';
 import { selectReminderSchedule } from '../store/reminderSelectors';
-import { selectHasUnreadData, selectLanguage } from '../store/selectors';
+import { selectIsTimeZoneStale, selectLanguage } from '../store/selectors';
 
 function createNotification({ id, messageId, routeName, timestampMs, repeatsDaily }, t) {
   const title = t(`notifications.${messageId}.title`);
   const body = t(`notifications.${messageId}.body`);
-  return { id, title, body, routeName, timestampMs, repeatsDaily };
+  // A pending notification is replaced when its text or the offset of its trigger changes.
+  const revision = JSON.stringify([title, body, getUtcOffsetMin(new Date(timestampMs))]);
+  return { id, revision, title, body, routeName, timestampMs, repeatsDaily };
 }
 
 function isSameNotification(first, second) {
-  return first.id === second.id && first.title === second.title && first.body === second.body;
+  return first.id === second.id && first.revision === second.revision;
 }
 
 // Compares with the system's list, because a restore, an erase or a termination during a run
@@ -51,8 +54,8 @@ export function startReminderSync(runtime) {
 
     // `nowMs` can be a minute old, and the notifier rejects a timestamp in the past.
     const state = { ...store.getState(), nowMs: Date.now() };
-    // An unread collection holds its default value, which would cancel valid notifications.
-    if (selectHasUnreadData(state)) return;
+    // iOS would convert timestamps from the previous zone to wrong wall-clock times.
+    if (selectIsTimeZoneStale(state)) return;
 
     const schedule = selectReminderSchedule(state);
     const t = i18n.getFixedT(selectLanguage(state));
@@ -62,13 +65,12 @@ export function startReminderSync(runtime) {
   }
 
   return startReconciler(runtime, {
+    name: 'reminders',
     selectInputs: (state) => [
       // Compared by value, because the schedule is rebuilt every minute and rarely differs.
       JSON.stringify(selectReminderSchedule(state)),
       selectLanguage(state),
       state.reminders,
-      state.storageFailure,
-      state.foregroundCount,
     ],
     reconcileState,
   });

@@ -1,8 +1,8 @@
 import { startReconciler } from './startReconciler';
-import { buildWidgetSnapshot } from '../domain/widgetSnapshot';
 import { createFormatters } from '../i18n/createFormatters';
+import { buildWidgetSnapshot } from '../presenters/widgetSnapshot';
 import { getDefaultValues } from '../store/collections';
-import { selectHasUnreadData, selectLanguage, selectStatistics } from '../store/selectors';
+import { selectLanguage, selectStatistics } from '../store/selectors';
 
 /** Sends the widgets a snapshot after each change of sessions, day, plan or language. */
 export function startWidgetSync(runtime) {
@@ -30,16 +30,14 @@ export function startWidgetSync(runtime) {
   }
 
   return startReconciler(runtime, {
+    name: 'widgets',
     selectInputs: (state) => [
       selectStatistics(state),
       selectLanguage(state),
       state.plan.brushingTimes,
       state.preferences.onboarded,
-      selectHasUnreadData(state),
     ],
-    reconcileState(state) {
-      // Unread collections hold their defaults, which would erase the streak on the Home Screen.
-      if (selectHasUnreadData(state)) return;
+    async reconcileState(state) {
       if (state.preferences.onboarded) publishSnapshot(state);
       else clearSnapshot();
     },

@@ -4,6 +4,8 @@ import { createScenario } from '../../dev/scenarios';
 import { collectPageErrors, seedPreview } from '../utils/browser';
 import { DEFAULT_NOW } from '../utils/clock';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export const test = baseTest.extend({
   /**
    * Opens a dev scenario with `overrides` for its keys, on a running clock that starts at `now`.
@@ -19,8 +21,11 @@ export const test = baseTest.extend({
     expect(errors).toEqual([]);
   },
 
-  /** Clicks the control with the accessible `name`. */
+  /** Clicks the control with the accessible `name`, and skips the interval of a double tap. */
   async pressControl({ page }, provideFixture) {
-    await provideFixture((role, name) => page.getByRole(role, { name }).first().click());
+    await provideFixture(async (role, name) => {
+      await page.getByRole(role, { name }).first().click();
+      await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
+    });
   },
 });

@@ -4,7 +4,7 @@ import { addPastSession, openSessionForm } from '../utils/history';
 import { doubleTapButton, openTab, pressButton, pressControl } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildSession } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 function typeDuration(text) {
   fireEvent.changeText(screen.getByLabelText('Duration in seconds'), text);
@@ -15,7 +15,7 @@ test('a past session takes the current target and the UTC offset of its own date
 
   await addPastSession('2026-07-01T08:30', { flossed: true });
 
-  expect(readStored(services, 'sessions')).toMatchObject([
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([
     {
       source: 'manual',
       startedAt: '2026-07-01T06:30:00.000Z',
@@ -55,7 +55,7 @@ test('a double tap on Save stores one session', async () => {
 
   await doubleTapButton('Save');
 
-  expect(readStored(services, 'sessions')).toHaveLength(1);
+  expect(readStoredCollection(services, 'sessions')).toHaveLength(1);
 });
 
 test('a start in the future shows an error and cannot be saved', async () => {

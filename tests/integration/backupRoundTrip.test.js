@@ -2,7 +2,7 @@ import { createScenario } from '../../dev/scenarios';
 import { advanceSeconds, pressButton } from '../utils/interactions';
 import { relaunchApp, renderApp } from '../utils/renderApp';
 import { buildSession } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 import { completeSession } from '../utils/timer';
 
 const RESTORED_COLLECTION_NAMES = [
@@ -16,7 +16,7 @@ const RESTORED_COLLECTION_NAMES = [
 ];
 
 function readRestoredCollections(services) {
-  return RESTORED_COLLECTION_NAMES.map((name) => readStored(services, name));
+  return RESTORED_COLLECTION_NAMES.map((name) => readStoredCollection(services, name));
 }
 
 async function openBackups() {
@@ -66,5 +66,8 @@ test('restoring twice keeps the backed-up session and a newer one, once each', a
   await restoreSharedFile(services);
   await restoreSharedFile(services);
 
-  expect(readStored(services, 'sessions').map(({ id }) => id)).toEqual(['older', 'generated-1']);
+  expect(readStoredCollection(services, 'sessions').map(({ id }) => id)).toEqual([
+    'older',
+    'generated-1',
+  ]);
 });

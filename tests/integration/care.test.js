@@ -4,7 +4,7 @@ import { buildBrushRecord, buildReminders, buildVisitRecord } from '../utils/car
 import { setClock } from '../utils/clock';
 import { doubleTapButton, openTab, pressButton } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 async function openCare(scenario) {
   const services = await renderApp(scenario);
@@ -60,7 +60,7 @@ describe('Replaced today', () => {
 
     await pressButton('Undo');
 
-    expect(readStored(services, 'careRecords')).toEqual(careRecords);
+    expect(readStoredCollection(services, 'careRecords')).toEqual(careRecords);
   });
 
   test('adds one record on a double tap', async () => {
@@ -68,7 +68,7 @@ describe('Replaced today', () => {
 
     await doubleTapButton('Replaced today');
 
-    expect(readStored(services, 'careRecords')).toHaveLength(1);
+    expect(readStoredCollection(services, 'careRecords')).toHaveLength(1);
   });
 
   test('is disabled for the rest of the day', async () => {
@@ -83,7 +83,7 @@ describe('Replaced today', () => {
 
     await pressButton('Replaced today');
 
-    expect(readStored(services, 'careRecords')).toMatchObject([{ date: '2027-01-23' }]);
+    expect(readStoredCollection(services, 'careRecords')).toMatchObject([{ date: '2027-01-23' }]);
   });
 });
 

@@ -8,7 +8,7 @@ import {
 } from '../utils/care';
 import { doubleTapButton, openTab, pressButton, setPickerValue } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 async function openForm(buttonName, careRecords = []) {
   const services = await renderApp({
@@ -50,7 +50,7 @@ describe('Log visit', () => {
 
     await pressButton('Save');
 
-    expect(readStored(services, 'careRecords')).toMatchObject([
+    expect(readStoredCollection(services, 'careRecords')).toMatchObject([
       { kind: 'dentist_visit', date: '2027-01-15', note: expectedNote },
     ]);
   });
@@ -69,7 +69,7 @@ describe('Log visit', () => {
 
     await doubleTapButton('Save');
 
-    expect(readStored(services, 'careRecords')).toHaveLength(1);
+    expect(readStoredCollection(services, 'careRecords')).toHaveLength(1);
     expect(screen.getByRole('button', { name: 'Care' })).toBeSelected();
   });
 
@@ -113,7 +113,7 @@ describe('a date before the latest record', () => {
 
     await pressButton('Move that record to this date');
 
-    expect(readStored(services, 'careRecords')).toMatchObject([
+    expect(readStoredCollection(services, 'careRecords')).toMatchObject([
       { date: '2026-10-25', note: 'Green' },
     ]);
   });
@@ -137,7 +137,7 @@ describe('Delete record', () => {
 
     await pressButton('Cancel');
 
-    expect(readStored(services, 'careRecords')).toEqual(careRecords);
+    expect(readStoredCollection(services, 'careRecords')).toEqual(careRecords);
   });
 });
 
@@ -171,7 +171,7 @@ describe('closing the form', () => {
     await pressButton('Discard');
 
     expect(queryNoteField()).toBeNull();
-    expect(readStored(services, 'careRecords')).toEqual([]);
+    expect(readStoredCollection(services, 'careRecords')).toEqual([]);
   });
 
   test('does not ask when the note is unchanged', async () => {

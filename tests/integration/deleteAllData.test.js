@@ -6,7 +6,7 @@ import { createUserScenario } from '../../dev/scenarios';
 import { pressButton } from '../utils/interactions';
 import { relaunchApp, renderApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 const sessions = buildDailySessions('2027-01-21', 10);
 
@@ -29,7 +29,7 @@ describe('the confirmation', () => {
 
     await pressButton(buttonName);
 
-    expect(readStored(services, 'sessions')).toEqual(sessions);
+    expect(readStoredCollection(services, 'sessions')).toEqual(sessions);
   });
 
   test('opens Backups on Back up first', async () => {
@@ -58,7 +58,7 @@ describe('deleting', () => {
     await relaunchApp(services);
 
     const collectionNames = ['sessions', 'achievements', 'careRecords'];
-    expect(collectionNames.flatMap((name) => readStored(services, name))).toEqual([]);
+    expect(collectionNames.flatMap((name) => readStoredCollection(services, name))).toEqual([]);
   });
 
   test('cancels all notifications', async () => {
@@ -119,7 +119,7 @@ describe('deleting', () => {
 
     await pressButton('Delete everything');
 
-    expect(readStored(services, 'entitlement').pro).toBe(true);
+    expect(readStoredCollection(services, 'entitlement').pro).toBe(true);
   });
 
   test('reports no success when a write fails', async () => {

@@ -4,7 +4,7 @@ import { buildHealthSamples, createHealthServices } from '../utils/health';
 import { advanceSeconds, doubleTapButton, pressButton, toggleSwitch } from '../utils/interactions';
 import { launchApp, relaunchApp, renderApp } from '../utils/renderApp';
 import { buildSession } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 import { completeSession } from '../utils/timer';
 
 const SAMPLES = buildHealthSamples('2027-01-10T08:00', '2027-01-12T08:00', '2027-01-14T08:00');
@@ -51,7 +51,7 @@ describe('the sync switch', () => {
     await toggleSwitch('Sync sessions');
 
     expect(screen.getByText('Sync is on')).toBeOnTheScreen();
-    expect(readStored(services, 'preferences').healthSyncEnabled).toBe(true);
+    expect(readStoredCollection(services, 'preferences').healthSyncEnabled).toBe(true);
   });
 
   test('turns off', async () => {
@@ -59,7 +59,7 @@ describe('the sync switch', () => {
 
     await toggleSwitch('Sync sessions');
 
-    expect(readStored(services, 'preferences').healthSyncEnabled).toBe(false);
+    expect(readStoredCollection(services, 'preferences').healthSyncEnabled).toBe(false);
   });
 
   test.each([
@@ -126,7 +126,7 @@ test('acceptance: Health import adds the 2 of 3 events that match no session', a
   await pressButton('Import history');
 
   expect(screen.getByText('2 added, 1 already here')).toBeOnTheScreen();
-  expect(readStored(services, 'sessions')).toMatchObject([
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([
     { source: 'app' },
     { source: 'health', startedAt: '2027-01-10T07:00:00.000Z', completed: true, flossed: false },
     { source: 'health', startedAt: '2027-01-14T07:00:00.000Z', completed: true, flossed: false },
@@ -151,7 +151,7 @@ describe('an import', () => {
     await pressButton('Import history');
 
     expect(screen.getByText('0 added, 3 already here')).toBeOnTheScreen();
-    expect(readStored(services, 'sessions')).toHaveLength(3);
+    expect(readStoredCollection(services, 'sessions')).toHaveLength(3);
   });
 
   test('runs once on a double tap', async () => {
@@ -160,7 +160,7 @@ describe('an import', () => {
     await doubleTapButton('Import history');
 
     expect(screen.getByText('3 added, 0 already here')).toBeOnTheScreen();
-    expect(readStored(services, 'sessions')).toHaveLength(3);
+    expect(readStoredCollection(services, 'sessions')).toHaveLength(3);
   });
 
   test('shows progress while reads are slow', async () => {

@@ -6,7 +6,7 @@ import { setClock } from '../utils/clock';
 import { openTab, pressButton, returnToForeground, toggleSwitch } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 async function openHistory(sessions, scenario) {
   const services = await renderApp({ sessions, ...scenario });
@@ -136,7 +136,7 @@ describe('the session detail', () => {
 
     await pressButton('Cancel');
 
-    expect(readStored(services, 'sessions')).toHaveLength(1);
+    expect(readStoredCollection(services, 'sessions')).toHaveLength(1);
   });
 });
 
@@ -152,5 +152,7 @@ test('acceptance: Delete session recomputes a 30-day streak and keeps its badge'
 
   await openTab('Home');
   expect(screen.getByLabelText('10 day streak')).toBeOnTheScreen();
-  expect(readStored(services, 'achievements')).toContainEqual(buildAchievement('streak30'));
+  expect(readStoredCollection(services, 'achievements')).toContainEqual(
+    buildAchievement('streak30'),
+  );
 });

@@ -4,10 +4,10 @@ import { setClock } from '../utils/clock';
 import { advanceSeconds, pressControl, returnToForeground } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 function listFlossFlags(services) {
-  return readStored(services, 'sessions').map((session) => session.flossed);
+  return readStoredCollection(services, 'sessions').map((session) => session.flossed);
 }
 
 describe('states', () => {

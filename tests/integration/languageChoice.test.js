@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { openSettingsPage } from '../utils/settings';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 test('a first launch follows the first supported device language', async () => {
   await renderApp({
@@ -33,7 +33,7 @@ test.each([
 
   await pressControl('radio', nativeName);
 
-  expect(readStored(services, 'preferences').language).toBe(expectedLanguage);
+  expect(readStoredCollection(services, 'preferences').language).toBe(expectedLanguage);
   expect(screen.getByRole('radio', { name: nativeName })).toBeChecked();
 });
 
@@ -42,5 +42,5 @@ test('"Same as iPhone" clears the stored language', async () => {
 
   await pressControl('radio', /^Same as iPhone/);
 
-  expect(readStored(services, 'preferences').language).toBeNull();
+  expect(readStoredCollection(services, 'preferences').language).toBeNull();
 });

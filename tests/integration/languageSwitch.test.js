@@ -6,7 +6,7 @@ import { buildAchievement } from '../utils/achievements';
 import { advanceSeconds, openTab, pressButton, pressControl } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 const TAB_NAMES = ['History', 'Stats', 'Achievements', 'Care', 'Home'];
 const ENGLISH_WORD = /\b(?!Glint|Pro\b)[A-Za-z]{2,}/;
@@ -56,7 +56,7 @@ describe('after a switch to Hindi', () => {
 
     await pressButton(hi.care.replacedToday);
 
-    expect(readStored(services, 'careRecords').at(-1).date).toBe('2027-01-22');
+    expect(readStoredCollection(services, 'careRecords').at(-1).date).toBe('2027-01-22');
   });
 
   test('the scheduled notifications are in Hindi', async () => {

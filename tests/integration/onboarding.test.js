@@ -17,7 +17,7 @@ import {
 } from '../utils/onboarding';
 import { relaunchApp } from '../utils/renderApp';
 import { chooseSegment } from '../utils/settings';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 function listDailyReminderTimes(services) {
   return services.notifier.state.pendingNotifications
@@ -39,7 +39,7 @@ test('acceptance: Onboarding plan for braces has 150 s and reminders at 07:30 an
 
   await pressButton('Looks good');
 
-  expect(readStored(services, 'plan').targetSec).toBe(150);
+  expect(readStoredCollection(services, 'plan').targetSec).toBe(150);
   expect(listDailyReminderTimes(services)).toEqual(['07:30', '21:30']);
 });
 
@@ -68,7 +68,7 @@ describe('questions', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'plan')).toMatchObject({
+    expect(readStoredCollection(services, 'plan')).toMatchObject({
       ageBand: 'child',
       sensitiveGums: true,
       braces: false,
@@ -94,7 +94,7 @@ describe('questions', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'careRecords')).toEqual([
+    expect(readStoredCollection(services, 'careRecords')).toEqual([
       {
         id: 'generated-1',
         kind: 'brush_replaced',
@@ -120,7 +120,7 @@ describe('questions', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'careRecords')).toContainEqual(
+    expect(readStoredCollection(services, 'careRecords')).toContainEqual(
       expect.objectContaining({ kind: 'dentist_visit', date: '2026-11-03' }),
     );
   });
@@ -132,7 +132,9 @@ describe('questions', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'careRecords')).toMatchObject([{ kind: 'brush_replaced' }]);
+    expect(readStoredCollection(services, 'careRecords')).toMatchObject([
+      { kind: 'brush_replaced' },
+    ]);
   });
 
   test('the date picker ends at today', async () => {
@@ -175,7 +177,7 @@ describe('finishing', () => {
 
     await doubleTapButton('Looks good');
 
-    expect(readStored(services, 'careRecords')).toHaveLength(1);
+    expect(readStoredCollection(services, 'careRecords')).toHaveLength(1);
   });
 
   test('a relaunch after finishing opens Home', async () => {

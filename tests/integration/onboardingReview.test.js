@@ -8,7 +8,7 @@ import {
   pressStepButton,
 } from '../utils/onboarding';
 import { chooseSegment } from '../utils/settings';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 
 test.each([
   ['Yes', '30 extra seconds to get around your braces'],
@@ -29,7 +29,7 @@ describe('an edit is stored', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'plan').targetSec).toBe(130);
+    expect(readStoredCollection(services, 'plan').targetSec).toBe(130);
   });
 
   test('for the pacing', async () => {
@@ -41,7 +41,7 @@ describe('an edit is stored', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'plan')).toMatchObject({
+    expect(readStoredCollection(services, 'plan')).toMatchObject({
       pacing: 'custom',
       areaWeights: [3, 4, 3, 3, 4, 3, 3, 4, 3, 3, 4, 3],
     });
@@ -54,7 +54,7 @@ describe('an edit is stored', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'reminders').morning).toMatchObject({
+    expect(readStoredCollection(services, 'reminders').morning).toMatchObject({
       enabled: true,
       time: '06:45',
     });
@@ -68,7 +68,7 @@ describe('an edit is stored', () => {
 
     await finishOnboarding();
 
-    expect(readStored(services, 'reminders').brush_replace.intervalDays).toBe(85);
+    expect(readStoredCollection(services, 'reminders').brush_replace.intervalDays).toBe(85);
   });
 });
 

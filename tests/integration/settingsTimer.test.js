@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createProState } from '../../dev/createProState';
 import { pressButton, pressControl, toggleSwitch } from '../utils/interactions';
 import { chooseSegment, openSettings, openSettingsPage } from '../utils/settings';
-import { readStored } from '../utils/store';
+import { readStoredCollection } from '../utils/store';
 import { startBrushing } from '../utils/timer';
 
 describe('duration', () => {
@@ -14,7 +14,7 @@ describe('duration', () => {
     await pressButton('Increase: Duration');
 
     expect(screen.getByLabelText('2 minutes 20 seconds per session')).toBeOnTheScreen();
-    expect(readStored(services, 'plan').targetSec).toBe(140);
+    expect(readStoredCollection(services, 'plan').targetSec).toBe(140);
   });
 
   test.each([
@@ -33,7 +33,7 @@ describe('duration', () => {
 
     await pressButton('Use the recommended 2:30');
 
-    expect(readStored(services, 'plan').targetSec).toBe(150);
+    expect(readStoredCollection(services, 'plan').targetSec).toBe(150);
   });
 
   test('the page states when a session counts', async () => {
@@ -97,7 +97,7 @@ describe('sound', () => {
 
     await pressControl('radio', /^Marimba/);
 
-    expect(readStored(services, 'preferences').soundId).toBe('marimba');
+    expect(readStoredCollection(services, 'preferences').soundId).toBe('marimba');
   });
 
   test('two sounds can be chosen without Pro', async () => {
@@ -145,7 +145,7 @@ test.each([
 
   await pressControl('radio', name);
 
-  expect(readStored(services, 'preferences').haptics).toBe(strength);
+  expect(readStoredCollection(services, 'preferences').haptics).toBe(strength);
   expect(services.haptics.pulses).toEqual(expectedPulses);
 });
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { TIMER_URL } from '../../src/navigation/useExternalRoutes';
 import { advanceSeconds, pressButton } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { completeSession, startBrushing } from '../utils/timer';
+import { TIMER_URL } from '../utils/widgets';
 
 async function openLink(services, url) {
   await act(async () => services.device.emitUrl(url));

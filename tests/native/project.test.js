@@ -1,7 +1,12 @@
+import { readFileSync } from 'node:fs';
+
 import { readPlist, readProjectFile, readTarget } from './xcodeProject';
 import { DEFAULT_PREFERENCES, ICON_IDS, LANGUAGES } from '../../src/domain/preferences';
 import { darkColors, lightColors } from '../../src/styles/colors';
 import { FONT_FAMILIES } from '../../src/styles/typography';
+
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_COLOR_TYPE_RGB = 2;
 
 const app = readTarget('Glint');
 const widget = readTarget('GlintWidgets');
@@ -78,6 +83,14 @@ describe('the alternate icons', () => {
 
   test.each(iconNames)('include an image for %s', (iconName) => {
     expect(readAsset(`${iconName}.appiconset`).images).toMatchObject([{ size: '1024x1024' }]);
+  });
+
+  test.each(iconNames)('have no alpha channel in the image for %s', (iconName) => {
+    const [{ filename }] = readAsset(`${iconName}.appiconset`).images;
+
+    const png = readFileSync(`ios/Glint/Images.xcassets/${iconName}.appiconset/${filename}`);
+
+    expect(png[PNG_COLOR_TYPE_OFFSET]).toBe(PNG_COLOR_TYPE_RGB);
   });
 });
 

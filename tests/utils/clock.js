@@ -7,3 +7,11 @@ export function setClock(wallClockTime, timeZone = DEFAULT_TIME_ZONE) {
   global.setTimeZone(timeZone);
   jest.setSystemTime(new Date(wallClockTime));
 }
+
+// A zero-delay timeout that another timeout sets fires 1 ms later on the fake clock.
+export const SYNC_CHAIN_MS = 10;
+
+/** Runs the syncs that a change has scheduled, and those that they schedule. */
+export function flushSyncs() {
+  return jest.advanceTimersByTimeAsync(SYNC_CHAIN_MS);
+}

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { setClock } from './clock';
+import { setClock, SYNC_CHAIN_MS } from './clock';
 import { SECOND_MS } from '../../src/domain/days';
 
-/** Runs timers for `seconds`, letting React render after each second. */
+/** Runs timers for `seconds`, and at least until pending syncs end. React renders after each second. */
 export async function advanceSeconds(seconds) {
-  let remainingMs = seconds * SECOND_MS;
+  let remainingMs = Math.max(seconds * SECOND_MS, SYNC_CHAIN_MS);
   do {
     const stepMs = Math.min(remainingMs, SECOND_MS);
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
@@ -13,7 +13,7 @@ export async function advanceSeconds(seconds) {
   } while (remainingMs > 0);
 }
 
-/** Presses a control. No time passes, so pressing the same button again is a double tap. */
+/** Presses a control. Only SYNC_CHAIN_MS pass, so pressing the same button again is a double tap. */
 export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceSeconds(0);

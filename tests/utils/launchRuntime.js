@@ -1,8 +1,9 @@
+import { flushSyncs } from './clock';
 import { startRuntime } from '../../src/runtime';
 
 /** Starts the store and every sync module, with no UI. */
 export async function launchRuntime(services) {
   const { runtime, stopRuntime } = await startRuntime(services);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushSyncs();
   return { ...runtime, stopRuntime };
 }

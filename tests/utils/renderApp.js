@@ -30,5 +30,6 @@ export async function renderApp(scenario) {
 /** Terminates the app and launches it again on the same device. */
 export async function relaunchApp(services) {
   await screen.unmountAsync();
+  services.storage.restartProcess();
   await launchApp(services);
 }

@@ -1,3 +1,4 @@
+import { AREA_IDS } from '../../src/domain/areas';
 import { formatIsoDate, listRecentDayIndexes, parseIsoDate } from '../../src/domain/days';
 import { createSession } from '../../src/domain/sessions';
 import { computeStatistics } from '../../src/domain/statistics';
@@ -11,7 +12,7 @@ export function buildSession(wallClockTime, overrides) {
     startDate,
     durationSec: 120,
     targetSec: 120,
-    areasDone: 12,
+    unfinishedAreaIds: [],
     now: startDate,
   });
   return { ...session, ...overrides };
@@ -22,6 +23,7 @@ export function buildIncompleteSession(wallClockTime, overrides) {
     completed: false,
     durationSec: 50,
     areasDone: 5,
+    unfinishedAreaIds: AREA_IDS.slice(5),
     ...overrides,
   });
 }

@@ -1,8 +1,8 @@
 import { buildStatistics } from './sessions';
 import { DEFAULT_PLAN } from '../../src/domain/plan';
-import { buildWidgetSnapshot } from '../../src/domain/widgetSnapshot';
 import { createFormatters } from '../../src/i18n/createFormatters';
 import { createI18n } from '../../src/i18n/createI18n';
+import { buildWidgetSnapshot } from '../../src/presenters/widgetSnapshot';
 
 const t = createI18n().getFixedT('en');
 const formatters = createFormatters({ t, language: 'en', uses24HourClock: false });
@@ -15,3 +15,6 @@ export function buildSnapshot(
   const statistics = buildStatistics(sessions, { dayStartHour });
   return buildWidgetSnapshot({ statistics, brushingTimes, t, formatters }, new Date());
 }
+
+/** The link that the widgets open. */
+export const TIMER_URL = 'glint://timer';

@@ -4,7 +4,7 @@ import { useBadgeStates } from './useBadgeStates';
 import { useBadgeTexts } from './useBadgeTexts';
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
-import { getNextMilestone } from '../../domain/streaks';
+import { getNextMilestone } from '../../domain/milestones';
 import { selectTodayIndex } from '../../store/selectors';
 
 const MILESTONE_TIERS = { 3: 1, 7: 1, 14: 2, 30: 2, 60: 3, 100: 3, 365: 4 };

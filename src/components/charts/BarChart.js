@@ -1,4 +1,4 @@
-import { VictoryBar } from 'victory-native';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 
 import { Chart } from './Chart';
 import { useTheme } from '../../context/ThemeContext';

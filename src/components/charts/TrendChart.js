@@ -1,5 +1,6 @@
 import { G } from 'react-native-svg';
-import { VictoryArea, VictoryScatter } from 'victory-native';
+import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 
 import { Chart } from './Chart';
 import { useTheme } from '../../context/ThemeContext';

@@ -16,7 +16,7 @@ export function PageSwipe({ testID, previous, next, children }) {
     });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View collapsable={false}>{children}</View>
     </GestureDetector>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Toast } from './Toast';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { selectHasSaveFailed } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
 /** Shows toasts inside the focused screen, because iOS draws a root overlay behind a sheet. */
@@ -11,9 +12,9 @@ export function ScreenMessages({ bottomInset }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const toast = useAppStore((state) => state.toast);
-  const storageFailure = useAppStore((state) => state.storageFailure);
-  const { dismissToast, flushStorage } = useActions();
-  if (!isFocused || (!toast && !storageFailure)) return null;
+  const hasSaveFailed = useAppStore(selectHasSaveFailed);
+  const { dismissToast, retrySyncs } = useActions();
+  if (!isFocused || (!toast && !hasSaveFailed)) return null;
 
   function handleToastAction() {
     dismissToast();
@@ -29,11 +30,11 @@ export function ScreenMessages({ bottomInset }) {
           onAction={handleToastAction}
         />
       )}
-      {storageFailure && (
+      {hasSaveFailed && (
         <Toast
-          message={t(`storageFailure.${storageFailure}`)}
+          message={t('storage.saveFailed')}
           actionLabel={t('common.retry')}
-          onAction={flushStorage}
+          onAction={retrySyncs}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { useSinglePress } from '../../hooks/useSinglePress';
+import { useDoubleTapFilter } from '../../hooks/useDoubleTapFilter';
 import { durationsMs } from '../../styles/layout';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -22,14 +22,14 @@ export function Touchable({
 }) {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const handleSinglePress = useSinglePress(onPress);
+  const handlePress = useDoubleTapFilter(onPress, isRepeatable);
 
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={isRepeatable ? () => onPress() : handleSinglePress}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

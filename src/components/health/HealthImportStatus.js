@@ -42,8 +42,7 @@ export function HealthImportStatus({
     case 'empty':
       return <Notice message={t('health.import.empty')} action={openHealthAction} />;
     case 'failed':
-    case 'storageFailed':
-      return <Notice tone="danger" message={t(`health.import.${status}`)} />;
+      return <Notice tone="danger" message={t('health.import.failed')} />;
     default:
       return null;
   }

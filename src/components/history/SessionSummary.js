@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
-import { getSessionDayIndex, getSessionMinuteOfDay } from '../../domain/days';
+import { getSessionCalendarDayIndex, getSessionMinuteOfDay } from '../../domain/days';
 import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
@@ -30,7 +30,7 @@ export function SessionSummary({ session }) {
           {formatTime(getSessionMinuteOfDay(session))}
         </Text>
         <Text color="secondaryText" isCentered>
-          {formatDayTitle(getSessionDayIndex(session, 0), 'fullDate')}
+          {formatDayTitle(getSessionCalendarDayIndex(session), 'fullDate')}
         </Text>
       </View>
       <Pill

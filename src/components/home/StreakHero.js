@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StreakCount } from './StreakCount';
 import { useAppStore } from '../../context/RuntimeContext';
-import { getNextMilestone } from '../../domain/streaks';
+import { getNextMilestone } from '../../domain/milestones';
 import { getTimeOfDay } from '../../domain/timesOfDay';
 import { getStreakStatus } from '../../domain/todayStatus';
 import { selectHour } from '../../store/selectors';

@@ -25,6 +25,7 @@ export function RestorePurchasesRow() {
       title={t('pro.restore.title')}
       accessory={isRestoring && <ActivityIndicator color={colors.accentText} />}
       aria-busy={isRestoring}
+      isDisabled={isRestoring}
       hasChevron={false}
       onPress={handlePress}
     />

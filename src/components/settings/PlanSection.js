@@ -14,7 +14,7 @@ export function PlanSection() {
   const { formatHour } = useFormatters();
   const plan = useAppStore((state) => state.plan);
   const dayStartHour = useAppStore((state) => state.preferences.dayStartHour);
-  const { setDayStartHour, updatePlan } = useActions();
+  const { updatePlan, updatePreferences } = useActions();
 
   return (
     <ListGroup title={t('settings.sections.plan')}>
@@ -42,7 +42,7 @@ export function PlanSection() {
         title={t('settings.lateNight.title')}
         subtitle={t('settings.lateNight.hint', { time: formatHour(LATE_DAY_START_HOUR) })}
         isOn={dayStartHour === LATE_DAY_START_HOUR}
-        onChange={(isOn) => setDayStartHour(isOn ? LATE_DAY_START_HOUR : 0)}
+        onChange={(isOn) => updatePreferences({ dayStartHour: isOn ? LATE_DAY_START_HOUR : 0 })}
       />
     </ListGroup>
   );

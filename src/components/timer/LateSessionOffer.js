@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { useActions } from '../../context/RuntimeContext';
 import { getSessionHour } from '../../domain/days';
 import { LATE_DAY_START_HOUR } from '../../domain/timesOfDay';
 import { Notice } from '../common/Notice';
@@ -8,11 +8,10 @@ import { Notice } from '../common/Notice';
 /** Says which day a session after midnight counts toward, and offers the late day boundary. */
 export function LateSessionOffer({ session }) {
   const { t } = useTranslation();
-  const dayStartHour = useAppStore((state) => state.preferences.dayStartHour);
-  const { countLateSessionTowardPreviousDay } = useActions();
+  const { updateSession } = useActions();
   if (!session.completed || getSessionHour(session) >= LATE_DAY_START_HOUR) return null;
 
-  if (dayStartHour === LATE_DAY_START_HOUR) {
+  if (session.dayStartHour === LATE_DAY_START_HOUR) {
     return <Notice icon="moon" message={t('sessionComplete.lateSession.counted')} />;
   }
   return (
@@ -21,7 +20,7 @@ export function LateSessionOffer({ session }) {
       message={t('sessionComplete.lateSession.offer')}
       action={{
         label: t('sessionComplete.lateSession.accept'),
-        onPress: countLateSessionTowardPreviousDay,
+        onPress: () => updateSession(session.id, { dayStartHour: LATE_DAY_START_HOUR }),
       }}
     />
   );

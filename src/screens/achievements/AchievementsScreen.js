@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,6 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { findNearestBadge } from '../../domain/achievements';
-import { useStagedList } from '../../hooks/useStagedList';
 import { spacing } from '../../styles/layout';
 
 const CategoryCard = memo(function CategoryCard({ category, allBadges }) {
@@ -35,9 +34,9 @@ const CategoryCard = memo(function CategoryCard({ category, allBadges }) {
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
-  const badges = useDeferredValue(useBadgeStates());
+  const badges = useBadgeStates();
   const nearestBadge = findNearestBadge(badges);
-  const categories = useStagedList([...new Set(badges.map((badge) => badge.category))], 2);
+  const categories = [...new Set(badges.map((badge) => badge.category))];
   const counts = {
     unlocked: badges.filter((badge) => badge.unlockedAt).length,
     total: badges.length,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { usePendingTask } from './usePendingTask';
 import { BackupContents } from '../../components/backup/BackupContents';
 import { BackupHero } from '../../components/backup/BackupHero';
 import { Button } from '../../components/common/Button';
@@ -12,6 +11,9 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
+import { usePendingTask } from '../../hooks/usePendingTask';
+import { buildSessionsCsv } from '../../presenters/sessionsCsv';
+import { selectLanguage } from '../../store/selectors';
 
 export function BackupsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -19,23 +21,27 @@ export function BackupsScreen({ navigation }) {
   const sessions = useAppStore((state) => state.sessions);
   const achievements = useAppStore((state) => state.achievements);
   const careRecords = useAppStore((state) => state.careRecords);
-  const { exportBackup, exportSessionsCsv } = useActions();
+  const { exportBackup, exportFile } = useActions();
   const [pendingTaskName, runTask] = usePendingTask();
-  const [failure, setFailure] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
   const isBusy = pendingTaskName !== null;
   const hasSessions = sessions.length > 0;
 
-  async function runExport(taskName, exportFile) {
-    setFailure(null);
-    setFailure(await runTask(taskName, exportFile));
+  async function runExport(taskName, startExport) {
+    setHasFailed(false);
+    const isExported = await runTask(taskName, startExport);
+    setHasFailed(!isExported);
   }
 
   function exportSpreadsheet() {
-    return exportSessionsCsv({
+    const labels = {
       ...t('sessionsCsv', { returnObjects: true }),
       timesOfDay: t('timesOfDay', { returnObjects: true }),
       sources: t('history.sources', { returnObjects: true }),
-    });
+    };
+    const buildText = (state) =>
+      buildSessionsCsv(state.sessions, { labels, language: selectLanguage(state) });
+    return exportFile({ baseName: 'glint-sessions', extension: 'csv', buildText });
   }
 
   return (
@@ -44,7 +50,7 @@ export function BackupsScreen({ navigation }) {
       title={t('backups.title')}
       footer={
         <>
-          {failure && <Notice tone="danger" message={t(`backups.failures.${failure}`)} />}
+          {hasFailed && <Notice tone="danger" message={t('backups.exportFailed')} />}
           <Button
             icon="share-outline"
             label={t('backups.backUp')}

@@ -5,14 +5,11 @@ import { RejectedFile } from '../../components/backup/RejectedFile';
 import { RestoreIntro } from '../../components/backup/RestoreIntro';
 import { RestorePreview } from '../../components/backup/RestorePreview';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { useAppStore } from '../../context/RuntimeContext';
 
 export function RestoreBackupScreen() {
   const { t } = useTranslation();
-  const { selection, restoreFailure, pendingTaskName, chooseFile, confirmRestore } = useRestore();
-  const hasStorageFailure = useAppStore((state) => state.storageFailure !== null);
+  const { selection, pendingTaskName, chooseFile, confirmRestore } = useRestore();
   const hasBackup = Boolean(selection?.backup);
   const isBusy = pendingTaskName !== null;
 
@@ -22,9 +19,6 @@ export function RestoreBackupScreen() {
       title={t('restoreBackup.title')}
       footer={
         <>
-          {restoreFailure && hasStorageFailure && (
-            <Notice tone="danger" message={t(`restoreBackup.failures.${restoreFailure}`)} />
-          )}
           {hasBackup && (
             <Button
               label={t('restoreBackup.confirm')}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingTask } from './usePendingTask';
 import { useActions } from '../../context/RuntimeContext';
+import { usePendingTask } from '../../hooks/usePendingTask';
 
 /** Holds the steps of a restore. `selection` is the latest result of the pickBackup action. */
 export function useRestore() {
@@ -12,20 +12,16 @@ export function useRestore() {
   const { pickBackup, restoreBackup, showToast } = useActions();
   const [pendingTaskName, runTask] = usePendingTask();
   const [selection, setSelection] = useState(null);
-  const [restoreFailure, setRestoreFailure] = useState(null);
 
   async function chooseFile() {
     const nextSelection = await runTask('pick', pickBackup);
-    if (!nextSelection) return;
-    setSelection(nextSelection);
-    setRestoreFailure(null);
+    if (nextSelection) setSelection(nextSelection);
   }
 
   async function confirmRestore() {
-    setRestoreFailure(null);
-    const failure = await runTask('restore', () => restoreBackup(selection.backup));
-    setRestoreFailure(failure);
-    if (failure) return;
+    const isSaved = await runTask('restore', () => restoreBackup(selection.backup));
+    // ScreenMessages shows a failed save.
+    if (!isSaved) return;
 
     const count = selection.summary.addedCount;
     const messageKey =
@@ -36,5 +32,5 @@ export function useRestore() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return { selection, restoreFailure, pendingTaskName, chooseFile, confirmRestore };
+  return { selection, pendingTaskName, chooseFile, confirmRestore };
 }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -31,14 +31,9 @@ function renderDay({ item: dayIndex }) {
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const statistics = useDeferredValue(useAppStore(selectStatistics));
+  const statistics = useAppStore(selectStatistics);
   const [view, setView] = useState(INITIAL_VIEW);
-  // The calendar answers a tap first, and the list follows in the next render.
-  const listedView = useDeferredValue(view, null);
-  const dayIndexes = useMemo(
-    () => (listedView ? listVisibleDays(statistics, listedView) : []),
-    [listedView, statistics],
-  );
+  const dayIndexes = listVisibleDays(statistics, view);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -87,9 +82,7 @@ export function HistoryScreen({ navigation }) {
           ListHeaderComponent={
             <MonthCalendar statistics={statistics} view={view} onViewChange={setView} />
           }
-          ListEmptyComponent={
-            listedView && <Notice icon="calendar" message={t('history.beforeFirstSession')} />
-          }
+          ListEmptyComponent={<Notice icon="calendar" message={t('history.beforeFirstSession')} />}
           ListFooterComponent={
             hasSelection ? (
               <Button

@@ -9,7 +9,7 @@ import { IncompleteNotice, PreviousDayNotice } from '../../components/history/Se
 import { SessionSummary } from '../../components/history/SessionSummary';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
-import { getSessionDayIndex, getSessionMinuteOfDay } from '../../domain/days';
+import { getSessionCalendarDayIndex, getSessionMinuteOfDay } from '../../domain/days';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSession } from '../../hooks/useSession';
 import { selectIsHealthSyncActive } from '../../store/selectors';
@@ -71,7 +71,7 @@ export function SessionDetailScreen({ navigation, route }) {
       </ListGroup>
       {!session.completed && <IncompleteNotice targetSec={session.targetSec} />}
       <PreviousDayNotice
-        dayIndex={getSessionDayIndex(session, 0)}
+        dayIndex={getSessionCalendarDayIndex(session)}
         minuteOfDay={getSessionMinuteOfDay(session)}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CareNotice } from '../../components/care/CareNotice';
@@ -13,10 +12,9 @@ import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
-import { useTabPreload } from '../../navigation/useTabPreload';
 import { selectStatistics } from '../../store/selectors';
 
-const Dashboard = memo(function Dashboard({ statistics, plan }) {
+function Dashboard({ statistics, plan }) {
   const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
     getDayProgress(statistics, dayIndex, plan.brushingTimes),
   );
@@ -30,14 +28,13 @@ const Dashboard = memo(function Dashboard({ statistics, plan }) {
       <WeekGrid days={recentDays} />
     </>
   );
-});
+}
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const statistics = useDeferredValue(useAppStore(selectStatistics));
+  const statistics = useAppStore(selectStatistics);
   const plan = useAppStore((state) => state.plan);
-  useTabPreload(navigation);
 
   return (
     <Screen

@@ -19,14 +19,14 @@ export function PaywallScreen({ navigation }) {
   // While Privacy is open above this sheet, `goBack` would close Privacy instead.
   const shouldClose = isPro && !wasProOnOpen && isFocused;
 
-  const closeWithWelcome = useEffectEvent(() => {
+  const handlePurchaseSuccess = useEffectEvent(() => {
     playPulse();
     navigation.goBack();
     showToast({ message: t('pro.welcome') });
   });
 
   useEffect(() => {
-    if (shouldClose) closeWithWelcome();
+    if (shouldClose) handlePurchaseSuccess();
   }, [shouldClose]);
 
   return isPro && wasProOnOpen ? <SubscriberSheet /> : <PurchaseSheet />;

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { Fragment, memo, useDeferredValue, useRef } from 'react';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import { StreakCards } from '../../components/stats/StreakCards';
 import { TimeOfDayCard } from '../../components/stats/TimeOfDayCard';
 import { useAppStore } from '../../context/RuntimeContext';
 import { isItemLocked } from '../../domain/entitlement';
-import { useStagedList } from '../../hooks/useStagedList';
 import { selectIsPro, selectStatistics } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
@@ -29,20 +28,18 @@ const ROWS = [
   { statIds: ['averageDuration'], Content: AverageDurationCard },
 ];
 
-const StatRow = memo(function StatRow({ statId, Content, statistics }) {
+function StatRow({ statId, Content, statistics }) {
   const isPro = useAppStore(selectIsPro);
   if (isItemLocked('stat', statId, isPro)) return <LockedStatCard statId={statId} />;
   // A card's page and selection are relative to today, so a new day resets them.
   return <Content key={statistics.todayIndex} statistics={statistics} />;
-});
+}
 
 /** The route's optional parameter `statId` scrolls to that statistic. */
 export function StatsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const statistics = useDeferredValue(useAppStore(selectStatistics));
+  const statistics = useAppStore(selectStatistics);
   const targetStatId = route.params?.statId;
-  // Scrolling to a row needs the rows below it too.
-  const rows = useStagedList(ROWS, targetStatId ? ROWS.length : 2);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
@@ -66,7 +63,7 @@ export function StatsScreen({ navigation, route }) {
   return (
     <Screen kind="tab" title={t('tabs.Stats')} scrollRef={scrollRef}>
       {statistics.dayIndexes.length > 0 ? (
-        rows.map(renderRow)
+        ROWS.map(renderRow)
       ) : (
         <FirstSessionPrompt message={t('stats.empty')} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions, useServices } from '../../context/RuntimeContext';
+import { AREA_IDS } from '../../domain/areas';
 import { isCompletedDuration } from '../../domain/sessions';
 import { getTimerProgress, isPauseExpired, pauseTimer, resumeTimer } from '../../domain/timer';
 
@@ -16,7 +17,7 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
   const { formatCompletionThreshold, formatDuration } = useFormatters();
   const navigation = useNavigation();
   const { device, dialogs } = useServices();
-  const { flushStorage, saveTimerSession } = useActions();
+  const { saveTimerSession } = useActions();
   const isStoppingRef = useRef(false);
 
   function askForOutcome({ durationSec, canResume }) {
@@ -46,15 +47,14 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
     return hasExpiredMeanwhile ? askForOutcome({ durationSec, canResume: false }) : outcome;
   }
 
-  async function saveSession(pausedTimer) {
+  function saveSession(pausedTimer) {
     const { durationSec, doneAreaIndexes } = getTimerProgress(pausedTimer, Date.now());
     const { session, milestone } = saveTimerSession({
       startDate: new Date(pausedTimer.startedAtMs),
       targetSec: pausedTimer.targetSec,
       durationSec,
-      areasDone: doneAreaIndexes.length,
+      unfinishedAreaIds: AREA_IDS.filter((_, areaIndex) => !doneAreaIndexes.includes(areaIndex)),
     });
-    await flushStorage();
     navigation.replace('SessionComplete', { sessionId: session.id, doneAreaIndexes, milestone });
   }
 
@@ -65,7 +65,7 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
     applyTransition(() => pausedTimer);
 
     const outcome = await decideOutcome(pausedTimer);
-    if (outcome === 'save') await saveSession(pausedTimer);
+    if (outcome === 'save') saveSession(pausedTimer);
     if (outcome === 'discard') navigation.goBack();
     if (outcome === 'resume') {
       isStoppingRef.current = false;

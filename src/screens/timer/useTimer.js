@@ -9,7 +9,7 @@ import {
   pauseTimer,
 } from '../../domain/timer';
 
-const keepTimer = (timer) => timer;
+const tickTimer = (timer) => timer;
 const interruptTimer = (timer, nowMs) => pauseTimer(timer, nowMs, 'interruption');
 
 /**
@@ -38,12 +38,12 @@ export function useTimer(plan) {
   useEffect(() => {
     if (!isRunning) return undefined;
     const tickAtMs = snapshot.nowMs + getTickDelayMs(snapshot.timer, snapshot.nowMs);
-    const timeout = setTimeout(() => applyTransition(keepTimer), tickAtMs - Date.now());
+    const timeout = setTimeout(() => applyTransition(tickTimer), tickAtMs - Date.now());
     return () => clearTimeout(timeout);
   }, [applyTransition, isRunning, snapshot]);
 
   useEffect(
-    () => device.addForegroundListener(() => applyTransition(keepTimer)),
+    () => device.addForegroundListener(() => applyTransition(tickTimer)),
     [applyTransition, device],
   );
 

@@ -6,7 +6,7 @@ import { WidgetCard } from '../../components/widgets/WidgetCard';
 import { WidgetInstructions } from '../../components/widgets/WidgetInstructions';
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
-import { buildWidgetEntry } from '../../domain/widgetSnapshot';
+import { buildWidgetEntry } from '../../presenters/widgetSnapshot';
 import { selectStatistics } from '../../store/selectors';
 
 export function WidgetsScreen() {

@@ -2,48 +2,28 @@ import { requestNotificationPermission } from './reminderActions';
 import { buildBackup, getRestoreChanges, summarizeBackupSessions } from '../../domain/backup';
 import { formatIsoDate, getDayIndex } from '../../domain/days';
 import { countEnabledReminders } from '../../domain/reminders';
-import { buildSessionsCsv } from '../../domain/sessionsCsv';
 import { readBackupFile, serializeBackup } from '../backupFile';
-import { COLLECTION_NAMES } from '../collections';
-import { commitSessionChanges } from '../commitSessionChanges';
-import { selectHasUnreadData, selectLanguage } from '../selectors';
-
-const ERASED_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'entitlement');
-
-function createFileName(baseName, extension) {
-  return `${baseName}-${formatIsoDate(getDayIndex(new Date()))}.${extension}`;
-}
+import { commitHistoryChanges } from '../commitHistoryChanges';
 
 export function createBackupActions({ store, services, persistence }) {
-  // Flushing first retries the failed reads.
-  async function hasUnreadCollections() {
-    await persistence.flushStorage();
-    return selectHasUnreadData(store.getState());
-  }
-
-  /** Resolves to the failure, 'unreadStorage' or 'exportFailed', or to null. */
-  async function exportFile(name, buildText) {
-    if (await hasUnreadCollections()) return 'unreadStorage';
+  /** Shares the result of `buildText(state)` as a dated file. Resolves to false on a failure. */
+  async function exportFile({ baseName, extension, buildText }) {
+    const name = `${baseName}-${formatIsoDate(getDayIndex(new Date()))}.${extension}`;
     try {
-      await services.files.shareFile({ name, text: buildText(store.getState()) });
-      return null;
+      await services.files.shareFile({ name, text: await buildText(store.getState()) });
+      return true;
     } catch (error) {
       services.crashReporter.reportError(error);
-      return 'exportFailed';
+      return false;
     }
   }
 
   return {
-    exportBackup() {
-      return exportFile(createFileName('glint-backup', 'json'), (state) =>
-        serializeBackup(buildBackup(state, new Date())),
-      );
-    },
+    exportFile,
 
-    exportSessionsCsv(labels) {
-      return exportFile(createFileName('glint-sessions', 'csv'), (state) =>
-        buildSessionsCsv(state.sessions, { labels, language: selectLanguage(state) }),
-      );
+    exportBackup() {
+      const buildText = (state) => serializeBackup(buildBackup(state, new Date()));
+      return exportFile({ baseName: 'glint-backup', extension: 'json', buildText });
     },
 
     /**
@@ -67,31 +47,14 @@ export function createBackupActions({ store, services, persistence }) {
       return { fileName: file.name, backup, summary };
     },
 
-    /** Resolves to the failure, 'unreadStorage' or 'unsaved', or to null once all is stored. */
+    /** Resolves to whether the restored data is stored. */
     async restoreBackup(backup) {
-      // Duplicates cannot be found among records that are unread.
-      if (await hasUnreadCollections()) return 'unreadStorage';
-
-      commitSessionChanges(store, getRestoreChanges(store.getState(), backup));
-      const isSaved = await persistence.flushStorage();
+      commitHistoryChanges(store, getRestoreChanges(store.getState(), backup, new Date()));
+      const isSaved = await persistence.saveCollections();
       if (countEnabledReminders(backup.reminders) > 0) {
         await requestNotificationPermission({ store, services });
       }
-      return isSaved ? null : 'unsaved';
-    },
-
-    /** Resolves to whether everything was deleted. */
-    async deleteAllData() {
-      // The action of a toast could undo a deletion, and so bring a record back.
-      store.setState({ pendingMilestone: null, toast: null });
-      const isErased = await persistence.eraseCollections(ERASED_COLLECTION_NAMES);
-      try {
-        await Promise.all([services.notifier.cancelAll(), services.files.deleteCopies()]);
-        return isErased;
-      } catch (error) {
-        services.crashReporter.reportError(error);
-        return false;
-      }
+      return isSaved;
     },
   };
 }

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '../../domain/days';
 import { createEntitlement } from '../../domain/entitlement';
 import { buildOffers } from '../../domain/products';
-import { applyTimeout } from '../applyTimeout';
-import { serializeTask } from '../serializeTask';
+import { applyTimeout } from '../../utils/applyTimeout';
+import { serializeTask } from '../../utils/serializeTask';
 
 // Purchase and restore have no timeout, because they wait for input in a system sheet.
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,13 +1,18 @@
 import { createSession, getFlossCheckTargets, setSessionsFlossed } from '../../domain/sessions';
-import { commitSessionChanges } from '../commitSessionChanges';
+import { commitHistoryChanges } from '../commitHistoryChanges';
 import { getHealthChangesOnDelete, getHealthChangesOnSave } from '../healthChanges';
 import { selectStatistics } from '../selectors';
 
 export function createSessionActions({ store, services }) {
   function addSession(fields) {
     const state = store.getState();
-    const session = createSession({ ...fields, id: services.createId(), now: new Date() });
-    const milestone = commitSessionChanges(store, {
+    const session = createSession({
+      ...fields,
+      dayStartHour: state.preferences.dayStartHour,
+      id: services.createId(),
+      now: new Date(),
+    });
+    const milestone = commitHistoryChanges(store, {
       sessions: [...state.sessions, session],
       ...getHealthChangesOnSave(state, session),
     });
@@ -16,15 +21,26 @@ export function createSessionActions({ store, services }) {
 
   function updateFloss(sessionIds, flossed) {
     const { sessions } = store.getState();
-    commitSessionChanges(store, {
+    commitHistoryChanges(store, {
       sessions: setSessionsFlossed(sessions, { sessionIds, flossed, now: new Date() }),
     });
   }
 
   return {
     /** Returns `{ session, milestone }`. Session Complete celebrates that milestone. */
-    saveTimerSession({ startDate, durationSec, targetSec, areasDone }) {
-      return addSession({ source: 'app', startDate, durationSec, targetSec, areasDone });
+    saveTimerSession({ startDate, durationSec, targetSec, unfinishedAreaIds }) {
+      return addSession({ source: 'app', startDate, durationSec, targetSec, unfinishedAreaIds });
+    },
+
+    updateSession(sessionId, changes) {
+      const updatedAt = new Date().toISOString();
+      const sessions = store
+        .getState()
+        .sessions.map((session) =>
+          session.id === sessionId ? { ...session, ...changes, updatedAt } : session,
+        );
+      const milestone = commitHistoryChanges(store, { sessions });
+      if (milestone) store.setState({ pendingMilestone: milestone });
     },
 
     saveManualSession({ startDate, durationSec, flossed }) {
@@ -39,7 +55,7 @@ export function createSessionActions({ store, services }) {
       const state = store.getState();
       const deletedSession = state.sessions.find((session) => session.id === sessionId);
       if (!deletedSession) return;
-      commitSessionChanges(store, {
+      commitHistoryChanges(store, {
         sessions: state.sessions.filter((session) => session !== deletedSession),
         ...getHealthChangesOnDelete(state, deletedSession),
       });

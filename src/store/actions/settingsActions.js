@@ -1,14 +1,7 @@
+import { togglePinnedStat } from '../../domain/pinnedStats';
 import { adjustBrushingReminders } from '../../domain/plan';
-import { LATE_DAY_START_HOUR } from '../../domain/timesOfDay';
-import { commitSessionChanges } from '../commitSessionChanges';
 
 export function createSettingsActions({ store }) {
-  /** Moving the day boundary moves sessions between days, which can unlock achievements. */
-  function setDayStartHour(dayStartHour) {
-    const { preferences } = store.getState();
-    return commitSessionChanges(store, { preferences: { ...preferences, dayStartHour } });
-  }
-
   return {
     updatePlan(changes) {
       store.setState((state) => ({ plan: { ...state.plan, ...changes } }));
@@ -26,12 +19,15 @@ export function createSettingsActions({ store }) {
       store.setState((state) => ({ preferences: { ...state.preferences, ...changes } }));
     },
 
-    setDayStartHour,
+    updateInstallation(changes) {
+      store.setState((state) => ({ installation: { ...state.installation, ...changes } }));
+    },
 
-    /** Moves the boundary for a session that was just saved, so it can reach a milestone. */
-    countLateSessionTowardPreviousDay() {
-      const milestone = setDayStartHour(LATE_DAY_START_HOUR);
-      if (milestone) store.setState({ pendingMilestone: milestone });
+    /** Returns false, and changes nothing, when the limit of pins is reached. */
+    togglePin(statId) {
+      const pinnedStats = togglePinnedStat(store.getState().pinnedStats, statId);
+      if (pinnedStats) store.setState({ pinnedStats });
+      return pinnedStats !== null;
     },
   };
 }

@@ -8,7 +8,7 @@ import { buildSession } from '../../utils/sessions';
 
 function restoreCollection(name, localValue, restoredValue) {
   const backup = buildTestBackup({ [name]: restoredValue });
-  return getRestoreChanges(buildCollections({ [name]: localValue }), backup)[name];
+  return getRestoreChanges(buildCollections({ [name]: localValue }), backup, new Date())[name];
 }
 
 describe('care records', () => {
@@ -99,7 +99,7 @@ describe('settings', () => {
     const morning = { enabled: true, scheduledIds: ['morning'], time: '06:45' };
     const backup = { ...buildTestBackup(), reminders: { ...DEFAULT_REMINDERS, morning } };
 
-    const { reminders } = getRestoreChanges(buildCollections(), backup);
+    const { reminders } = getRestoreChanges(buildCollections(), backup, new Date());
 
     expect(reminders.morning).toEqual({ enabled: true, scheduledIds: [], time: '06:45' });
   });

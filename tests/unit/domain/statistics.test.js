@@ -55,7 +55,10 @@ describe('streaks', () => {
     'with dayStartHour %i, Monday 22:00 and Wednesday 00:30 are a streak of %i',
     (dayStartHour, expectedStreak) => {
       setClock('2027-01-20T12:00');
-      const sessions = [buildSession('2027-01-18T22:00'), buildSession('2027-01-20T00:30')];
+      const sessions = [
+        buildSession('2027-01-18T22:00'),
+        buildSession('2027-01-20T00:30', { dayStartHour }),
+      ];
 
       expect(buildStatistics(sessions, { dayStartHour }).currentStreak).toBe(expectedStreak);
     },

@@ -1,4 +1,4 @@
-import { Alert } from 'react-native';
+import { Alert, AppState } from 'react-native';
 
 import { createDialogs } from '../../../src/services/dialogs';
 
@@ -11,10 +11,15 @@ const ALERT = {
   ],
 };
 
-test('an alert shows the system alert with its buttons', () => {
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+test('showAlert converts each button label to the text of a system button', async () => {
   const showSystemAlert = jest.spyOn(Alert, 'alert');
 
   createDialogs().showAlert(ALERT);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(showSystemAlert).toHaveBeenCalledWith('Delete?', 'This cannot be undone.', [
     { text: 'Delete', style: 'destructive', onPress: expect.any(Function) },

@@ -74,7 +74,7 @@ describe('failures', () => {
   });
 
   test('a later version is newer, whatever its structure', () => {
-    expect(parseChangedBackup({ version: 2, sessions: {} })).toEqual({ failure: 'newer' });
+    expect(parseChangedBackup({ version: 3, sessions: {} })).toEqual({ failure: 'newer' });
   });
 
   test.each([

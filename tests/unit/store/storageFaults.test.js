@@ -4,10 +4,11 @@ import { createFakeStorage } from '../../../dev/fakeStorage';
 import { createUserScenario } from '../../../dev/scenarios';
 import { DEFAULT_PLAN } from '../../../src/domain/plan';
 import { COLLECTION_NAMES } from '../../../src/store/collections';
+import storageVersion1 from '../../fixtures/storage-v1.json';
 import { buildCollections, buildTestBackup } from '../../utils/backups';
 import { DEFAULT_NOW } from '../../utils/clock';
 import { buildDailySessions } from '../../utils/sessions';
-import { loadAppStore } from '../../utils/store';
+import { listBackupTexts, loadAppStore } from '../../utils/store';
 
 const now = new Date(DEFAULT_NOW);
 const savedSessions = buildDailySessions('2027-01-21', 9).map((session) => ({
@@ -26,7 +27,12 @@ const backup = buildTestBackup({
 });
 
 const saveSession = (actions) =>
-  actions.saveTimerSession({ startDate: now, durationSec: 120, targetSec: 120, areasDone: 12 });
+  actions.saveTimerSession({
+    startDate: now,
+    durationSec: 120,
+    targetSec: 120,
+    unfinishedAreaIds: [],
+  });
 const deleteSession = (actions) => actions.deleteSession(savedSessions[0].id);
 const restoreBackup = (actions) => actions.restoreBackup(backup);
 const deleteAllData = (actions) => actions.deleteAllData();
@@ -41,23 +47,27 @@ async function loadCollections(services) {
  * Resolves to whether all writes succeeded.
  */
 async function runAndTerminate(services, runAction, writeLimit = Infinity) {
+  services.crashReporter.reportError = jest.fn();
   const { actions } = await loadAppStore(services);
   let writeCount = 0;
   services.storage.faults.shouldFailWrite = () => (writeCount += 1) > writeLimit;
   await runAction(actions);
-  const isSaved = await actions.flushStorage();
+  await actions.saveCollections();
   // The next launch gets a copy, which the terminated store cannot write to.
   services.storage = createFakeStorage(services.storage.items);
-  return isSaved;
+  return writeCount <= writeLimit;
 }
 
 /** Resolves to one device's services for each write at which `runAction` can be interrupted. */
-async function interruptAtEachWrite(runAction, scenario = savedScenario) {
+async function interruptAtEachWrite(
+  runAction,
+  createServices = () => createFakeServices(savedScenario),
+) {
   const interruptedDevices = [];
-  let services = createFakeServices(scenario);
+  let services = createServices();
   while (!(await runAndTerminate(services, runAction, interruptedDevices.length))) {
     interruptedDevices.push(services);
-    services = createFakeServices(scenario);
+    services = createServices();
   }
   expect(interruptedDevices).not.toHaveLength(0);
   return interruptedDevices;
@@ -90,7 +100,7 @@ test('repeating an interrupted restore gives the result of an uninterrupted one'
 });
 
 test('an interrupted restore on a fresh install does not end onboarding', async () => {
-  for (const services of await interruptAtEachWrite(restoreBackup, {})) {
+  for (const services of await interruptAtEachWrite(restoreBackup, createFakeServices)) {
     expect((await loadCollections(services)).preferences.onboarded).toBe(false);
   }
 });
@@ -108,5 +118,34 @@ test('repeating an interrupted Delete all data leaves only the entitlement', asy
     expect(await loadCollections(services)).toEqual(
       buildCollections({ entitlement: savedScenario.entitlement }),
     );
+  }
+});
+
+test('an interrupted Delete all data erases no collection while a backup key remains', async () => {
+  function createServicesWithBackupKey() {
+    const services = createFakeServices(savedScenario);
+    services.storage.items.set('glint.backup.sessions.1', 'corrupt');
+    return services;
+  }
+
+  const devices = await interruptAtEachWrite(deleteAllData, createServicesWithBackupKey);
+
+  const devicesWithBackupKey = devices.filter((services) => listBackupTexts(services).length > 0);
+  expect(devicesWithBackupKey.map(({ storage }) => storage.items)).toEqual([
+    createServicesWithBackupKey().storage.items,
+  ]);
+});
+
+test('an interrupted upgrade and change of dayStartHour leave each version 1 session on its day', async () => {
+  const createVersion1Services = () => ({
+    ...createFakeServices(),
+    storage: createFakeStorage(Object.entries(storageVersion1)),
+  });
+  const disableLateNight = (actions) => actions.updatePreferences({ dayStartHour: 0 });
+
+  for (const services of await interruptAtEachWrite(disableLateNight, createVersion1Services)) {
+    const { sessions } = await loadCollections(services);
+
+    expect(new Set(sessions.map((session) => session.dayStartHour))).toEqual(new Set([4]));
   }
 });

@@ -1,8 +1,9 @@
+import { flushSyncs } from '../../utils/clock';
 import { launchRuntime } from '../../utils/launchRuntime';
 import { createTestServices } from '../../utils/renderApp';
 
 async function listGoalTitles(services) {
-  await jest.advanceTimersByTimeAsync(0);
+  await flushSyncs();
   return services.widgets.getVisibleEntry().goals.map((goal) => goal.title);
 }
 

@@ -2,10 +2,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { TIMES_OF_DAY } from '../../../src/domain/timesOfDay';
-import { TIMER_URL } from '../../../src/navigation/useExternalRoutes';
 import { darkColors, lightColors } from '../../../src/styles/colors';
 import { buildSession } from '../../utils/sessions';
-import { buildSnapshot } from '../../utils/widgets';
+import { buildSnapshot, TIMER_URL } from '../../utils/widgets';
 
 const TARGET_DIRECTORY = 'targets/widget';
 

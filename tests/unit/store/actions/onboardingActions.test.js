@@ -12,8 +12,8 @@ const draft = {
   plan: { ...DEFAULT_PLAN, targetSec: 180 },
 };
 
-test('completeOnboarding applies the whole draft in one update', () => {
-  const { store, actions } = createAppStore(createFakeServices());
+test('completeOnboarding applies the whole draft in one update', async () => {
+  const { store, actions } = await createAppStore(createFakeServices());
   const publishedStates = [];
   store.subscribe((state) => publishedStates.push(state));
 
@@ -29,8 +29,8 @@ test('completeOnboarding applies the whole draft in one update', () => {
   ]);
 });
 
-test('completeOnboarding keeps the language chosen on the welcome screen', () => {
-  const { store, actions } = createAppStore(createFakeServices());
+test('completeOnboarding keeps the language chosen on the welcome screen', async () => {
+  const { store, actions } = await createAppStore(createFakeServices());
   actions.updatePreferences({ language: 'hi' });
 
   actions.completeOnboarding(draft);

@@ -1,0 +1,115 @@
+// targets/widget/Snapshot.swift decodes these objects, and only draws them.
+import { getDayProgress } from '../domain/dayProgress';
+import { DAYS_PER_WEEK, formatIsoDate, listRecentDayIndexes } from '../domain/days';
+import { clampValue } from '../domain/numbers';
+import { findStreakRuns } from '../domain/streaks';
+
+// Travel can date a session up to two days after today. A later one comes from a wrong clock.
+const MAX_FUTURE_ENTRY_COUNT = DAYS_PER_WEEK + 2;
+
+function listChartDays(statistics, lastDayIndex) {
+  return listRecentDayIndexes(lastDayIndex, DAYS_PER_WEEK).map((dayIndex) => ({
+    dayIndex,
+    count: statistics.days.get(dayIndex)?.completedCount ?? 0,
+  }));
+}
+
+/** The start has no UTC offset, so the widget resolves it in the zone that the phone is in then. */
+function buildWallClockStart(dayIndex, dayStartHour) {
+  const [year, month, day] = formatIsoDate(dayIndex).split('-').map(Number);
+  return { year, month, day, hour: dayStartHour };
+}
+
+function buildGoals({ dots, flossed }, t) {
+  const brushingGoals = dots.map(({ timeOfDay, session }) => ({
+    kind: timeOfDay,
+    isDone: session !== null,
+    title: t(`timesOfDay.${timeOfDay}`),
+  }));
+  const flossGoal = { kind: 'floss', isDone: flossed, title: t('common.floss') };
+  return [...brushingGoals, flossGoal].map((goal) => ({
+    ...goal,
+    spokenLabel: t(goal.isDone ? 'widgets.goalDone' : 'widgets.goalPending', { title: goal.title }),
+  }));
+}
+
+/** An empty chart has no bars, so the last entry shows no weekday that could become outdated. */
+function buildChart(lastDayIndex, { statistics, brushingTimes, t, formatters }) {
+  const days = listChartDays(statistics, lastDayIndex);
+  const highestCount = Math.max(...days.map((day) => day.count));
+  const buildBar = ({ dayIndex, count }) => ({
+    heightFraction: count / Math.max(highestCount, brushingTimes.length),
+    isToday: dayIndex === lastDayIndex,
+    countLabel: formatters.formatNumber(count),
+    weekdayLabel: formatters.formatDay(dayIndex, 'narrowWeekday'),
+    spokenLabel: t('widgets.barSummary', {
+      weekday: formatters.formatDay(dayIndex, 'weekday'),
+      count,
+    }),
+  });
+  return {
+    title: t('home.grid.title'),
+    emptyMessage: t('widgets.emptyChart'),
+    bars: highestCount > 0 ? days.map(buildBar) : [],
+  };
+}
+
+/**
+ * Builds what the widgets show on `dayIndex`, when the current streak is `streakDayCount`.
+ * `context` is `{ statistics, brushingTimes, t, formatters }`.
+ */
+export function buildWidgetEntry(dayIndex, streakDayCount, context) {
+  const { statistics, brushingTimes, t, formatters } = context;
+  const progress = getDayProgress(statistics, dayIndex, brushingTimes);
+  const { completedCount, extraCount } = progress;
+  return {
+    start: buildWallClockStart(dayIndex, statistics.dayStartHour),
+    streak: {
+      dayCount: streakDayCount,
+      countLabel: formatters.formatNumber(streakDayCount),
+      unitLabel: t('common.streakUnit', { count: streakDayCount }),
+      spokenLabel: t('common.streakCount', { count: streakDayCount }),
+    },
+    isActiveDay: completedCount > 0,
+    statusLabel: t(completedCount > 0 ? 'widgets.brushedToday' : 'widgets.brushNow'),
+    extraLabel: extraCount > 0 ? t('widgets.extraCount', { count: extraCount }) : null,
+    goals: buildGoals(progress, t),
+    chart: buildChart(dayIndex, context),
+  };
+}
+
+/** Lists the days from yesterday, which westward travel can return to, until the chart is empty. */
+function listEntryDayIndexes({ todayIndex, dayIndexes }) {
+  const emptyDayIndex = dayIndexes.length > 0 ? dayIndexes.at(-1) + DAYS_PER_WEEK : todayIndex;
+  const lastDayIndex = clampValue(emptyDayIndex, todayIndex, todayIndex + MAX_FUTURE_ENTRY_COUNT);
+  const firstDayIndex = todayIndex - 1;
+  return listRecentDayIndexes(lastDayIndex, lastDayIndex - firstDayIndex + 1);
+}
+
+function buildEntries(context) {
+  const { activeDayIndexes } = context.statistics;
+  const entryDayIndexes = listEntryDayIndexes(context.statistics);
+  const streakRun = findStreakRuns(activeDayIndexes, entryDayIndexes[0]).current;
+  return entryDayIndexes.map((dayIndex) => {
+    // Only the last active day decides whether the streak has ended by `dayIndex`.
+    const hasEnded = findStreakRuns(activeDayIndexes.slice(-1), dayIndex).current.dayCount === 0;
+    return buildWidgetEntry(dayIndex, hasEnded ? 0 : streakRun.dayCount, context);
+  });
+}
+
+/**
+ * Builds today's figures, and one of `entries` for each day on which the widgets change if the app
+ * is not opened again. `context` is that of {@link buildWidgetEntry}, and `now` is a Date.
+ */
+export function buildWidgetSnapshot(context, now) {
+  const { statistics, brushingTimes } = context;
+  const today = getDayProgress(statistics, statistics.todayIndex, brushingTimes);
+  return {
+    currentStreak: statistics.currentStreak,
+    todayCount: today.completedCount,
+    todayFlossed: today.flossed,
+    last7: listChartDays(statistics, statistics.todayIndex).map((day) => day.count),
+    updatedAt: now.toISOString(),
+    entries: buildEntries(context),
+  };
+}

@@ -1,0 +1,90 @@
+import { buildReminders, listPendingTriggers } from '../utils/care';
+import { advanceSeconds, pressButton, returnToForeground } from '../utils/interactions';
+import { relaunchApp, renderApp } from '../utils/renderApp';
+import { readStoredCollection } from '../utils/store';
+import { completeSession, startBrushing } from '../utils/timer';
+
+const NEW_YORK = 'America/New_York';
+const scenario = {
+  reminders: buildReminders(['morning']),
+  fakeNotifier: { permission: 'granted' },
+};
+
+/** Changes the native zone only, as after a flight: `Date` keeps the zone that Hermes cached. */
+async function changeNativeZone(services) {
+  services.device.state.timeZone = NEW_YORK;
+  await returnToForeground(services);
+}
+
+async function reloadInNewZone(services) {
+  global.setTimeZone(NEW_YORK);
+  await relaunchApp(services);
+}
+
+test('a changed zone reloads the app while the tabs are focused', async () => {
+  const services = await renderApp();
+
+  await changeNativeZone(services);
+  await advanceSeconds(2);
+
+  expect(services.device.state.reloadCount).toBe(1);
+});
+
+test('an unchanged zone does not reload the app', async () => {
+  const services = await renderApp();
+
+  await returnToForeground(services);
+  await advanceSeconds(2);
+
+  expect(services.device.state.reloadCount).toBe(0);
+});
+
+test('a changed zone does not reload the app while the Timer is open', async () => {
+  const services = await renderApp();
+
+  await changeNativeZone(services);
+  await startBrushing(5);
+
+  expect(services.device.state.reloadCount).toBe(0);
+});
+
+test('a changed zone does not reload the app while a session is unsaved', async () => {
+  const services = await renderApp();
+  services.storage.faults.shouldFailWrite = () => true;
+  await completeSession(services);
+  await pressButton('Done');
+
+  await changeNativeZone(services);
+  await advanceSeconds(10);
+
+  expect(services.device.state.reloadCount).toBe(0);
+});
+
+test('a session saved before the reload gets the UTC offset of the new zone', async () => {
+  const services = await renderApp();
+  await changeNativeZone(services);
+  await completeSession(services);
+
+  await reloadInNewZone(services);
+
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([{ utcOffsetMin: -300 }]);
+});
+
+test('no notification is rescheduled before the reload', async () => {
+  const services = await renderApp({ ...scenario, reminders: buildReminders(['evening']) });
+  const { pendingNotifications } = services.notifier.state;
+
+  await changeNativeZone(services);
+  await completeSession(services);
+
+  expect(services.notifier.state.pendingNotifications).toEqual(pendingNotifications);
+});
+
+test('the reload rebuilds the 07:30 trigger with the offset of the new zone', async () => {
+  const services = await renderApp(scenario);
+  await changeNativeZone(services);
+
+  await reloadInNewZone(services);
+
+  expect(listPendingTriggers(services)).toEqual(['daily 07:30']);
+});

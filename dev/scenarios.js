@@ -60,6 +60,7 @@ const SCENARIO_FACTORIES = {
   'two-day-streak': (now) =>
     createUserScenario(generateHistory({ now, dayCount: 3, missedDaysAgo: [0] }), now),
   'streak-at-risk': (now) => createTypicalUser(now, [0, 30, 41, 42, 60, 77, 90]),
+  'missed-days': (now) => createTypicalUser(now, [0, 1, 2, 93]),
   'long-gap': (now) =>
     createUserScenario(generateHistory({ now: new Date(now - 130 * DAY_MS), dayCount: 20 }), now),
   free: (now) => createTypicalUser(now),

@@ -47,7 +47,7 @@ function drawTooth(mood, outlineColor) {
     ${defineGradient('tooth', ['#FFFFFF', '#FFF3E4'])}
     <path d="${TOOTH_PATH}" fill="url(#tooth)" stroke="${outlineColor}" stroke-width="1.6"/>
     <g stroke-width="${FACE_STROKE_WIDTH}" stroke-linecap="round">
-      ${MASCOT_FACES[mood].map(drawFacePath).join('')}
+      ${Object.values(MASCOT_FACES[mood]).flat().map(drawFacePath).join('')}
     </g>`;
 }
 

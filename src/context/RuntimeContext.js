@@ -15,3 +15,8 @@ export function useActions() {
 export function useAppStore(selector) {
   return useStore(useContext(RuntimeContext).store, selector);
 }
+
+/** Returns the store, for a handler that reads the state after calling an action. */
+export function useStoreApi() {
+  return useContext(RuntimeContext).store;
+}

@@ -28,7 +28,10 @@ export function listActivityBars(statistics, granularity, pageIndex = 0) {
   return Array.from({ length: barCount }, (_, barIndex) => {
     const startIndex = getBarStartIndex(statistics, granularity, firstBarOffset + barIndex);
     const nextStartIndex = getBarStartIndex(statistics, granularity, firstBarOffset + barIndex + 1);
-    return summarizeDayRange(statistics.days, startIndex, nextStartIndex - 1);
+    return summarizeDayRange(
+      { days: statistics.days },
+      { firstDayIndex: startIndex, lastDayIndex: nextStartIndex - 1 },
+    );
   });
 }
 
@@ -44,7 +47,10 @@ function countComparableSessions(statistics, { granularity, pageIndex, now }) {
   const cutoffDaySessions = (days.get(cutoffDayIndex)?.sessions ?? []).filter(
     (session) => session.completed && getSessionWallClockMs(session) <= cutoffWallClockMs,
   );
-  const earlierDays = summarizeDayRange(days, bars[0].firstDayIndex, cutoffDayIndex - 1);
+  const earlierDays = summarizeDayRange(
+    { days: days },
+    { firstDayIndex: bars[0].firstDayIndex, lastDayIndex: cutoffDayIndex - 1 },
+  );
   return earlierDays.sessionCount + cutoffDaySessions.length;
 }
 
@@ -82,7 +88,10 @@ export function getAverageDurationSec(bars) {
 
 /** Summarizes the 365 days that end today. */
 export function summarizePastYear({ days, todayIndex }) {
-  return summarizeDayRange(days, todayIndex - 364, todayIndex);
+  return summarizeDayRange(
+    { days: days },
+    { firstDayIndex: todayIndex - 364, lastDayIndex: todayIndex },
+  );
 }
 
 /** Returns the first day of each of the last `weekCount` weeks. */

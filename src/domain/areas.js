@@ -16,14 +16,15 @@ export const AREA_IDS = AREAS.map(({ id }) => id);
 
 export const AREA_COUNT = AREAS.length;
 
-/**
- * Lists the areas that are not in `doneAreaIndexes` as `{ quadrant, face }`.
- * A quadrant with no done face is one entry whose `face` is null.
- */
-export function listMissedAreas(doneAreaIndexes) {
-  const missedAreas = AREAS.filter((_, areaIndex) => !doneAreaIndexes.includes(areaIndex));
+/** Returns the ids of all areas except `areaIds`. */
+export function listOtherAreaIds(areaIds) {
+  return AREA_IDS.filter((areaId) => !areaIds.includes(areaId));
+}
+
+/** Lists `areaIds` as `{ quadrant, face }`. All faces of a quadrant are one entry with a null `face`. */
+export function groupAreasByQuadrant(areaIds) {
   return QUADRANTS.flatMap((quadrant) => {
-    const quadrantAreas = missedAreas.filter((area) => area.quadrant === quadrant);
-    return quadrantAreas.length === FACES.length ? [{ quadrant, face: null }] : quadrantAreas;
+    const areas = AREAS.filter((area) => area.quadrant === quadrant && areaIds.includes(area.id));
+    return areas.length === FACES.length ? [{ quadrant, face: null }] : areas;
   });
 }

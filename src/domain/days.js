@@ -75,6 +75,11 @@ export function getWeekStartIndex(dayIndex, firstWeekday) {
   return dayIndex - getModulo(getWeekday(dayIndex) - firstWeekday, DAYS_PER_WEEK);
 }
 
+export function getWeekRange(dayIndex, firstWeekday) {
+  const firstDayIndex = getWeekStartIndex(dayIndex, firstWeekday);
+  return { firstDayIndex, lastDayIndex: firstDayIndex + DAYS_PER_WEEK - 1 };
+}
+
 /** Returns the first day of the month that is `monthOffset` months after the month of `dayIndex`. */
 export function getMonthStartIndex(dayIndex, monthOffset = 0) {
   const date = new Date(dayIndex * DAY_MS);

@@ -1,37 +1,95 @@
+import { isTimeOfDayFilled } from './dayProgress';
 import {
   createLocalDate,
   getDayIndex,
   getMinuteOfDay,
+  getSessionCalendarDayIndex,
   getSessionMinuteOfDay,
   parseIsoDate,
+  parseIsoTime,
 } from './days';
+import { DEFAULT_REMINDERS } from './reminders';
+import { getDaySummary } from './statistics';
+import { getTimeOfDay, LATE_DAY_START_HOUR } from './timesOfDay';
+
+/**
+ * @typedef {object} ManualStart The wall-clock start of a session that the timer did not record.
+ * @property {number} dayIndex The calendar date.
+ * @property {number} minuteOfDay
+ * @property {0 | 4} dayStartHour
+ */
 
 export const MANUAL_DURATION_SEC_RANGE = { minimum: 10, maximum: 600, step: 10 };
 
 export const MIN_MANUAL_DAY_INDEX = parseIsoDate('2000-01-01');
 
-const PAST_DAY_MINUTE_OF_DAY = 8 * 60;
-
-/** Returns the calendar `dayIndex` and `minuteOfDay` that the form for `targetDayIndex` opens with. */
-export function getDefaultManualStart(targetDayIndex, { now, dayStartHour }) {
-  return targetDayIndex < getDayIndex(now, dayStartHour)
-    ? { dayIndex: targetDayIndex, minuteOfDay: PAST_DAY_MINUTE_OF_DAY }
-    : { dayIndex: getDayIndex(now), minuteOfDay: getMinuteOfDay(now) };
+/** Returns the time of the reminder for `timeOfDay`, or the default if it is set outside that time of day. */
+export function getPlannedMinuteOfDay(timeOfDay, reminders) {
+  const minuteOfDay = parseIsoTime(reminders[timeOfDay].time);
+  const isInTimeOfDay = getTimeOfDay(Math.floor(minuteOfDay / 60)) === timeOfDay;
+  return isInTimeOfDay ? minuteOfDay : parseIsoTime(DEFAULT_REMINDERS[timeOfDay].time);
 }
 
-/** Converts the form's values. `startDate` or `durationSec` is null when its input is invalid. */
-export function parseManualEntry({ dayIndex, minuteOfDay, durationText }, now) {
-  const { minimum, maximum } = MANUAL_DURATION_SEC_RANGE;
-  const startDate = createLocalDate(dayIndex, minuteOfDay);
-  const durationSec = /^\s*\d+\s*$/.test(durationText) ? Number(durationText) : NaN;
+/** @returns {ManualStart} */
+export function createManualStart(date, dayStartHour) {
+  return { dayIndex: getDayIndex(date), minuteOfDay: getMinuteOfDay(date), dayStartHour };
+}
+
+/** Returns the `{ startDate, dayStartHour }` of a session that fills `timeOfDay` on `dayIndex`. */
+export function getPlannedStart({ dayIndex, timeOfDay }, { reminders, dayStartHour, now }) {
+  const minuteOfDay = getPlannedMinuteOfDay(timeOfDay, reminders);
+  const isAfterMidnight = minuteOfDay < LATE_DAY_START_HOUR * 60;
+  const plannedDate = createLocalDate(isAfterMidnight ? dayIndex + 1 : dayIndex, minuteOfDay);
   return {
-    startDate: startDate <= now ? startDate : null,
-    durationSec: durationSec >= minimum && durationSec <= maximum ? durationSec : null,
+    startDate: plannedDate < now ? plannedDate : now,
+    dayStartHour: isAfterMidnight ? LATE_DAY_START_HOUR : dayStartHour,
   };
 }
 
-/** Returns whether a session already starts in the wall-clock minute of `startDate`. */
-export function hasSessionAt({ days, dayStartHour }, startDate) {
-  const sessions = days.get(getDayIndex(startDate, dayStartHour))?.sessions ?? [];
-  return sessions.some((session) => getSessionMinuteOfDay(session) === getMinuteOfDay(startDate));
+/** Lists the form's shortcuts as `{ id, start }`. A planned time must be past and have no session. */
+export function listStartPresets(statistics, { reminders, now }) {
+  const { todayIndex, dayStartHour } = statistics;
+  const plannedPresets = [
+    { id: 'thisMorning', dayIndex: todayIndex, timeOfDay: 'morning' },
+    { id: 'lastNight', dayIndex: todayIndex - 1, timeOfDay: 'evening' },
+  ]
+    .filter(({ dayIndex, timeOfDay }) => !isTimeOfDayFilled(statistics, dayIndex, timeOfDay))
+    .map((preset) => ({
+      id: preset.id,
+      ...getPlannedStart(preset, { reminders, dayStartHour, now }),
+    }))
+    .filter(({ startDate }) => startDate < now);
+  return [{ id: 'justNow', startDate: now, dayStartHour }, ...plannedPresets].map((preset) => ({
+    id: preset.id,
+    start: createManualStart(preset.startDate, preset.dayStartHour),
+  }));
+}
+
+/** Splits `durationSec` into the texts of the form's minutes and seconds fields. */
+export function splitDuration(durationSec) {
+  return {
+    minutesText: String(Math.floor(durationSec / 60)),
+    secondsText: String(durationSec % 60).padStart(2, '0'),
+  };
+}
+
+/** Returns the seconds of the two fields, or null when they are not whole numbers within range. */
+export function parseDuration({ minutesText, secondsText }) {
+  if (![minutesText, secondsText].every((text) => /^\d*$/.test(text.trim()))) return null;
+  const { minimum, maximum } = MANUAL_DURATION_SEC_RANGE;
+  const durationSec = Number(minutesText) * 60 + Number(secondsText);
+  return durationSec >= minimum && durationSec <= maximum ? durationSec : null;
+}
+
+/** Returns whether a session other than `ownSessionId` starts in the wall-clock minute of `start`. */
+export function hasOtherSessionAt(statistics, { dayIndex, minuteOfDay }, ownSessionId) {
+  // A session after midnight can count toward the previous day.
+  return [dayIndex - 1, dayIndex]
+    .flatMap((index) => getDaySummary(statistics, index).sessions)
+    .some(
+      (session) =>
+        session.id !== ownSessionId &&
+        getSessionCalendarDayIndex(session) === dayIndex &&
+        getSessionMinuteOfDay(session) === minuteOfDay,
+    );
 }

@@ -60,3 +60,22 @@ export function mergeMilestones(localMilestones, restoredMilestones, runs) {
   }
   return [...milestonesByKey.values()];
 }
+
+/**
+ * Returns `milestones` with those that a change from `previousRuns` to `runs` reaches. Both are
+ * results of findStreakRuns. Only the highest new milestone of the current run is unseen.
+ */
+export function addReachedMilestones(milestones, previousRuns, runs) {
+  const newMilestones = listNewMilestones(milestones, {
+    previousRuns: previousRuns.all,
+    runs: runs.all,
+  });
+  if (newMilestones.length === 0) return milestones;
+
+  const allMilestones = [...milestones, ...newMilestones];
+  const highest = newMilestones.findLast((milestone) =>
+    findMilestoneRun(milestone, [runs.current]),
+  );
+  if (!highest) return allMilestones;
+  return allMilestones.map((milestone) => ({ ...milestone, seen: milestone !== highest }));
+}

@@ -1,5 +1,11 @@
 import { AREA_COUNT } from './areas';
-import { getUtcOffsetMin } from './days';
+import {
+  getSessionCalendarDayIndex,
+  getSessionHour,
+  getSessionMinuteOfDay,
+  getUtcOffsetMin,
+} from './days';
+import { LATE_DAY_START_HOUR } from './timesOfDay';
 
 /**
  * @typedef {object} Session
@@ -30,6 +36,11 @@ export function isCompletedDuration(durationSec, targetSec) {
   return durationSec >= getCompletionThresholdSec(targetSec);
 }
 
+/** Returns the fields that store `startDate` together with the device's zone. */
+export function createStartFields(startDate) {
+  return { startedAt: startDate.toISOString(), utcOffsetMin: getUtcOffsetMin(startDate) };
+}
+
 /** Builds a {@link Session}. `startDate` and `now` are Dates. */
 export function createSession({
   id,
@@ -44,8 +55,7 @@ export function createSession({
 }) {
   return {
     id,
-    startedAt: startDate.toISOString(),
-    utcOffsetMin: getUtcOffsetMin(startDate),
+    ...createStartFields(startDate),
     dayStartHour,
     durationSec,
     targetSec,
@@ -77,22 +87,30 @@ export function sortSessionsByStart(sessions) {
   );
 }
 
-/** Returns `sessions` with `flossed` set on those whose id is in `sessionIds`. */
-export function setSessionsFlossed(sessions, { sessionIds, flossed, now }) {
+/** Returns `sessions` with `changes` applied to those whose id is in `sessionIds`. */
+export function editSessions(sessions, { sessionIds, changes, now }) {
   return sessions.map((session) =>
     sessionIds.includes(session.id)
-      ? { ...session, flossed, updatedAt: now.toISOString() }
+      ? { ...session, ...changes, updatedAt: now.toISOString() }
       : session,
   );
 }
 
-/**
- * Returns the sessions of one day that a day's floss check changes: setting it marks the latest
- * session (a completed one if any), and clearing it unmarks all.
- */
-export function getFlossCheckTargets(daySessions, flossed) {
-  if (!flossed) return daySessions.filter((session) => session.flossed);
-  const completedSessions = daySessions.filter((session) => session.completed);
-  const candidates = completedSessions.length > 0 ? completedSessions : daySessions;
-  return sortSessionsByStart(candidates).slice(-1);
+/** Returns whether `session` starts from 00:00 to 03:59, so that `dayStartHour` decides its day. */
+export function startsAfterMidnight(session) {
+  return getSessionHour(session) < LATE_DAY_START_HOUR;
+}
+
+/** Returns `unfinishedAreaIds`, which for a version 1 session is known only if all areas are done. */
+export function getUnfinishedAreaIds(session) {
+  return session.areasDone === AREA_COUNT ? [] : session.unfinishedAreaIds;
+}
+
+/** Returns the calendar `dayIndex`, the `minuteOfDay` and the `dayStartHour` of the session's start. */
+export function getSessionStart(session) {
+  return {
+    dayIndex: getSessionCalendarDayIndex(session),
+    minuteOfDay: getSessionMinuteOfDay(session),
+    dayStartHour: session.dayStartHour,
+  };
 }

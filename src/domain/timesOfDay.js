@@ -1,8 +1,10 @@
+import { DAY_MS, HOUR_MS } from './days';
 import { apportionTotal, sumValues } from './numbers';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening'];
 
 const TIME_OF_DAY_START_HOURS = { morning: 4, afternoon: 12, evening: 18 };
+const TIME_OF_DAY_END_HOURS = { morning: 12, afternoon: 18, evening: 24 + 4 };
 
 /** The value of `dayStartHour` that counts brushing after midnight toward the previous day. */
 export const LATE_DAY_START_HOUR = TIME_OF_DAY_START_HOURS.morning;
@@ -13,6 +15,14 @@ export function getTimeOfDay(hour) {
     return 'evening';
   }
   return hour < TIME_OF_DAY_START_HOURS.afternoon ? 'morning' : 'afternoon';
+}
+
+/** Returns the wall-clock `startMs` and exclusive `endMs` of `timeOfDay` on `dayIndex`. */
+export function getTimeOfDaySpan(dayIndex, timeOfDay) {
+  return {
+    startMs: dayIndex * DAY_MS + TIME_OF_DAY_START_HOURS[timeOfDay] * HOUR_MS,
+    endMs: dayIndex * DAY_MS + TIME_OF_DAY_END_HOURS[timeOfDay] * HOUR_MS,
+  };
 }
 
 /**

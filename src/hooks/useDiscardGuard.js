@@ -6,7 +6,7 @@ import { useConfirmation } from './useConfirmation';
 
 /**
  * Asks before the screen closes while it `hasUnsavedInput`.
- * Returns a function that closes it without asking.
+ * Returns `closeScreen(navigateAway)`, which closes it without asking, by default with `goBack`.
  */
 export function useDiscardGuard(hasUnsavedInput) {
   const { t } = useTranslation();
@@ -17,7 +17,6 @@ export function useDiscardGuard(hasUnsavedInput) {
   function confirmDiscard() {
     return confirmAction({
       title: t('common.discardTitle'),
-
       confirmLabel: t('common.discard'),
     });
   }
@@ -26,8 +25,8 @@ export function useDiscardGuard(hasUnsavedInput) {
     if (isCloseAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return function closeScreen() {
+  return function closeScreen(navigateAway = navigation.goBack) {
     isCloseAllowedRef.current = true;
-    navigation.goBack();
+    navigateAway();
   };
 }

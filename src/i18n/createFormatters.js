@@ -1,12 +1,19 @@
 import moment from 'moment';
 
 import { getMomentLocale } from './momentLocales';
+import { groupAreasByQuadrant } from '../domain/areas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/days';
 import { getCompletionThresholdSec } from '../domain/sessions';
+import { getTimeOfDay, LATE_DAY_START_HOUR } from '../domain/timesOfDay';
 
 /** Returns `m:ss`. */
 function formatDuration(durationSec) {
   return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
+}
+
+// French and Spanish names of days and months are lowercase.
+function capitalizeText(text) {
+  return text[0].toUpperCase() + text.slice(1);
 }
 
 /** Creates the date, time and number formatters of one language. `t` translates into it. */
@@ -34,10 +41,23 @@ export function createFormatters({ t, language, uses24HourClock }) {
     formatDay,
     formatShortDay,
 
-    /** Capitalizes the result of formatDay, because French and Spanish names are lowercase. */
-    formatDayTitle(dayIndex, patternName) {
-      const text = formatDay(dayIndex, patternName);
-      return text[0].toUpperCase() + text.slice(1);
+    formatDayTitle: (dayIndex, patternName) => capitalizeText(formatDay(dayIndex, patternName)),
+
+    /** Returns a title such as "This morning" or "Thursday evening". */
+    formatDayPart({ dayIndex, minuteOfDay }, todayIndex) {
+      const dayKey = { 0: 'today', 1: 'yesterday' }[todayIndex - dayIndex] ?? 'weekday';
+      const hour = Math.floor(minuteOfDay / 60);
+      const partKey = hour < LATE_DAY_START_HOUR ? 'afterMidnight' : getTimeOfDay(hour);
+      return capitalizeText(
+        t(`dayParts.${dayKey}.${partKey}`, { weekday: formatDay(dayIndex, 'weekday') }),
+      );
+    },
+
+    /** Returns the names of `areaIds`, with one name for all three faces of a quadrant. */
+    formatAreaNames(areaIds) {
+      return groupAreasByQuadrant(areaIds).map(({ quadrant, face }) =>
+        t(face ? `areas.${quadrant.id}.${face}` : `quadrants.${quadrant.id}`),
+      );
     },
 
     formatDayRange({ firstDayIndex, lastDayIndex }, todayIndex) {

@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react';
 
 import { RootStack } from './RootStack';
 import { useLinkingOptions } from './useLinkingOptions';
+import { useToastDismissal } from './useToastDismissal';
 import { useServices } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 
@@ -17,6 +18,7 @@ export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const linkingOptions = useLinkingOptions(navigationRef, isReady);
+  useToastDismissal(navigationRef);
 
   const isDark = colorScheme === 'dark';
   const navigationTheme = useMemo(

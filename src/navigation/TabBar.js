@@ -65,7 +65,7 @@ export function TabBar({ state, navigation, insets }) {
 
   function openTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (
@@ -97,7 +97,14 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
     flexDirection: 'row',
   },
-  tab: { flex: 1, minHeight: 54, alignItems: 'center', paddingTop: spacing.sm },
+  // A tab is at least as wide as its label, and the tabs share the remaining width.
+  tab: {
+    flexGrow: 1,
+    minWidth: '18%',
+    minHeight: 54,
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+  },
   dot: {
     ...shapes.capsule,
     position: 'absolute',

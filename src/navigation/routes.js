@@ -18,7 +18,7 @@ const MAIN_ROUTES = [
   }),
   ...defineRoutes(SHEET_OPTIONS, {
     BadgeDetail: () => require('../screens/achievements/BadgeDetailScreen').BadgeDetailScreen,
-    AddSession: () => require('../screens/history/AddSessionScreen').AddSessionScreen,
+    SessionForm: () => require('../screens/history/SessionFormScreen').SessionFormScreen,
     SessionDetail: () => require('../screens/history/SessionDetailScreen').SessionDetailScreen,
     CareRecord: () => require('../screens/care/CareRecordScreen').CareRecordScreen,
     Paywall: () => require('../screens/pro/PaywallScreen').PaywallScreen,

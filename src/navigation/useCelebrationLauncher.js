@@ -12,15 +12,18 @@ export function useCelebrationLauncher() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const achievements = useAppStore((state) => state.achievements);
-  const pendingMilestone = useAppStore((state) => state.pendingMilestone);
+  const pendingMilestone = useAppStore(
+    (state) => state.milestones.find(({ seen }) => !seen)?.dayCount,
+  );
+  const isUndoOffered = useAppStore((state) => Boolean(state.toast?.actions));
 
   useEffect(() => {
     const awards = listPendingAwards(achievements, pendingMilestone);
-    if (!isFocused || awards.length === 0) return undefined;
+    if (!isFocused || isUndoOffered || awards.length === 0) return undefined;
     const timeout = setTimeout(
       () => navigation.navigate('Celebration', { awards }),
       LAUNCH_DELAY_MS,
     );
     return () => clearTimeout(timeout);
-  }, [achievements, isFocused, navigation, pendingMilestone]);
+  }, [achievements, isFocused, isUndoOffered, navigation, pendingMilestone]);
 }

@@ -4,10 +4,12 @@ import {
   formatIsoDate,
   formatIsoTime,
   getSessionCalendarDayIndex,
+  getSessionDayIndex,
   getSessionHour,
   getSessionMinuteOfDay,
 } from '../domain/days';
 import { sortSessionsByStart } from '../domain/sessions';
+import { getDaySummary } from '../domain/statistics';
 import { getTimeOfDay } from '../domain/timesOfDay';
 
 const COLUMN_NAMES = [
@@ -20,13 +22,14 @@ const COLUMN_NAMES = [
   'flossed',
   'areasDone',
   'source',
+  'countedDate',
 ];
 
 // Where the decimal separator is a comma, Excel splits a CSV file at semicolons.
 const SEMICOLON_LANGUAGES = ['de', 'es', 'fr'];
 
-function buildRow(session, labels) {
-  const cells = {
+function buildSessionRow(session, labels) {
+  return {
     date: formatIsoDate(getSessionCalendarDayIndex(session)),
     time: formatIsoTime(getSessionMinuteOfDay(session)),
     timeOfDay: labels.timesOfDay[getTimeOfDay(getSessionHour(session))],
@@ -37,18 +40,35 @@ function buildRow(session, labels) {
     // Only the timer counts areas, so the 0 of another source means unknown.
     areasDone: session.source === 'app' ? session.areasDone : null,
     source: labels.sources[session.source],
+    countedDate: formatIsoDate(getSessionDayIndex(session)),
   };
-  return COLUMN_NAMES.map((columnName) => cells[columnName]);
+}
+
+function buildDayRows(statistics, dayIndex, labels) {
+  const { sessions, isFlossDay } = getDaySummary(statistics, dayIndex);
+  const sessionRows = sortSessionsByStart(sessions).map((session) =>
+    buildSessionRow(session, labels),
+  );
+  if (!isFlossDay || sessions.some((session) => session.flossed)) return sessionRows;
+
+  const date = formatIsoDate(dayIndex);
+  return [
+    ...sessionRows,
+    { date, flossed: labels.yes, source: labels.flossOnly, countedDate: date },
+  ];
 }
 
 /**
- * Returns the text of a CSV file with one row per session, oldest first.
- * `labels` is `{ columns, timesOfDay, sources, yes, no }`, translated into `language`.
+ * Returns the text of a CSV file, oldest day first: a row per session, and one per floss day that no
+ * session shows. `labels` is `{ columns, timesOfDay, sources, flossOnly, yes, no }` in `language`.
  */
-export function buildSessionsCsv(sessions, { labels, language }) {
+export function buildSessionsCsv(statistics, { labels, language }) {
+  const rows = statistics.dayIndexes.flatMap((dayIndex) =>
+    buildDayRows(statistics, dayIndex, labels),
+  );
   const table = {
     fields: COLUMN_NAMES.map((columnName) => labels.columns[columnName]),
-    data: sortSessionsByStart(sessions).map((session) => buildRow(session, labels)),
+    data: rows.map((row) => COLUMN_NAMES.map((columnName) => row[columnName])),
   };
   const delimiter = SEMICOLON_LANGUAGES.includes(language) ? ';' : ',';
   // Without a byte order mark, Excel decodes the file in the system's legacy encoding.

@@ -2,7 +2,8 @@
 import { getDayProgress } from '../domain/dayProgress';
 import { DAYS_PER_WEEK, formatIsoDate, listRecentDayIndexes } from '../domain/days';
 import { clampValue } from '../domain/numbers';
-import { findStreakRuns } from '../domain/streaks';
+import { getDaySummary } from '../domain/statistics';
+import { findCurrentRun } from '../domain/streaks';
 
 // Travel can date a session up to two days after today. A later one comes from a wrong clock.
 const MAX_FUTURE_ENTRY_COUNT = DAYS_PER_WEEK + 2;
@@ -10,7 +11,7 @@ const MAX_FUTURE_ENTRY_COUNT = DAYS_PER_WEEK + 2;
 function listChartDays(statistics, lastDayIndex) {
   return listRecentDayIndexes(lastDayIndex, DAYS_PER_WEEK).map((dayIndex) => ({
     dayIndex,
-    count: statistics.days.get(dayIndex)?.completedCount ?? 0,
+    count: getDaySummary(statistics, dayIndex).completedCount,
   }));
 }
 
@@ -20,13 +21,13 @@ function buildWallClockStart(dayIndex, dayStartHour) {
   return { year, month, day, hour: dayStartHour };
 }
 
-function buildGoals({ dots, flossed }, t) {
-  const brushingGoals = dots.map(({ timeOfDay, session }) => ({
+function buildGoals({ dots, isFlossDay }, t) {
+  const brushingGoals = dots.map(({ timeOfDay, isDone }) => ({
     kind: timeOfDay,
-    isDone: session !== null,
+    isDone,
     title: t(`timesOfDay.${timeOfDay}`),
   }));
-  const flossGoal = { kind: 'floss', isDone: flossed, title: t('common.floss') };
+  const flossGoal = { kind: 'floss', isDone: isFlossDay, title: t('common.floss') };
   return [...brushingGoals, flossGoal].map((goal) => ({
     ...goal,
     spokenLabel: t(goal.isDone ? 'widgets.goalDone' : 'widgets.goalPending', { title: goal.title }),
@@ -54,14 +55,13 @@ function buildChart(lastDayIndex, { statistics, brushingTimes, t, formatters }) 
   };
 }
 
-/**
- * Builds what the widgets show on `dayIndex`, when the current streak is `streakDayCount`.
- * `context` is `{ statistics, brushingTimes, t, formatters }`.
- */
-export function buildWidgetEntry(dayIndex, streakDayCount, context) {
+/** Builds what the widgets show on `dayIndex`. `context` is `{ statistics, brushingTimes, t, formatters }`. */
+export function buildWidgetEntry(dayIndex, context) {
   const { statistics, brushingTimes, t, formatters } = context;
+  const streakDayCount = findCurrentRun(statistics.streakRuns.includingFuture, dayIndex).dayCount;
   const progress = getDayProgress(statistics, dayIndex, brushingTimes);
-  const { completedCount, extraCount } = progress;
+  const { completedCount, dots } = progress;
+  const extraCount = completedCount - dots.filter((dot) => dot.isDone).length;
   return {
     start: buildWallClockStart(dayIndex, statistics.dayStartHour),
     streak: {
@@ -86,15 +86,25 @@ function listEntryDayIndexes({ todayIndex, dayIndexes }) {
   return listRecentDayIndexes(lastDayIndex, lastDayIndex - firstDayIndex + 1);
 }
 
-function buildEntries(context) {
-  const { activeDayIndexes } = context.statistics;
-  const entryDayIndexes = listEntryDayIndexes(context.statistics);
-  const streakRun = findStreakRuns(activeDayIndexes, entryDayIndexes[0]).current;
-  return entryDayIndexes.map((dayIndex) => {
-    // Only the last active day decides whether the streak has ended by `dayIndex`.
-    const hasEnded = findStreakRuns(activeDayIndexes.slice(-1), dayIndex).current.dayCount === 0;
-    return buildWidgetEntry(dayIndex, hasEnded ? 0 : streakRun.dayCount, context);
-  });
+function memoizeByArguments(formatText) {
+  const textsByKey = new Map();
+  return (...values) => {
+    const key = JSON.stringify(values);
+    if (!textsByKey.has(key)) textsByKey.set(key, formatText(...values));
+    return textsByKey.get(key);
+  };
+}
+
+function buildEntries({ t, formatters, ...inputs }) {
+  // Consecutive entries repeat most labels, and formatting them is most of the cost.
+  const context = {
+    ...inputs,
+    t: memoizeByArguments(t),
+    formatters: { ...formatters, formatDay: memoizeByArguments(formatters.formatDay) },
+  };
+  return listEntryDayIndexes(inputs.statistics).map((dayIndex) =>
+    buildWidgetEntry(dayIndex, context),
+  );
 }
 
 /**
@@ -107,7 +117,7 @@ export function buildWidgetSnapshot(context, now) {
   return {
     currentStreak: statistics.currentStreak,
     todayCount: today.completedCount,
-    todayFlossed: today.flossed,
+    todayFlossed: today.isFlossDay,
     last7: listChartDays(statistics, statistics.todayIndex).map((day) => day.count),
     updatedAt: now.toISOString(),
     entries: buildEntries(context),

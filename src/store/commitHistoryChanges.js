@@ -1,24 +1,41 @@
 import { selectStatistics } from './selectors';
 import { evaluateAchievements } from '../domain/achievements';
-import { MINUTE_MS } from '../domain/days';
-import { getCrossedMilestone } from '../domain/streaks';
+import { addReachedMilestones } from '../domain/milestones';
+import { getRestoredStreak } from '../domain/streaks';
+
+function removeUnseenAdditions(records, previousRecords) {
+  return records.filter((record) => record.seen || previousRecords.includes(record));
+}
 
 /**
- * Applies `changes` to the state and evaluates achievements, in one update. Every change that
- * affects statistics goes through here. Returns the streak milestone that it crossed, or null.
+ * Applies `changes` to the state and stores what they unlock, in one update. Every change that
+ * affects statistics goes through here.
+ *
+ * Returns `restoredStreak` (see getRestoredStreak) and `undoChanges`, a function that applies
+ * `getReverseChanges(state)` and removes the unlocks of this change that are still unseen.
  */
-export function commitHistoryChanges(store, changes) {
+export function commitHistoryChanges(store, changes, getReverseChanges) {
   const now = new Date();
-  const state = store.getState();
-  // `nowMs` is outdated after a suspension. Keeping a current value avoids needless renders.
-  const isClockCurrent = Math.floor(state.nowMs / MINUTE_MS) === Math.floor(now / MINUTE_MS);
-  const previousState = isClockCurrent ? state : { ...state, nowMs: now.getTime() };
-  const previousStreak = selectStatistics(previousState).currentStreak;
-
+  // `nowMs` is outdated after a suspension.
+  const previousState = { ...store.getState(), nowMs: now.getTime() };
+  const previousRuns = selectStatistics(previousState).streakRuns;
   const nextState = { ...previousState, ...changes };
   const statistics = selectStatistics(nextState);
-  const achievements = evaluateAchievements(nextState.achievements, statistics, now);
-  store.setState({ ...nextState, achievements });
 
-  return getCrossedMilestone(previousStreak, statistics.currentStreak);
+  const milestones =
+    changes.milestones ??
+    addReachedMilestones(previousState.milestones, previousRuns, statistics.streakRuns);
+  const achievements = evaluateAchievements(nextState.achievements, statistics, now);
+  store.setState({ ...nextState, milestones, achievements });
+
+  function undoChanges() {
+    store.setState((state) => ({
+      ...getReverseChanges(state),
+      achievements: removeUnseenAdditions(state.achievements, previousState.achievements),
+      // Closing a celebration replaces the list, so an identical list has not been seen.
+      milestones: state.milestones === milestones ? previousState.milestones : state.milestones,
+    }));
+  }
+
+  return { restoredStreak: getRestoredStreak(previousRuns, statistics.streakRuns), undoChanges };
 }

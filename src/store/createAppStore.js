@@ -5,6 +5,7 @@ import { createAchievementActions } from './actions/achievementActions';
 import { createBackupActions } from './actions/backupActions';
 import { createBillingActions } from './actions/billingActions';
 import { createCareActions } from './actions/careActions';
+import { createFlossActions } from './actions/flossActions';
 import { createHealthActions } from './actions/healthActions';
 import { createOnboardingActions } from './actions/onboardingActions';
 import { createReminderActions } from './actions/reminderActions';
@@ -41,7 +42,6 @@ export async function createAppStore(services) {
       launchTimeZone: deviceSettings.timeZone,
       notificationPermission: 'undetermined',
       isTimerRunning: false,
-      pendingMilestone: null,
       failedSyncNames: [],
       syncRequestCount: 0,
       toast: null,
@@ -54,6 +54,7 @@ export async function createAppStore(services) {
     ...createBackupActions(dependencies),
     ...createBillingActions(dependencies),
     ...createCareActions(dependencies),
+    ...createFlossActions(dependencies),
     ...createHealthActions(dependencies),
     ...createOnboardingActions(dependencies),
     ...createReminderActions(dependencies),

@@ -1,5 +1,6 @@
 import { selectIsHealthSyncActive, selectIsPro } from './selectors';
 import { pruneDeletedStarts } from '../domain/healthImport';
+import { subtractById } from '../domain/records';
 
 function enqueueSession(healthQueue, { id, startedAt, healthSampleId }) {
   return [...healthQueue.filter((entry) => entry.id !== id), { id, startedAt, healthSampleId }];
@@ -31,4 +32,15 @@ export function getHealthChangesOnDelete(state, session) {
   }
 
   return changes;
+}
+
+/** Returns the state changes that add a deleted `session` again. */
+export function getChangesOnUndoDelete(state, session) {
+  // The sample of a timer session may already be deleted, so it must be written again.
+  const healthSampleId = session.source === 'app' ? null : session.healthSampleId;
+  return {
+    sessions: [...state.sessions, { ...session, healthSampleId }],
+    healthQueue: subtractById(state.healthQueue, [session]),
+    healthDeletedStarts: state.healthDeletedStarts.filter((start) => start !== session.startedAt),
+  };
 }

@@ -56,12 +56,11 @@ function commitSamples({ store, services }, samples) {
     }),
   );
 
-  const milestone = commitHistoryChanges(store, {
+  commitHistoryChanges(store, {
     sessions: newSessions.length > 0 ? [...sessions, ...newSessions] : sessions,
     healthDeletedStarts: pruneDeletedStarts(deletedStarts, now),
     preferences: { ...preferences, lastHealthImportAt: now.toISOString() },
   });
-  if (milestone) store.setState({ pendingMilestone: milestone });
   return { addedCount: newSessions.length, ...skippedCounts };
 }
 

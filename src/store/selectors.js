@@ -1,13 +1,37 @@
 import memoizeOne from 'memoize-one';
+import { shallow } from 'zustand/shallow';
 
 import { createLocalDate, getDayIndex } from '../domain/days';
 import { hasProAccess, isItemLocked } from '../domain/entitlement';
 import { DEFAULT_PREFERENCES, findSupportedLanguage } from '../domain/preferences';
 import { computeStatistics } from '../domain/statistics';
 
-const computeStatisticsMemoized = memoizeOne((sessions, todayIndex, firstWeekday, dayStartHour) =>
-  computeStatistics(sessions, { now: createLocalDate(todayIndex), firstWeekday, dayStartHour }),
+function isSameHistory(sessions, otherSessions) {
+  const omitSampleId = (session) => ({ ...session, healthSampleId: null });
+  const isSameSession = (session, index) =>
+    session === otherSessions[index] ||
+    shallow(omitSampleId(session), omitSampleId(otherSessions[index]));
+  return sessions.length === otherSessions.length && sessions.every(isSameSession);
+}
+
+// Returns the previous array after a Health write, which changes only `healthSampleId`.
+const getStableSessions = memoizeOne(
+  (sessions) => sessions,
+  ([sessions], [previousSessions]) => isSameHistory(sessions, previousSessions),
 );
+
+const computeStatisticsMemoized = memoizeOne(
+  (sessions, flossDates, todayIndex, firstWeekday, dayStartHour) =>
+    computeStatistics(sessions, {
+      now: createLocalDate(todayIndex),
+      firstWeekday,
+      dayStartHour,
+      flossDates,
+    }),
+);
+
+// isSameHistory is linear, so it runs once per new array instead of once per selector call.
+const getStableSessionsMemoized = memoizeOne(getStableSessions);
 
 /** Selects the day that a session started now belongs to. */
 export function selectTodayIndex(state) {
@@ -22,7 +46,8 @@ export function selectCalendarDayIndex(state) {
 /** Selects the statistics, which are computed once per change of sessions, day or calendar. */
 export function selectStatistics(state) {
   return computeStatisticsMemoized(
-    state.sessions,
+    getStableSessionsMemoized(state.sessions),
+    state.flossDates,
     selectTodayIndex(state),
     state.deviceSettings.firstWeekday,
     state.preferences.dayStartHour,
@@ -49,8 +74,11 @@ export function selectIconId(state) {
   return isItemLocked('icon', iconId, selectIsPro(state)) ? DEFAULT_PREFERENCES.iconId : iconId;
 }
 
-export function selectHour(state) {
-  return new Date(state.nowMs).getHours();
+const createDateMemoized = memoizeOne((timeMs) => new Date(timeMs));
+
+/** Selects `nowMs` as a Date. */
+export function selectNow(state) {
+  return createDateMemoized(state.nowMs);
 }
 
 /** Selects whether `Date` still uses the zone of the launch, which Hermes caches until a reload. */

@@ -10,3 +10,8 @@ export const shapes = {
 export const MIN_TOUCH_SIZE = 44;
 
 export const durationsMs = { press: 120, transition: 280, growth: 600 };
+
+export const SPRING_CONFIG = { damping: 11, stiffness: 130, mass: 1 };
+
+/** Below this window width, in points, layouts omit optional labels and artwork. */
+export const NARROW_WIDTH = 360;

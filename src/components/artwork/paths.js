@@ -25,22 +25,27 @@ const CHEEKS = {
 
 export const FACE_STROKE_WIDTH = 2.8;
 
+const OPEN_EYES = [
+  {
+    d: buildEllipsePath(36, 40, 3.6, 4.6) + buildEllipsePath(64, 40, 3.6, 4.6),
+    fill: FEATURE_COLOR,
+  },
+  { d: buildEllipsePath(37.2, 38.3, 1.3) + buildEllipsePath(65.2, 38.3, 1.3), fill: '#FFFFFF' },
+];
+
 /** The paths of the mascot's face by mood, each with a `fill` or a `stroke` colour. */
 export const MASCOT_FACES = {
-  smile: [
-    {
-      d: buildEllipsePath(36, 40, 3.6, 4.6) + buildEllipsePath(64, 40, 3.6, 4.6),
-      fill: FEATURE_COLOR,
-    },
-    { d: buildEllipsePath(37.2, 38.3, 1.3) + buildEllipsePath(65.2, 38.3, 1.3), fill: '#FFFFFF' },
-    SMILE,
-    CHEEKS,
-  ],
-  cheer: [
-    { d: 'M31 41q5-7 10 0M59 41q5-7 10 0', stroke: FEATURE_COLOR },
-    { d: 'M42 47h16c0 12-16 12-16 0Z', fill: FEATURE_COLOR },
-    { d: 'M45.5 54q4.5-4 9 0-4.5 4-9 0Z', fill: '#F58A8A' },
-    CHEEKS,
-  ],
-  sleep: [{ d: 'M31 40q5 5 10 0M59 40q5 5 10 0', stroke: FEATURE_COLOR }, SMILE, CHEEKS],
+  smile: { eyes: OPEN_EYES, features: [SMILE, CHEEKS] },
+  cheer: {
+    eyes: [{ d: 'M31 41q5-7 10 0M59 41q5-7 10 0', stroke: FEATURE_COLOR }],
+    features: [
+      { d: 'M42 47h16c0 12-16 12-16 0Z', fill: FEATURE_COLOR },
+      { d: 'M45.5 54q4.5-4 9 0-4.5 4-9 0Z', fill: '#F58A8A' },
+      CHEEKS,
+    ],
+  },
+  sleep: {
+    eyes: [{ d: 'M31 40q5 5 10 0M59 40q5 5 10 0', stroke: FEATURE_COLOR }],
+    features: [SMILE, CHEEKS],
+  },
 };

@@ -23,7 +23,7 @@ export function useCareLogging(kind) {
     playPulse();
     showToast({
       message: newerRecord ? t('care.addedToPast') : t(`care.${kind}.added`, { date }),
-      action: { label: t('common.undo'), onPress: () => deleteCareRecord(record.id) },
+      actions: [{ label: t('common.undo'), onPress: () => deleteCareRecord(record.id) }],
     });
   };
 }

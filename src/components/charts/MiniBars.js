@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { shapes } from '../../styles/layout';
 
-const HEIGHT = 40;
+const HEIGHT = 34;
 
 /** A small, unlabelled bar chart. Each of `bars` is `{ value, color }`. */
 export function MiniBars({ bars, barWidth }) {

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from '../../styles/layout';
 
-/** A numeric `value` above its `caption`. Several of them share a row equally. */
-export function Figure({ value, caption, leading, label = `${value} ${caption}` }) {
+/** A `value` above its `caption`. Several share a row equally. Set `isText` if `value` has letters. */
+export function Figure({ value, caption, leading, isText, label = `${value} ${caption}` }) {
   return (
     <View accessible aria-label={label} style={styles.figure}>
       <View style={styles.valueRow}>
         {leading}
-        <Text variant="figure">{value}</Text>
+        <Text variant={isText ? 'heading' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
       </View>
       <Text variant="caption" color="secondaryText" isCentered>
         {caption}
@@ -20,5 +22,5 @@ export function Figure({ value, caption, leading, label = `${value} ${caption}` 
 
 const styles = StyleSheet.create({
   figure: { flex: 1, alignItems: 'center' },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  valueRow: { minHeight: 29, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

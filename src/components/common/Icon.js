@@ -7,6 +7,8 @@ import { ToothbrushShape } from '../artwork/ToothbrushShape';
 
 export const TIME_OF_DAY_ICONS = { morning: 'sunny', afternoon: 'partly-sunny', evening: 'moon' };
 
+export const GOAL_ICONS = { ...TIME_OF_DAY_ICONS, floss: 'floss' };
+
 const CUSTOM_SHAPES = { floss: FlossShape, toothbrush: ToothbrushShape };
 
 /** `name` is an Ionicons name or a key of CUSTOM_SHAPES, and `color` names a theme colour. */

@@ -16,25 +16,21 @@ export function ScreenMessages({ bottomInset }) {
   const { dismissToast, retrySyncs } = useActions();
   if (!isFocused || (!toast && !hasSaveFailed)) return null;
 
-  function handleToastAction() {
-    dismissToast();
-    toast.action.onPress();
+  function addDismissal({ label, onPress }) {
+    function handlePress() {
+      dismissToast();
+      onPress();
+    }
+    return { label, onPress: handlePress };
   }
 
   return (
-    <View style={[styles.messages, { bottom: bottomInset + spacing.md }]}>
-      {toast && (
-        <Toast
-          message={toast.message}
-          actionLabel={toast.action?.label}
-          onAction={handleToastAction}
-        />
-      )}
+    <View style={[styles.messages, { bottom: bottomInset + spacing.sm }]}>
+      {toast && <Toast {...toast} actions={toast.actions?.map(addDismissal)} />}
       {hasSaveFailed && (
         <Toast
           message={t('storage.saveFailed')}
-          actionLabel={t('common.retry')}
-          onAction={retrySyncs}
+          actions={[{ label: t('common.retry'), onPress: retrySyncs }]}
         />
       )}
     </View>

@@ -1,27 +1,48 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from './FadeIn';
+import { SpringIn } from './SpringIn';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, shapes, spacing } from '../../styles/layout';
+import { Flame } from '../artwork/Flame';
 
-export function Toast({ message, actionLabel, onAction }) {
+/** Takes the fields of a toast in the store. */
+export function Toast({ message, restoredStreak, actions = [] }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  useAnnouncement(message);
+  const title = restoredStreak ? t('home.streak.restored', { count: restoredStreak }) : null;
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+
   return (
     <FadeIn style={[styles.toast, { backgroundColor: colors.toast }]}>
-      <Text role="alert" variant="secondary" color="toastText" style={styles.message}>
-        {message}
-      </Text>
-      {actionLabel && (
-        <Touchable label={actionLabel} onPress={onAction} style={styles.action}>
-          <Text variant="secondary" color="toastAction" isBold>
-            {actionLabel}
-          </Text>
-        </Touchable>
+      {title && (
+        <SpringIn>
+          <Flame size={34} />
+        </SpringIn>
       )}
+      <View accessible role="alert" style={styles.texts}>
+        {title && (
+          <Text variant="secondary" color="toastText" isBold>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'caption' : 'secondary'} color="toastText">
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
+            <Text variant="secondary" color="toastAction" isBold>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </FadeIn>
   );
 }
@@ -30,16 +51,20 @@ const styles = StyleSheet.create({
   toast: {
     ...shapes.button,
     flexDirection: 'row',
+    // Long action labels move below the texts.
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: 10,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  texts: { flexGrow: 1, flexBasis: '50%', paddingVertical: 10 },
+  actions: { flexDirection: 'row', gap: spacing.sm, marginRight: -spacing.xs },
   action: {
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
     minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
   },
 });

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useDoubleTapFilter } from '../../hooks/useDoubleTapFilter';
 import { MIN_TOUCH_SIZE, shapes } from '../../styles/layout';
 import { Text } from '../common/Text';
 
@@ -13,6 +14,7 @@ export function CalendarDay({ date, marking, onPress }) {
   const { formatDay } = useFormatters();
   const { dayIndex, completedCount, isIncomplete, isFlossed, isToday, isSelected } = marking;
   const shading = colors.intensity[Math.min(completedCount, colors.intensity.length) - 1];
+  const handlePress = useDoubleTapFilter(() => onPress(date), true);
   const textColor = isSelected ? 'card' : 'text';
   const labelParts = [
     isToday && t('common.today'),
@@ -28,7 +30,7 @@ export function CalendarDay({ date, marking, onPress }) {
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       disabled={marking.isDisabled}
-      onPress={() => onPress(date)}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, (pressed || marking.isDisabled) && styles.dimmed]}
     >
       <View

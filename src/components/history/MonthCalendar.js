@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -10,11 +9,14 @@ import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import {
   DAYS_PER_WEEK,
   formatIsoDate,
+  getMonthRange,
   getMonthStartIndex,
   getWeekStartIndex,
+  listDayIndexes,
   listRecentDayIndexes,
   parseIsoDate,
 } from '../../domain/days';
+import { getDaySummary } from '../../domain/statistics';
 import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { PageSwipe } from '../common/PageSwipe';
@@ -53,22 +55,18 @@ function WeekdayHeader({ firstDay }) {
   );
 }
 
-function buildMarkings({ days, todayIndex }, monthStartIndex, selectedDayIndex) {
-  const nextMonthStartIndex = getMonthStartIndex(monthStartIndex, 1);
-  const dayIndexes = listRecentDayIndexes(
-    nextMonthStartIndex - 1,
-    nextMonthStartIndex - monthStartIndex,
-  );
-  const entries = dayIndexes.map((dayIndex) => {
-    const { sessions = [], completedCount = 0 } = days.get(dayIndex) ?? {};
+function buildMarkings(statistics, monthStartIndex, selectedDayIndex) {
+  const { days, todayIndex } = statistics;
+  const entries = listDayIndexes(getMonthRange(monthStartIndex)).map((dayIndex) => {
+    const { sessions, completedCount, isFlossDay } = getDaySummary(statistics, dayIndex);
     const marking = {
       dayIndex,
       completedCount,
       isIncomplete: sessions.length > 0 && completedCount === 0,
-      isFlossed: sessions.some((session) => session.flossed),
+      isFlossed: isFlossDay,
       isToday: dayIndex === todayIndex,
       isSelected: dayIndex === selectedDayIndex,
-      isDisabled: dayIndex > todayIndex && sessions.length === 0,
+      isDisabled: dayIndex > todayIndex && !days.has(dayIndex),
     };
     return [formatIsoDate(dayIndex), marking];
   });
@@ -76,7 +74,7 @@ function buildMarkings({ days, todayIndex }, monthStartIndex, selectedDayIndex) 
 }
 
 /** `view` is `{ monthStartIndex, selectedDayIndex }`, where a null month is the current one. */
-export const MonthCalendar = memo(function MonthCalendar({ statistics, view, onViewChange }) {
+export function MonthCalendar({ statistics, view, onViewChange }) {
   const { t } = useTranslation();
   const { formatDayTitle } = useFormatters();
   const { selectedDayIndex } = view;
@@ -132,7 +130,7 @@ export const MonthCalendar = memo(function MonthCalendar({ statistics, view, onV
       <CalendarLegend />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: 14 },

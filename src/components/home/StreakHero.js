@@ -1,52 +1,110 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { StreakCount } from './StreakCount';
 import { useAppStore } from '../../context/RuntimeContext';
+import { isStreakAtRisk } from '../../domain/dayProgress';
 import { getNextMilestone } from '../../domain/milestones';
 import { getTimeOfDay } from '../../domain/timesOfDay';
-import { getStreakStatus } from '../../domain/todayStatus';
-import { selectHour } from '../../store/selectors';
-import { spacing } from '../../styles/layout';
+import { selectNow } from '../../store/selectors';
+import { NARROW_WIDTH, spacing } from '../../styles/layout';
+import { Flame } from '../artwork/Flame';
 import { Mascot } from '../artwork/Mascot';
-import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
+import { RollingNumber } from '../common/RollingNumber';
 import { Text } from '../common/Text';
 
-export function StreakHero({ statistics, today }) {
+const LONG_STREAK_DAY_COUNT = 1000;
+
+function RunningStreak({ currentStreak, isAtRisk }) {
   const { t } = useTranslation();
-  const hour = useAppStore(selectHour);
-  const { currentStreak } = statistics;
-  const status = getStreakStatus(statistics, today, hour);
-  const isAllDone = status === 'allDone';
   const milestone = getNextMilestone(currentStreak);
 
-  function getCaption() {
-    if (currentStreak === 0) return t(`home.streak.${status}`);
+  function formatCaption() {
+    if (isAtRisk) return t('home.streak.atRisk', { count: currentStreak });
     if (!milestone) return t('home.streak.beyondMilestones');
     return t('home.streak.nextMilestone', { count: milestone - currentStreak, milestone });
   }
 
   return (
     <>
-      <View style={styles.hero}>
-        <View style={styles.streak}>
-          <Text variant="secondary" color={isAllDone ? 'successText' : 'secondaryText'} isBold>
-            {t(isAllDone ? 'home.allDone' : `home.greeting.${getTimeOfDay(hour)}`)}
-          </Text>
-          <StreakCount streak={currentStreak} />
-          <ProgressBar progress={milestone ? currentStreak / milestone : 1} />
-          <Text variant="caption" color="secondaryText" style={styles.caption}>
-            {getCaption()}
-          </Text>
-        </View>
-        <Mascot mood={isAllDone ? 'cheer' : 'smile'} size={98} />
+      <View
+        accessible
+        aria-label={t('common.streakCount', { count: currentStreak })}
+        style={styles.count}
+      >
+        <Flame size={42} />
+        <RollingNumber
+          value={currentStreak}
+          variant="display"
+          size={currentStreak >= LONG_STREAK_DAY_COUNT ? 36 : 52}
+        />
+        <Text variant="heading" style={styles.unit}>
+          {t('common.streakUnit', { count: currentStreak })}
+        </Text>
       </View>
-      {status === 'atRisk' && (
-        <Notice icon="hourglass" message={t('home.streak.atRisk', { count: currentStreak })} />
-      )}
-      {status === 'firstDay' && <Notice icon="sparkles" message={t('home.firstDayHint')} />}
+      <ProgressBar progress={milestone ? currentStreak / milestone : 1} />
+      <Text
+        variant="caption"
+        color={isAtRisk ? 'accentText' : 'secondaryText'}
+        isBold={isAtRisk}
+        style={styles.caption}
+      >
+        {formatCaption()}
+      </Text>
     </>
+  );
+}
+
+/** Replaces a streak of 0 with a first-day prompt, or with what the user has achieved. */
+function Welcome({ statistics: { activeDayCount, longestStreak } }) {
+  const { t } = useTranslation();
+  const textKey = longestStreak > 0 ? 'home.welcomeBack' : 'home.firstDay';
+  return (
+    <>
+      <Text role="heading" variant="title" numberOfLines={2} adjustsFontSizeToFit>
+        {t(`${textKey}.title`)}
+      </Text>
+      <Text variant="secondary" color="secondaryText">
+        {t(`${textKey}.message`, {
+          count: activeDayCount,
+          bestStreak: t('common.dayCount', { count: longestStreak }),
+        })}
+      </Text>
+    </>
+  );
+}
+
+export function StreakHero({ statistics, today }) {
+  const { t } = useTranslation();
+  const hour = useAppStore(selectNow).getHours();
+  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { currentStreak } = statistics;
+  const { isPlanDone, completedCount, isFlossDay } = today;
+  const hasFlossGoal = useAppStore((state) => state.plan.flossGoal === 'daily');
+  const doneKey = hasFlossGoal && !isFlossDay ? 'home.flossRemains' : 'home.allDone';
+
+  return (
+    <View style={styles.hero}>
+      <View style={styles.texts}>
+        <Text variant="secondary" color={isPlanDone ? 'successText' : 'secondaryText'} isBold>
+          {t(isPlanDone ? doneKey : `home.greeting.${getTimeOfDay(hour)}`)}
+        </Text>
+        {currentStreak > 0 ? (
+          <RunningStreak
+            currentStreak={currentStreak}
+            isAtRisk={isStreakAtRisk(statistics, hour)}
+          />
+        ) : (
+          <Welcome statistics={statistics} />
+        )}
+      </View>
+      <Mascot
+        mood={isPlanDone ? 'cheer' : 'smile'}
+        size={isNarrow ? 72 : 98}
+        reactionKey={completedCount + Number(isFlossDay)}
+      />
+    </View>
   );
 }
 
@@ -57,6 +115,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  streak: { flex: 1 },
+  texts: { flex: 1 },
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  unit: { alignSelf: 'flex-end', marginBottom: 7 },
   caption: { marginTop: 6 },
 });

@@ -1,93 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useFlossCheck } from './useFlossCheck';
 import { useFormatters } from '../../context/LocaleContext';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
+import { getBrushingStatus } from '../../domain/dayProgress';
 import { getSessionMinuteOfDay } from '../../domain/days';
-import { getDotStatuses } from '../../domain/todayStatus';
-import { selectHour } from '../../store/selectors';
-import { spacing } from '../../styles/layout';
+import { getPlannedMinuteOfDay } from '../../domain/manualEntry';
+import { useQuickLogging } from '../../hooks/useQuickLogging';
+import { selectNow } from '../../store/selectors';
+import { NARROW_WIDTH, spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { DayDot } from '../common/DayDot';
-import { Pill } from '../common/Pill';
 import { Separator } from '../common/Separator';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-function GoalContent({ kind, isDone, title, caption }) {
+function GoalContent({ title, caption, ...dotProps }) {
+  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
   return (
     <>
-      <DayDot kind={kind} isDone={isDone} />
-      <Text variant="secondary" isBold numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+      <DayDot {...dotProps} />
+      <Text
+        variant={isNarrow ? 'caption' : 'secondary'}
+        isBold
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </Text>
-      <Text variant="caption" color="secondaryText" isCentered style={styles.caption}>
+      <Text variant="caption" color="secondaryText" isCentered size={isNarrow ? 11 : 12}>
         {caption}
       </Text>
     </>
   );
 }
 
-function BrushingGoal({ dot: { timeOfDay, session }, status }) {
+function BrushingGoal({ statistics, dot: { timeOfDay, sessions } }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const navigation = useNavigation();
+  const { logBrushing } = useQuickLogging();
+  const reminders = useAppStore((state) => state.reminders);
+  const goal = { dayIndex: statistics.todayIndex, timeOfDay };
+  const brushingStatus = getBrushingStatus(statistics, goal, useAppStore(selectNow));
+  // Today's earlier times are shown as open, because a tap can still log them.
+  const status = ['missed', 'blank'].includes(brushingStatus) ? 'open' : brushingStatus;
+
+  const [session] = sessions;
+  const minuteOfDay = session
+    ? getSessionMinuteOfDay(session)
+    : getPlannedMinuteOfDay(timeOfDay, reminders);
   const title = t(`timesOfDay.${timeOfDay}`);
-  const caption = t(`home.dots.${status}`, {
-    time: session && formatTime(getSessionMinuteOfDay(session)),
-  });
+  const caption = t(`home.dots.${status}`, { time: formatTime(minuteOfDay) });
+
+  function handlePress() {
+    if (session) navigation.navigate('SessionDetail', { sessionId: session.id });
+    else logBrushing(goal);
+  }
+
   return (
-    <View accessible aria-label={`${title}, ${caption}`} style={styles.goal}>
-      <GoalContent kind={timeOfDay} isDone={status === 'done'} title={title} caption={caption} />
-    </View>
+    <Touchable
+      label={`${title}, ${caption}`}
+      accessibilityHint={session && t('home.dots.openHint')}
+      disabled={status === 'later'}
+      onPress={handlePress}
+      style={styles.goal}
+    >
+      <GoalContent
+        kind={timeOfDay}
+        status={status}
+        count={sessions.length}
+        title={title}
+        caption={caption}
+      />
+    </Touchable>
   );
 }
 
-export function TodayCard({ today, hasFlossGoal }) {
+function FlossGoal({ today: { dayIndex, isFlossDay } }) {
   const { t } = useTranslation();
-  const hour = useAppStore(selectHour);
-  const dayStartHour = useAppStore((state) => state.preferences.dayStartHour);
-  const handleFlossPress = useFlossCheck(today);
-  const statuses = getDotStatuses(today.dots, hour, dayStartHour);
-
+  const { setFlossDay } = useQuickLogging();
+  const emptyStatus = useAppStore((state) => (state.plan.flossGoal === 'daily' ? 'open' : 'later'));
   return (
-    <Card style={styles.card}>
-      <View style={styles.goals}>
-        {today.dots.map((dot, dotIndex) => (
-          <BrushingGoal key={dot.timeOfDay} dot={dot} status={statuses[dotIndex]} />
+    <Touchable
+      role="checkbox"
+      label={t('common.floss')}
+      aria-checked={isFlossDay}
+      onPress={() => setFlossDay(dayIndex, !isFlossDay)}
+      style={styles.goal}
+    >
+      <GoalContent
+        kind="floss"
+        status={isFlossDay ? 'done' : emptyStatus}
+        title={t('common.floss')}
+        caption={t(isFlossDay ? 'home.dots.flossDone' : 'home.dots.open')}
+      />
+    </Touchable>
+  );
+}
+
+/** One dot per planned time of `today`, a result of getDayProgress, and the floss check. */
+export function TodayCard({ statistics, today }) {
+  return (
+    <MaxFontScaleContext value={1.25}>
+      <Card style={styles.card}>
+        {today.dots.map((dot) => (
+          <BrushingGoal key={dot.timeOfDay} statistics={statistics} dot={dot} />
         ))}
         <Separator isVertical />
-        <Touchable
-          role="checkbox"
-          label={t('common.floss')}
-          aria-checked={today.flossed}
-          onPress={handleFlossPress}
-          style={styles.goal}
-        >
-          <GoalContent
-            kind="floss"
-            isDone={today.flossed}
-            title={t('common.floss')}
-            caption={t(today.flossed ? 'home.floss.done' : 'home.floss.pending')}
-          />
-        </Touchable>
-      </View>
-      {today.extraCount > 0 && (
-        <Pill
-          tone="success"
-          icon="checkmark-circle"
-          label={t('home.extraSessions', { count: today.extraCount })}
-        />
-      )}
-      {hasFlossGoal && !today.flossed && <Pill tone="floss" label={t('home.floss.prompt')} />}
-    </Card>
+        <FlossGoal today={today} />
+      </Card>
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 10, paddingHorizontal: spacing.sm, paddingVertical: 14 },
-  goals: { alignSelf: 'stretch', flexDirection: 'row' },
+  card: { flexDirection: 'row', paddingHorizontal: 2, paddingVertical: spacing.md },
   goal: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   title: { marginTop: spacing.xs },
-  caption: { paddingHorizontal: spacing.xs },
 });

@@ -1,118 +1,158 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
+import { useAppStore } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
-import { shapes, spacing } from '../../styles/layout';
+import { getBrushingStatus, getFlossStatus } from '../../domain/dayProgress';
+import { useQuickLogging } from '../../hooks/useQuickLogging';
+import { selectNow } from '../../store/selectors';
+import { MIN_TOUCH_SIZE, NARROW_WIDTH, shapes, spacing } from '../../styles/layout';
+import { AccentGradient } from '../common/AccentGradient';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { DayDot } from '../common/DayDot';
+import { Icon, TIME_OF_DAY_ICONS } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
-/** Returns a row per planned time, one for extra sessions if there are any, and one for floss. */
-function buildRows(days, t) {
-  const brushingRows = days[0].dots.map(({ timeOfDay }, dotIndex) => ({
-    title: t(`timesOfDay.${timeOfDay}`),
-    color: 'success',
-    marks: days.map((day) => day.dots[dotIndex].session !== null),
-  }));
-  const extraRow = {
-    title: t('home.grid.extra'),
-    color: 'success',
-    marks: days.map((day) => day.extraCount > 0),
-    isOptional: true,
-  };
-  const flossRow = {
-    title: t('common.floss'),
-    color: 'floss',
-    marks: days.map((day) => day.flossed),
-  };
-  return extraRow.marks.includes(true)
-    ? [...brushingRows, extraRow, flossRow]
-    : [...brushingRows, flossRow];
+const DOT_SIZE = 28;
+
+function Cell({ title, dayIndex, kind, status, count, ...touchableProps }) {
+  const { t } = useTranslation();
+  const { formatDayTitle } = useFormatters();
+  const label = [
+    formatDayTitle(dayIndex, 'weekday'),
+    title,
+    t(`home.grid.statuses.${status}`),
+  ].join(', ');
+  return (
+    <Touchable label={label} disabled={status === 'later'} style={styles.cell} {...touchableProps}>
+      <DayDot kind={kind} status={status} count={count} size={DOT_SIZE} hasIcon={false} />
+    </Touchable>
+  );
 }
 
-function Mark({ row, isDone, isToday }) {
-  const { colors } = useTheme();
-  if (!isDone && row.isOptional) {
-    return <View style={[styles.optionalMark, { backgroundColor: colors.gridOutline }]} />;
+function DayColumn({
+  statistics,
+  day: { dayIndex, dots, unplannedSessions, isFlossDay },
+  hasExtraRow,
+}) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const navigation = useNavigation();
+  const now = useAppStore(selectNow);
+  const { logBrushing, setFlossDay } = useQuickLogging();
+  const isToday = dayIndex === statistics.todayIndex;
+
+  function openFirstSession([session]) {
+    navigation.navigate('SessionDetail', { sessionId: session.id });
   }
-  const pendingColor = isToday ? colors.card : colors.gridEmpty;
+
   return (
-    <View
-      style={[
-        styles.mark,
-        {
-          borderColor: colors.gridOutline,
-          backgroundColor: isDone ? colors[row.color] : pendingColor,
-        },
-      ]}
-    >
-      {isDone && <Icon name="checkmark" size={15} color="onFill" />}
+    <View style={styles.column}>
+      <View aria-hidden style={styles.weekday}>
+        {isToday && <AccentGradient style={styles.todayFill} />}
+        <Text variant="caption" color={isToday ? 'onAccent' : 'secondaryText'} isBold isCentered>
+          {formatDay(dayIndex, 'narrowWeekday')}
+        </Text>
+      </View>
+      {dots.map(({ timeOfDay, sessions, isDone }) => (
+        <Cell
+          key={timeOfDay}
+          title={t(`timesOfDay.${timeOfDay}`)}
+          dayIndex={dayIndex}
+          kind={timeOfDay}
+          status={getBrushingStatus(statistics, { dayIndex, timeOfDay }, now)}
+          count={sessions.length}
+          onPress={() =>
+            isDone ? openFirstSession(sessions) : logBrushing({ dayIndex, timeOfDay })
+          }
+        />
+      ))}
+      {hasExtraRow && (
+        <View style={styles.row}>
+          {unplannedSessions.length > 0 && (
+            <Cell
+              title={t('home.grid.extra')}
+              dayIndex={dayIndex}
+              status="done"
+              count={unplannedSessions.length}
+              onPress={() => openFirstSession(unplannedSessions)}
+            />
+          )}
+        </View>
+      )}
+      <Cell
+        role="checkbox"
+        aria-checked={isFlossDay}
+        title={t('common.floss')}
+        dayIndex={dayIndex}
+        kind="floss"
+        status={getFlossStatus(statistics, dayIndex)}
+        onPress={() => setFlossDay(dayIndex, !isFlossDay)}
+      />
     </View>
   );
 }
 
-/** The last seven `days` (results of getDayProgress, ending today). A tap opens History. */
-export function WeekGrid({ days }) {
+function RowTitle({ icon, color, title }) {
+  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  return (
+    <View aria-hidden style={[styles.row, styles.rowTitle]}>
+      <Icon name={icon} size={isNarrow ? 20 : 14} color={color} />
+      {!isNarrow && (
+        <Text variant="secondary" isBold size={13}>
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The last seven `days`, results of getDayProgress. A tap logs an empty cell or opens a filled one. */
+export function WeekGrid({ statistics, days }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDay } = useFormatters();
-  const navigation = useNavigation();
-  const rows = buildRows(days, t);
-  const rowSummaries = rows.map(({ title, marks }) =>
-    t('home.grid.rowSummary', { title, count: marks.filter(Boolean).length }),
-  );
+  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const hasExtraRow = days.some((day) => day.unplannedSessions.length > 0);
 
   return (
     <MaxFontScaleContext value={1.15}>
-      <Card
-        label={[t('home.grid.title'), ...rowSummaries].join('. ')}
-        onPress={() => navigation.navigate('History')}
-        style={styles.card}
-      >
+      <Card style={styles.card}>
         <View style={styles.titles}>
-          <View style={styles.cell}>
-            <Text variant="caption" color="secondaryText" isBold>
-              {t('home.grid.title')}
-            </Text>
-          </View>
-          {rows.map(({ title }) => (
-            <View key={title} style={styles.cell}>
-              <Text variant="secondary" isBold>
-                {title}
+          <View style={styles.weekday}>
+            {!isNarrow && (
+              <Text role="heading" variant="caption" color="secondaryText" isBold>
+                {t('home.grid.title')}
               </Text>
-            </View>
+            )}
+          </View>
+          {days[0].dots.map(({ timeOfDay }) => (
+            <RowTitle
+              key={timeOfDay}
+              icon={TIME_OF_DAY_ICONS[timeOfDay]}
+              color={timeOfDay}
+              title={t(`timesOfDay.${timeOfDay}`)}
+            />
+          ))}
+          {hasExtraRow && (
+            <RowTitle icon="add-circle" color="success" title={t('home.grid.extra')} />
+          )}
+          <RowTitle icon="floss" color="floss" title={t('common.floss')} />
+        </View>
+        <View style={[styles.panel, { backgroundColor: colors.panel }]}>
+          {days.map((day) => (
+            <DayColumn
+              key={day.dayIndex}
+              statistics={statistics}
+              day={day}
+              hasExtraRow={hasExtraRow}
+            />
           ))}
         </View>
-        <LinearGradient
-          colors={colors.gridGradient}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={styles.panel}
-        >
-          {days.map(({ dayIndex }, columnIndex) => {
-            const isToday = columnIndex === days.length - 1;
-            return (
-              <View key={dayIndex} style={styles.column}>
-                <View style={styles.cell}>
-                  <View style={[styles.weekday, isToday && { backgroundColor: colors.card }]}>
-                    <Text variant="caption" isBold isCentered>
-                      {formatDay(dayIndex, 'narrowWeekday')}
-                    </Text>
-                  </View>
-                </View>
-                {rows.map((row) => (
-                  <View key={row.title} style={styles.cell}>
-                    <Mark row={row} isDone={row.marks[columnIndex]} isToday={isToday} />
-                  </View>
-                ))}
-              </View>
-            );
-          })}
-        </LinearGradient>
       </Card>
     </MaxFontScaleContext>
   );
@@ -120,25 +160,18 @@ export function WeekGrid({ days }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingHorizontal: 3, paddingVertical: 3 },
-  titles: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  titles: { paddingLeft: 10, paddingRight: spacing.sm, paddingTop: spacing.sm },
   panel: {
     ...shapes.button,
-    borderTopLeftRadius: 6,
-    borderBottomLeftRadius: 6,
     flex: 1,
     flexDirection: 'row',
-    padding: 6,
+    paddingHorizontal: 3,
+    paddingTop: spacing.sm,
   },
-  column: { flex: 1, alignItems: 'center' },
-  cell: { height: 31, justifyContent: 'center' },
-  weekday: { ...shapes.capsule, minWidth: 27, paddingVertical: 2 },
-  mark: {
-    ...shapes.capsule,
-    width: 25,
-    height: 25,
-    borderWidth: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  optionalMark: { ...shapes.capsule, width: 4, height: 4 },
+  column: { flex: 1 },
+  weekday: { height: 20, justifyContent: 'center' },
+  todayFill: { ...shapes.capsule, position: 'absolute', top: 0, bottom: 0, left: 2, right: 2 },
+  row: { height: MIN_TOUCH_SIZE },
+  rowTitle: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { IconDisc } from '../common/IconDisc';
 export function CurrentStreakTile({ statId, statistics: { currentStreak } }) {
   return (
     <CountTile statId={statId} count={currentStreak} unitKey="stats.daysUnit">
-      <Flame size={42} isActive={currentStreak > 0} />
+      <Flame size={36} isActive={currentStreak > 0} />
     </CountTile>
   );
 }
@@ -18,7 +18,7 @@ export function CurrentStreakTile({ statId, statistics: { currentStreak } }) {
 export function LongestStreakTile({ statId, statistics }) {
   return (
     <CountTile statId={statId} count={statistics.longestStreak} unitKey="stats.daysUnit">
-      <IconDisc icon="trophy" size={44} />
+      <IconDisc icon="trophy" size={36} />
     </CountTile>
   );
 }

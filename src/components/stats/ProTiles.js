@@ -14,7 +14,7 @@ const NO_VALUE = '–';
 
 function TileRing({ progress, icon }) {
   return (
-    <ProgressRing progress={progress} size={44} strokeWidth={5}>
+    <ProgressRing progress={progress} size={36} strokeWidth={5}>
       <Icon name={icon} size={17} color="accentText" />
     </ProgressRing>
   );

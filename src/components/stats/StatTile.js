@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../context/LocaleContext';
-import { spacing } from '../../styles/layout';
+import { NARROW_WIDTH, spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
@@ -11,6 +12,7 @@ import { Text } from '../common/Text';
 export function StatTile({ statId, title, value, caption, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
   const heading = title ?? t(`stats.${statId}.title`);
   return (
     <Card
@@ -30,7 +32,7 @@ export function StatTile({ statId, title, value, caption, children }) {
             {caption}
           </Text>
         </View>
-        {children}
+        {!isNarrow && children}
       </View>
     </Card>
   );
@@ -44,7 +46,7 @@ export function CountTile({ count, unitKey, ...tileProps }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 14, paddingVertical: 14 },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 14, paddingVertical: 10 },
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  texts: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { AREA_IDS } from '../../domain/areas';
 import { Mascot } from '../artwork/Mascot';
 import { MOUTH_HEIGHT } from '../artwork/mouth/arch';
 import { Mouth } from '../artwork/mouth/Mouth';
@@ -13,7 +14,7 @@ export function BrushedMouth({ doneAreaIndexes, mood }) {
   const scale = (useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO) / MOUTH_HEIGHT;
   return (
     <View style={styles.container}>
-      <Mouth scale={scale} doneAreaIndexes={doneAreaIndexes} />
+      <Mouth scale={scale} doneAreaIds={doneAreaIndexes.map((index) => AREA_IDS[index])} />
       <View style={styles.mascot}>
         <Mascot mood={mood} size={MASCOT_SIZE * scale} />
       </View>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listMissedAreas } from '../../domain/areas';
+import { useFormatters } from '../../context/LocaleContext';
+import { AREA_IDS } from '../../domain/areas';
 import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
@@ -10,8 +11,8 @@ import { Text } from '../common/Text';
 /** Names the areas that were skipped or not reached. */
 export function MissedAreas({ doneAreaIndexes }) {
   const { t } = useTranslation();
-  const areaNames = listMissedAreas(doneAreaIndexes).map(({ quadrant, face }) =>
-    t(face ? `areas.${quadrant.id}.${face}` : `quadrants.${quadrant.id}`),
+  const areaNames = useFormatters().formatAreaNames(
+    AREA_IDS.filter((_, index) => !doneAreaIndexes.includes(index)),
   );
   if (areaNames.length === 0) return null;
 

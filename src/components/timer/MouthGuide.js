@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AREA_IDS } from '../../domain/areas';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../styles/layout';
 import { MOUTH_HEIGHT, MOUTH_WIDTH } from '../artwork/mouth/arch';
@@ -43,7 +44,7 @@ export function MouthGuide({ progress, positionMs, isPaused, onSkipLeadIn }) {
   return (
     <View onLayout={handleLayout} style={styles.guide}>
       <View style={[styles.artwork, isPaused && styles.pausedArtwork]}>
-        <Mouth scale={scale} doneAreaIndexes={doneAreaIndexes} />
+        <Mouth scale={scale} doneAreaIds={doneAreaIndexes.map((index) => AREA_IDS[index])} />
         <AreaHighlight scale={scale} activeAreaIndex={activeAreaIndex} />
         <Brush
           scale={scale}

@@ -14,7 +14,7 @@ function Goal({ goal: { kind, isDone, title, spokenLabel }, isCompact }) {
       aria-label={spokenLabel}
       style={[styles.goal, isCompact && styles.compactGoal]}
     >
-      <DayDot kind={kind} isDone={isDone} size={isCompact ? 26 : 44} />
+      <DayDot kind={kind} status={isDone ? 'done' : 'open'} size={isCompact ? 26 : 44} />
       <Text variant="caption" color="secondaryText" isBold style={isCompact && styles.compactTitle}>
         {title}
       </Text>

@@ -13,7 +13,7 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
 import { usePendingTask } from '../../hooks/usePendingTask';
 import { buildSessionsCsv } from '../../presenters/sessionsCsv';
-import { selectLanguage } from '../../store/selectors';
+import { selectLanguage, selectStatistics } from '../../store/selectors';
 
 export function BackupsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function BackupsScreen({ navigation }) {
   const [pendingTaskName, runTask] = usePendingTask();
   const [hasFailed, setHasFailed] = useState(false);
   const isBusy = pendingTaskName !== null;
-  const hasSessions = sessions.length > 0;
+  const hasRecords = useAppStore(selectStatistics).dayIndexes.length > 0;
 
   async function runExport(taskName, startExport) {
     setHasFailed(false);
@@ -40,7 +40,7 @@ export function BackupsScreen({ navigation }) {
       sources: t('history.sources', { returnObjects: true }),
     };
     const buildText = (state) =>
-      buildSessionsCsv(state.sessions, { labels, language: selectLanguage(state) });
+      buildSessionsCsv(selectStatistics(state), { labels, language: selectLanguage(state) });
     return exportFile({ baseName: 'glint-sessions', extension: 'csv', buildText });
   }
 
@@ -86,11 +86,11 @@ export function BackupsScreen({ navigation }) {
         <ListRow
           icon="grid"
           title={t('backups.spreadsheet')}
-          subtitle={t(hasSessions ? 'backups.spreadsheetHint' : 'backups.spreadsheetEmpty')}
+          subtitle={t(hasRecords ? 'backups.spreadsheetHint' : 'backups.spreadsheetEmpty')}
           accessory={pendingTaskName === 'csv' && <ActivityIndicator color={colors.accentText} />}
-          hasChevron={hasSessions && pendingTaskName !== 'csv'}
+          hasChevron={hasRecords && pendingTaskName !== 'csv'}
           aria-busy={pendingTaskName === 'csv'}
-          isDisabled={isBusy || !hasSessions}
+          isDisabled={isBusy || !hasRecords}
           onPress={() => runExport('csv', exportSpreadsheet)}
         />
       </ListGroup>

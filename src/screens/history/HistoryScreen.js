@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -18,7 +18,7 @@ import { spacing } from '../../styles/layout';
 // With no month chosen, the calendar follows today.
 const INITIAL_VIEW = { monthStartIndex: null, selectedDayIndex: null };
 
-/** Returns the selected day alone, or else every day with sessions up to the shown month, latest first. */
+/** Returns the selected day alone, or else every day with a record up to the shown month, latest first. */
 function listVisibleDays({ dayIndexes }, { monthStartIndex, selectedDayIndex }) {
   if (selectedDayIndex !== null) return [selectedDayIndex];
   const endIndex = monthStartIndex === null ? Infinity : getMonthStartIndex(monthStartIndex, 1);
@@ -29,18 +29,19 @@ function renderDay({ item: dayIndex }) {
   return <DayGroup dayIndex={dayIndex} />;
 }
 
-export function HistoryScreen({ navigation }) {
+/** The route's optional parameters are the fields of INITIAL_VIEW. */
+export function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const statistics = useAppStore(selectStatistics);
-  const [view, setView] = useState(INITIAL_VIEW);
+  const view = { ...INITIAL_VIEW, ...route.params };
+  const setView = navigation.setParams;
   const dayIndexes = listVisibleDays(statistics, view);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  const hasSessions = statistics.dayIndexes.length > 0;
-  if (!hasSessions && view !== INITIAL_VIEW) setView(INITIAL_VIEW);
+  const hasRecords = statistics.dayIndexes.length > 0;
   const hasSelection = view.selectedDayIndex !== null;
-  const canJumpToToday = hasSelection || view.monthStartIndex !== null;
+  const canJumpToToday = hasRecords && (hasSelection || view.monthStartIndex !== null);
 
   function jumpToToday() {
     setView(INITIAL_VIEW);
@@ -51,7 +52,7 @@ export function HistoryScreen({ navigation }) {
     <Screen
       kind="tab"
       title={t('tabs.History')}
-      isScrollable={!hasSessions}
+      isScrollable={!hasRecords}
       headerAccessory={
         <>
           {canJumpToToday && (
@@ -64,12 +65,12 @@ export function HistoryScreen({ navigation }) {
           <IconButton
             icon="add"
             label={t('common.addPastSession')}
-            onPress={() => navigation.navigate('AddSession', { dayIndex: view.selectedDayIndex })}
+            onPress={() => navigation.navigate('SessionForm', { dayIndex: view.selectedDayIndex })}
           />
         </>
       }
     >
-      {hasSessions ? (
+      {hasRecords ? (
         <FlatList
           ref={listRef}
           data={dayIndexes}

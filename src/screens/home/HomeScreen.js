@@ -4,6 +4,7 @@ import { CareNotice } from '../../components/care/CareNotice';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { StreakGapCard } from '../../components/home/StreakGapCard';
 import { StreakHero } from '../../components/home/StreakHero';
 import { TodayCard } from '../../components/home/TodayCard';
 import { WeekGrid } from '../../components/home/WeekGrid';
@@ -14,27 +15,15 @@ import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
 import { selectStatistics } from '../../store/selectors';
 
-function Dashboard({ statistics, plan }) {
-  const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
-    getDayProgress(statistics, dayIndex, plan.brushingTimes),
-  );
-  const today = recentDays.at(-1);
-  return (
-    <>
-      <StreakHero statistics={statistics} today={today} />
-      <TodayCard today={today} hasFlossGoal={plan.flossGoal === 'daily'} />
-      <CareNotice />
-      <PinnedStats statistics={statistics} />
-      <WeekGrid days={recentDays} />
-    </>
-  );
-}
-
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const statistics = useAppStore(selectStatistics);
   const plan = useAppStore((state) => state.plan);
+  const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
+    getDayProgress(statistics, dayIndex, plan.brushingTimes),
+  );
+  const today = recentDays.at(-1);
 
   return (
     <Screen
@@ -49,7 +38,12 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
-      <Dashboard statistics={statistics} plan={plan} />
+      <StreakHero statistics={statistics} today={today} />
+      <StreakGapCard statistics={statistics} />
+      <TodayCard statistics={statistics} today={today} />
+      <CareNotice />
+      <PinnedStats statistics={statistics} />
+      <WeekGrid statistics={statistics} days={recentDays} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function WidgetsScreen() {
   const statistics = useAppStore(selectStatistics);
   const brushingTimes = useAppStore((state) => state.plan.brushingTimes);
   const context = { statistics, brushingTimes, t, formatters };
-  const entry = buildWidgetEntry(statistics.todayIndex, statistics.currentStreak, context);
+  const entry = buildWidgetEntry(statistics.todayIndex, context);
 
   return (
     <Screen kind="stack" title={t('widgets.title')}>

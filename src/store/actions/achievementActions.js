@@ -3,11 +3,11 @@ export function createAchievementActions({ store }) {
     /** Each of `awards` is `{ milestone }` or `{ badgeId }`. */
     markAwardsSeen(awards) {
       const badgeIds = awards.map((award) => award.badgeId);
-      store.setState(({ achievements, pendingMilestone }) => ({
+      store.setState(({ achievements, milestones }) => ({
         achievements: achievements.map((achievement) =>
           badgeIds.includes(achievement.id) ? { ...achievement, seen: true } : achievement,
         ),
-        pendingMilestone: awards.some((award) => award.milestone) ? null : pendingMilestone,
+        milestones: milestones.map((milestone) => ({ ...milestone, seen: true })),
       }));
     },
   };

@@ -1,75 +1,68 @@
-import { createSession, getFlossCheckTargets, setSessionsFlossed } from '../../domain/sessions';
+import { getPlannedStart } from '../../domain/manualEntry';
+import { createSession, editSessions } from '../../domain/sessions';
 import { commitHistoryChanges } from '../commitHistoryChanges';
-import { getHealthChangesOnDelete, getHealthChangesOnSave } from '../healthChanges';
-import { selectStatistics } from '../selectors';
+import {
+  getChangesOnUndoDelete,
+  getHealthChangesOnDelete,
+  getHealthChangesOnSave,
+} from '../healthChanges';
 
+function removeSession(sessions, sessionId) {
+  return sessions.filter((session) => session.id !== sessionId);
+}
+
+/** Each action returns the result of commitHistoryChanges, with the `session` if it adds one. */
 export function createSessionActions({ store, services }) {
   function addSession(fields) {
     const state = store.getState();
     const session = createSession({
-      ...fields,
-      dayStartHour: state.preferences.dayStartHour,
       id: services.createId(),
+      dayStartHour: state.preferences.dayStartHour,
+      targetSec: state.plan.targetSec,
       now: new Date(),
+      ...fields,
     });
-    const milestone = commitHistoryChanges(store, {
-      sessions: [...state.sessions, session],
-      ...getHealthChangesOnSave(state, session),
-    });
-    return { session, milestone };
-  }
-
-  function updateFloss(sessionIds, flossed) {
-    const { sessions } = store.getState();
-    commitHistoryChanges(store, {
-      sessions: setSessionsFlossed(sessions, { sessionIds, flossed, now: new Date() }),
-    });
+    const result = commitHistoryChanges(
+      store,
+      { sessions: [...state.sessions, session], ...getHealthChangesOnSave(state, session) },
+      ({ sessions }) => ({ sessions: removeSession(sessions, session.id) }),
+    );
+    return { ...result, session };
   }
 
   return {
-    /** Returns `{ session, milestone }`. Session Complete celebrates that milestone. */
-    saveTimerSession({ startDate, durationSec, targetSec, unfinishedAreaIds }) {
-      return addSession({ source: 'app', startDate, durationSec, targetSec, unfinishedAreaIds });
+    saveTimerSession: (fields) => addSession({ ...fields, source: 'app' }),
+
+    saveManualSession: (fields) => addSession({ ...fields, source: 'manual' }),
+
+    /** Adds a manual session of the target duration that fills `timeOfDay` on `dayIndex`. */
+    logPlannedSession({ dayIndex, timeOfDay }) {
+      const { plan, preferences, reminders } = store.getState();
+      const start = getPlannedStart(
+        { dayIndex, timeOfDay },
+        { reminders, dayStartHour: preferences.dayStartHour, now: new Date() },
+      );
+      return addSession({ ...start, source: 'manual', durationSec: plan.targetSec });
     },
 
     updateSession(sessionId, changes) {
-      const updatedAt = new Date().toISOString();
-      const sessions = store
-        .getState()
-        .sessions.map((session) =>
-          session.id === sessionId ? { ...session, ...changes, updatedAt } : session,
-        );
-      const milestone = commitHistoryChanges(store, { sessions });
-      if (milestone) store.setState({ pendingMilestone: milestone });
-    },
-
-    saveManualSession({ startDate, durationSec, flossed }) {
-      const { targetSec } = store.getState().plan;
-      const fields = { source: 'manual', startDate, durationSec, targetSec, flossed };
-      const { session, milestone } = addSession(fields);
-      if (milestone) store.setState({ pendingMilestone: milestone });
-      return session;
+      const { sessions } = store.getState();
+      return commitHistoryChanges(store, {
+        sessions: editSessions(sessions, { sessionIds: [sessionId], changes, now: new Date() }),
+      });
     },
 
     deleteSession(sessionId) {
       const state = store.getState();
-      const deletedSession = state.sessions.find((session) => session.id === sessionId);
-      if (!deletedSession) return;
-      commitHistoryChanges(store, {
-        sessions: state.sessions.filter((session) => session !== deletedSession),
-        ...getHealthChangesOnDelete(state, deletedSession),
-      });
-    },
-
-    setSessionFlossed(sessionId, flossed) {
-      updateFloss([sessionId], flossed);
-    },
-
-    setTodayFlossed(flossed) {
-      const { days, todayIndex } = selectStatistics(store.getState());
-      const targets = getFlossCheckTargets(days.get(todayIndex)?.sessions ?? [], flossed);
-      const sessionIds = targets.map((session) => session.id);
-      updateFloss(sessionIds, flossed);
+      const session = state.sessions.find(({ id }) => id === sessionId);
+      return commitHistoryChanges(
+        store,
+        {
+          sessions: removeSession(state.sessions, sessionId),
+          ...getHealthChangesOnDelete(state, session),
+        },
+        (laterState) => getChangesOnUndoDelete(laterState, session),
+      );
     },
   };
 }

@@ -25,7 +25,6 @@ export function createStorageActions({ store, services, persistence }) {
         // The Undo of a toast would restore a record.
         store.setState({
           ...getDefaultValues(ERASED_COLLECTION_NAMES),
-          pendingMilestone: null,
           toast: null,
         });
         const isSaved = await persistence.saveCollections();

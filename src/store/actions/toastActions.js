@@ -1,3 +1,10 @@
+/**
+ * @typedef {object} Toast
+ * @property {string} message
+ * @property {?number} [restoredStreak] Shows "Streak restored" with this day count above `message`.
+ * @property {{ label: string, onPress: () => void }[]} [actions]
+ */
+
 const TOAST_DURATION_MS = 5000;
 
 export function createToastActions({ store }) {
@@ -11,7 +18,7 @@ export function createToastActions({ store }) {
   return {
     dismissToast,
 
-    /** @param {{ message: string, action?: { label: string, onPress: () => void } }} toast */
+    /** @param {Toast} toast */
     showToast(toast) {
       clearTimeout(dismissTimeout);
       dismissTimeout = setTimeout(dismissToast, TOAST_DURATION_MS);

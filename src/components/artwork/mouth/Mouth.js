@@ -2,16 +2,17 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
-import { useTheme } from '../../../context/ThemeContext';
-import { AREAS, FACES, QUADRANTS } from '../../../domain/areas';
-import { SparkleShape } from '../SparkleShape';
 import { getQuadrantTransform } from './arch';
 import { MouthCanvas } from './MouthCanvas';
 import { GUM_PATH } from './quadrantPaths';
 import { QuadrantTeeth } from './QuadrantTeeth';
+import { useTheme } from '../../../context/ThemeContext';
+import { FACES, QUADRANTS } from '../../../domain/areas';
+import { SparkleShape } from '../SparkleShape';
 
 const PENDING_COLOR = '#F5E4C0';
-const DONE_COLOR = '#FFFFFF';
+const SKIPPED_COLOR = '#F7C65E';
+export const DONE_COLOR = '#FFFFFF';
 
 function GumLayer({ color, strokeWidth }) {
   return QUADRANTS.map((quadrant) => (
@@ -38,37 +39,40 @@ export function Gums() {
   );
 }
 
-function Quadrant({ quadrant, doneAreas }) {
-  const doneFaces = doneAreas.filter((area) => area.quadrant === quadrant).map(({ face }) => face);
-  const faceColors = Object.fromEntries(
-    FACES.map((face) => [face, doneFaces.includes(face) ? DONE_COLOR : PENDING_COLOR]),
-  );
-  return (
-    <G transform={getQuadrantTransform(quadrant)}>
-      <QuadrantTeeth faceColors={faceColors} />
-      {doneFaces.length === FACES.length && (
-        <>
-          <SparkleShape x={112} y={-142} />
-          <SparkleShape x={131} y={-121} scale={0.55} />
-        </>
-      )}
-    </G>
-  );
-}
-
-function arePropsEqual(previous, next) {
-  return previous.scale === next.scale && shallow(previous.doneAreaIndexes, next.doneAreaIndexes);
-}
-
-/** All 28 teeth: white in `doneAreaIndexes` and ivory elsewhere. */
-export const Mouth = memo(function Mouth({ scale, doneAreaIndexes }) {
-  const doneAreas = doneAreaIndexes.map((areaIndex) => AREAS[areaIndex]);
+/** All 28 teeth, with each area in `getAreaColor(areaId)`. An all-white quadrant sparkles. */
+export function ColoredMouth({ scale, getAreaColor }) {
   return (
     <MouthCanvas scale={scale}>
       <Gums />
-      {QUADRANTS.map((quadrant) => (
-        <Quadrant key={quadrant.id} quadrant={quadrant} doneAreas={doneAreas} />
-      ))}
+      {QUADRANTS.map((quadrant) => {
+        const faceEntries = FACES.map((face) => [face, getAreaColor(`${quadrant.id}.${face}`)]);
+        return (
+          <G key={quadrant.id} transform={getQuadrantTransform(quadrant)}>
+            <QuadrantTeeth faceColors={Object.fromEntries(faceEntries)} />
+            {faceEntries.every(([, color]) => color === DONE_COLOR) && (
+              <>
+                <SparkleShape x={112} y={-142} />
+                <SparkleShape x={131} y={-121} scale={0.55} />
+              </>
+            )}
+          </G>
+        );
+      })}
     </MouthCanvas>
+  );
+}
+
+function arePropsEqual({ doneAreaIds, ...props }, { doneAreaIds: nextAreaIds, ...nextProps }) {
+  return shallow(props, nextProps) && shallow(doneAreaIds, nextAreaIds);
+}
+
+/** A mouth that is white in `doneAreaIds`. Other areas are ivory, or amber when it `isResult`. */
+export const Mouth = memo(function Mouth({ scale, doneAreaIds, isResult }) {
+  const otherColor = isResult ? SKIPPED_COLOR : PENDING_COLOR;
+  return (
+    <ColoredMouth
+      scale={scale}
+      getAreaColor={(areaId) => (doneAreaIds.includes(areaId) ? DONE_COLOR : otherColor)}
+    />
   );
 }, arePropsEqual);

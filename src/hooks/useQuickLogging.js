@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useHaptics } from './useHaptics';
+import { useFormatters } from '../context/LocaleContext';
+import { useActions, useStoreApi } from '../context/RuntimeContext';
+import { listBadgeStates } from '../domain/achievements';
+import { getSessionStart } from '../domain/sessions';
+import { selectCalendarDayIndex, selectStatistics } from '../store/selectors';
+
+/** Returns functions that log brushing or floss in one tap, and confirm it in a toast with Undo. */
+export function useQuickLogging() {
+  const { t } = useTranslation();
+  const { formatDayPart, formatTime } = useFormatters();
+  const navigation = useNavigation();
+  const store = useStoreApi();
+  const { checkFlossDay, clearFlossDay, logPlannedSession, showToast } = useActions();
+  const playPulse = useHaptics();
+
+  function describeFlossProgress() {
+    const state = store.getState();
+    const statistics = selectStatistics(state);
+    const nextBadge = listBadgeStates(state.achievements, statistics).find(
+      ({ family, unlockedAt }) => family === 'floss' && !unlockedAt,
+    );
+    if (!nextBadge) return t('floss.loggedTotal', { count: statistics.flossDayCount });
+    const name = t(`achievements.names.${nextBadge.id}`);
+    return t('floss.loggedProgress', { count: nextBadge.goal - nextBadge.count, name });
+  }
+
+  function logBrushing({ dayIndex, timeOfDay }) {
+    const { session, restoredStreak, undoChanges } = logPlannedSession({ dayIndex, timeOfDay });
+    const start = getSessionStart(session);
+    playPulse();
+    showToast({
+      message: t('home.logged', {
+        dayPart: formatDayPart(start, selectCalendarDayIndex(store.getState())),
+        time: formatTime(start.minuteOfDay),
+      }),
+      restoredStreak,
+      actions: [
+        {
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('SessionForm', { sessionId: session.id }),
+        },
+        { label: t('common.undo'), onPress: undoChanges },
+      ],
+    });
+  }
+
+  function setFlossDay(dayIndex, isFlossDay) {
+    const { undoChanges } = isFlossDay ? checkFlossDay(dayIndex) : clearFlossDay(dayIndex);
+    playPulse();
+    showToast({
+      message: isFlossDay ? describeFlossProgress() : t('floss.cleared'),
+      actions: [{ label: t('common.undo'), onPress: undoChanges }],
+    });
+  }
+
+  return { logBrushing, setFlossDay };
+}

@@ -1,0 +1,123 @@
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { useActions, useAppStore, useStoreApi } from '../../context/RuntimeContext';
+import { createLocalDate, getDayIndex } from '../../domain/days';
+import {
+  createManualStart,
+  getPlannedStart,
+  hasOtherSessionAt,
+  listStartPresets,
+  parseDuration,
+  splitDuration,
+} from '../../domain/manualEntry';
+import { createStartFields, getSessionStart, isCompletedDuration } from '../../domain/sessions';
+import { getStreakWithDay } from '../../domain/streaks';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectNow, selectStatistics, selectTodayIndex } from '../../store/selectors';
+
+function createInitialFields({ session, dayIndex, state }) {
+  if (session) {
+    return {
+      ...getSessionStart(session),
+      ...splitDuration(session.durationSec),
+      flossed: session.flossed,
+    };
+  }
+  const { plan, reminders, preferences } = state;
+  const context = { reminders, dayStartHour: preferences.dayStartHour, now: selectNow(state) };
+  const { startDate, dayStartHour } =
+    dayIndex < selectTodayIndex(state)
+      ? getPlannedStart({ dayIndex, timeOfDay: plan.brushingTimes[0] }, context)
+      : { startDate: context.now, dayStartHour: context.dayStartHour };
+  return {
+    ...createManualStart(startDate, dayStartHour),
+    ...splitDuration(plan.targetSec),
+    flossed: false,
+  };
+}
+
+/** Edits the manual session `sessionId` or, without one, a new session on `dayIndex` or today. */
+export function useSessionForm({ sessionId, dayIndex }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { saveManualSession, showToast, updateSession } = useActions();
+  const now = useAppStore(selectNow);
+  // A snapshot, so that the save does not change the form while its sheet closes.
+  const [state] = useState(useStoreApi().getState);
+  const [statistics] = useState(() => selectStatistics(state));
+  const session = sessionId && state.sessions.findLast(({ id }) => id === sessionId);
+
+  const initialFields = createInitialFields({
+    session,
+    dayIndex: dayIndex ?? statistics.todayIndex,
+    state,
+  });
+  const [fields, setFields] = useState(initialFields);
+  const closeScreen = useDiscardGuard(!shallow(fields, initialFields));
+
+  const { targetSec } = session ?? state.plan;
+  const durationSec = parseDuration(fields);
+  const isCompleted = durationSec !== null && isCompletedDuration(durationSec, targetSec);
+  const startDate = createLocalDate(fields.dayIndex, fields.minuteOfDay);
+  const countedDayIndex = getDayIndex(startDate, fields.dayStartHour);
+  // An unchanged start keeps the UTC offset of the zone in which it was recorded.
+  const hasNewStart =
+    !session ||
+    fields.dayIndex !== initialFields.dayIndex ||
+    fields.minuteOfDay !== initialFields.minuteOfDay;
+  const isInFuture = hasNewStart && startDate > now;
+  const streak =
+    !session && isCompleted && !isInFuture ? getStreakWithDay(statistics, countedDayIndex) : 0;
+
+  function storeSession() {
+    const { flossed, dayStartHour } = fields;
+    if (!session) return saveManualSession({ startDate, dayStartHour, durationSec, flossed });
+    const startFields = hasNewStart ? createStartFields(startDate) : {};
+    return updateSession(sessionId, {
+      ...startFields,
+      durationSec,
+      completed: isCompleted,
+      flossed,
+    });
+  }
+
+  function returnToTabs() {
+    const [tabsRoute] = navigation.getState().routes;
+    const historyParams = {
+      screen: 'History',
+      params: { monthStartIndex: null, selectedDayIndex: countedDayIndex },
+    };
+    navigation.popTo(
+      'Tabs',
+      getFocusedRouteNameFromRoute(tabsRoute) === 'History' ? historyParams : undefined,
+    );
+  }
+
+  function saveSession() {
+    const { restoredStreak } = storeSession();
+    closeScreen(returnToTabs);
+    showToast({
+      message: t(session ? 'history.form.updated' : 'history.form.saved'),
+      restoredStreak,
+    });
+  }
+
+  return {
+    fields,
+    presets: session
+      ? []
+      : listStartPresets(statistics, { reminders: state.reminders, now: selectNow(state) }),
+    targetSec,
+    durationSec,
+    countedDayIndex,
+    isCompleted,
+    isInFuture,
+    isDuplicate: hasOtherSessionAt(statistics, fields, sessionId),
+    increasedStreak: streak > statistics.currentStreak ? streak : null,
+    updateFields: (changes) => setFields({ ...fields, ...changes }),
+    saveSession,
+  };
+}

@@ -3,15 +3,28 @@ import { createEmitter } from './createEmitter';
 
 export function createFakeHaptics() {
   const pulses = [];
-  return { pulses, playPulse: (strength) => pulses.push(strength) };
+  return {
+    pulses,
+    playPulse: (strength) => pulses.push(strength),
+    playDoublePulse: (strength) => pulses.push(`double ${strength}`),
+  };
 }
 
 export function createFakeSpeech() {
   const utterances = [];
+  const state = { isSpeaking: false };
   return {
+    speakText(text, language) {
+      utterances.push({ text, language });
+      state.isSpeaking = true;
+    },
+    stopSpeaking() {
+      state.isSpeaking = false;
+    },
+
+    // Test controls
+    state,
     utterances,
-    speakText: (text, language) => utterances.push({ text, language }),
-    stopSpeaking() {},
   };
 }
 

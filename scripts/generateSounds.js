@@ -74,13 +74,24 @@ const INSTRUMENTS = {
   },
 };
 
-// A note is [start in seconds, semitones above the root]: a rising fifth, and a major arpeggio.
+// A note is [start in seconds, semitones above the root]. Each cue has its own contour and length:
+// one soft note, two rising notes, four falling notes, and a rising arpeggio.
 const CUES = {
+  start: { durationSec: 0.8, gain: 0.5, notes: [[0, 0]] },
   area: {
     durationSec: 1,
     notes: [
       [0, 0],
       [0.12, 7],
+    ],
+  },
+  quadrant: {
+    durationSec: 1.6,
+    notes: [
+      [0, 12],
+      [0.16, 12],
+      [0.42, 7],
+      [0.68, 0],
     ],
   },
   finish: {
@@ -136,14 +147,14 @@ function normalizeLoudness(samples) {
   return samples.map((sample) => sample * gain);
 }
 
-function renderCue(instrument, { durationSec, notes }) {
+function renderCue(instrument, { durationSec, notes, gain = 1 }) {
   const samples = renderSamples(durationSec, (timeSec) => {
     const noteSamples = notes.map(([startSec, semitones]) =>
       getNoteSample(instrument, semitones, timeSec - startSec),
     );
     return getRampGain((durationSec - timeSec) / FADE_OUT_SEC) * sumValues(noteSamples);
   });
-  return normalizeLoudness(samples);
+  return normalizeLoudness(samples).map((sample) => sample * gain);
 }
 
 function writeSound(name, samples) {

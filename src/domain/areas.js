@@ -28,3 +28,9 @@ export function groupAreasByQuadrant(areaIds) {
     return areas.length === FACES.length ? [{ quadrant, face: null }] : areas;
   });
 }
+
+/** Returns AREAS rotated so that the quadrant `startQuadrantId` comes first. */
+export function listAreasFrom(startQuadrantId) {
+  const startIndex = AREAS.findIndex((area) => area.quadrant.id === startQuadrantId);
+  return [...AREAS.slice(startIndex), ...AREAS.slice(0, startIndex)];
+}

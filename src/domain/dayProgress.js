@@ -1,5 +1,5 @@
-import { getSessionHour, getWallClockMs } from './days';
-import { sortSessionsByStart } from './sessions';
+import { getSessionCalendarDayIndex, getSessionHour, getWallClockMs } from './days';
+import { sortSessionsByStart, startsAfterMidnight } from './sessions';
 import { getDaySummary } from './statistics';
 import { getFilledTimeOfDay, getTimeOfDaySpan, TIMES_OF_DAY } from './timesOfDay';
 
@@ -71,4 +71,13 @@ export function isStreakAtRisk({ streakRuns, todayIndex, dayStartHour }, hour) {
     streakRuns.current.lastDayIndex === todayIndex - 1 &&
     getFilledTimeOfDay(hour, dayStartHour) === 'evening'
   );
+}
+
+/** Returns whether `session` starts after midnight, and no other session fills the evening before. */
+export function canFillNightBefore(statistics, session) {
+  if (!session.completed || !startsAfterMidnight(session)) return false;
+  const [eveningDot] = getDayProgress(statistics, getSessionCalendarDayIndex(session) - 1, [
+    'evening',
+  ]).dots;
+  return eveningDot.sessions.every(({ id }) => id === session.id);
 }

@@ -46,6 +46,17 @@ export function getRecommendedTargetSec({ braces }) {
   return braces ? BRACES_TARGET_SEC : STANDARD_TARGET_SEC;
 }
 
+/** Returns the recommended target if `braces` has made `targetSec` unsuitable, and otherwise null. */
+export function getSuggestedTargetSec({ braces, targetSec }) {
+  const isUnsuitable = braces ? targetSec < BRACES_TARGET_SEC : targetSec === BRACES_TARGET_SEC;
+  return isUnsuitable ? getRecommendedTargetSec({ braces }) : null;
+}
+
+/** Returns the plan of a guest session, which is independent of the stored plan. */
+export function createGuestPlan(ageBand) {
+  return { ...DEFAULT_PLAN, ageBand };
+}
+
 /** Returns the seconds that `plan` gives the four areas of `face` together. */
 export function getFaceDurationSec(plan, face) {
   return sumValues(getAreaDurations(plan).filter((_, areaIndex) => AREAS[areaIndex].face === face));

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useFlossProgressFormatter } from './useFlossProgressFormatter';
 import { useHaptics } from './useHaptics';
 import { useFormatters } from '../context/LocaleContext';
 import { useActions, useStoreApi } from '../context/RuntimeContext';
-import { listBadgeStates } from '../domain/achievements';
 import { getSessionStart } from '../domain/sessions';
-import { selectCalendarDayIndex, selectStatistics } from '../store/selectors';
+import { selectCalendarDayIndex } from '../store/selectors';
 
 /** Returns functions that log brushing or floss in one tap, and confirm it in a toast with Undo. */
 export function useQuickLogging() {
@@ -16,17 +16,7 @@ export function useQuickLogging() {
   const store = useStoreApi();
   const { checkFlossDay, clearFlossDay, logPlannedSession, showToast } = useActions();
   const playPulse = useHaptics();
-
-  function describeFlossProgress() {
-    const state = store.getState();
-    const statistics = selectStatistics(state);
-    const nextBadge = listBadgeStates(state.achievements, statistics).find(
-      ({ family, unlockedAt }) => family === 'floss' && !unlockedAt,
-    );
-    if (!nextBadge) return t('floss.loggedTotal', { count: statistics.flossDayCount });
-    const name = t(`achievements.names.${nextBadge.id}`);
-    return t('floss.loggedProgress', { count: nextBadge.goal - nextBadge.count, name });
-  }
+  const formatFlossProgress = useFlossProgressFormatter();
 
   function logBrushing({ dayIndex, timeOfDay }) {
     const { session, restoredStreak, undoChanges } = logPlannedSession({ dayIndex, timeOfDay });
@@ -52,7 +42,7 @@ export function useQuickLogging() {
     const { undoChanges } = isFlossDay ? checkFlossDay(dayIndex) : clearFlossDay(dayIndex);
     playPulse();
     showToast({
-      message: isFlossDay ? describeFlossProgress() : t('floss.cleared'),
+      message: isFlossDay ? formatFlossProgress() : t('floss.cleared'),
       actions: [{ label: t('common.undo'), onPress: undoChanges }],
     });
   }

@@ -14,6 +14,7 @@ const MAIN_ROUTES = [
     Tabs: () => require('./TabNavigator').TabNavigator,
     Timer: () => require('../screens/timer/TimerScreen').TimerScreen,
     SessionComplete: () => require('../screens/timer/SessionCompleteScreen').SessionCompleteScreen,
+    GuestComplete: () => require('../screens/timer/GuestCompleteScreen').GuestCompleteScreen,
     Celebration: () => require('../screens/achievements/CelebrationScreen').CelebrationScreen,
   }),
   ...defineRoutes(SHEET_OPTIONS, {
@@ -25,6 +26,7 @@ const MAIN_ROUTES = [
     Privacy: () => require('../screens/settings/PrivacyScreen').PrivacyScreen,
   }),
   ...defineRoutes(PUSH_OPTIONS, {
+    Guest: () => require('../screens/timer/GuestScreen').GuestScreen,
     Reminders: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
     Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
     Duration: () => require('../screens/settings/DurationScreen').DurationScreen,

@@ -3,7 +3,7 @@ import * as Sentry from '@sentry/react-native';
 const ROUTE_CATEGORY = 'route';
 
 // A breadcrumb has a timestamp, so these routes would reveal when and how long a person brushed.
-const PRIVATE_ROUTE_NAMES = ['Timer', 'SessionComplete', 'Celebration'];
+const PRIVATE_ROUTE_NAMES = ['Timer', 'SessionComplete', 'Guest', 'GuestComplete', 'Celebration'];
 
 /** Reports errors to Sentry, with route names as the only breadcrumbs. It is off without `dsn`. */
 export function createCrashReporter(dsn) {

@@ -34,7 +34,7 @@ export function createTimerAudio() {
   }
 
   return {
-    /** `cueName` is 'area' or 'finish'. */
+    /** `cueName` is a result of getCueName. */
     playCue: (soundId, cueName) => playFromStart(getPlayer(SOUND_FILES[soundId][cueName])),
 
     /**

@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { BristlesShape, BRUSH_HANDLE_COLOR } from './BristlesShape';
+import { BrushShape } from './BrushShape';
 import { TOOTH_PATH } from './paths';
 import { SparkleShape } from './SparkleShape';
 import { useTheme } from '../../context/ThemeContext';
@@ -8,10 +8,6 @@ import { useTheme } from '../../context/ThemeContext';
 const SCENES = {
   brush_replaced: (
     <>
-      <G transform="translate(48 28) rotate(104) scale(0.62 0.8)">
-        <BristlesShape />
-        <Rect x={-21} y={-22} width={104} height={9} rx={4.5} fill={BRUSH_HANDLE_COLOR} />
-      </G>
       <Path d="M32 52H70L66 80Q65 86 59 86H43Q37 86 36 80Z" fill="#36B6C6" />
       <Rect x={30} y={49} width={42} height={7} rx={3.5} fill="#7FDCE6" />
       <Path d="M41 63L43 77" stroke="#BFF0F4" strokeWidth={3} strokeLinecap="round" />
@@ -37,11 +33,16 @@ const SCENES = {
 };
 
 /** A round picture for a `kind` of care. */
-export function CareArtwork({ kind, size }) {
+export function CareArtwork({ kind, brushType, size }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Circle cx={50} cy={50} r={50} fill={colors.halo} />
+      {kind === 'brush_replaced' && (
+        <G transform="translate(46 26) rotate(104) scale(0.66 0.8) scale(-1 1)">
+          <BrushShape brushType={brushType} />
+        </G>
+      )}
       {SCENES[kind]}
     </Svg>
   );

@@ -71,9 +71,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  compactSurface: { minHeight: MIN_TOUCH_SIZE + spacing.xs, paddingHorizontal: spacing.lg },
+  compactSurface: { minHeight: MIN_TOUCH_SIZE + spacing.xs },
   label: { flexShrink: 1 },
 });

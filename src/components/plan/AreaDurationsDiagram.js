@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
-import { AREAS } from '../../domain/areas';
+import { listAreasFrom } from '../../domain/areas';
 import { getAreaDurations } from '../../domain/pacing';
 import { PacingMouth } from '../artwork/mouth/PacingMouth';
 import { Text } from '../common/Text';
@@ -12,14 +12,14 @@ export function AreaDurationsDiagram({ plan }) {
   const { t } = useTranslation();
   const { formatSpokenDuration } = useFormatters();
   const areaDurations = getAreaDurations(plan);
-  const areaSummaries = AREAS.map(({ quadrant, face }, areaIndex) => {
-    const areaName = t(`areas.${quadrant.id}.${face}`);
-    return `${areaName}, ${formatSpokenDuration(areaDurations[areaIndex])}`;
-  });
+  const areas = listAreasFrom(plan.startQuadrantId);
+  const areaSummaries = areas.map(
+    ({ id }, areaIndex) => `${t(`areas.${id}`)}, ${formatSpokenDuration(areaDurations[areaIndex])}`,
+  );
 
   return (
     <View accessible role="img" aria-label={areaSummaries.join('. ')}>
-      <PacingMouth areaDurations={areaDurations}>
+      <PacingMouth areas={areas} areaDurations={areaDurations}>
         <Text variant="secondary" color="secondaryText" isCentered allowFontScaling={false}>
           {t('plan.pacing.secondsPerArea')}
         </Text>

@@ -1,39 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BRUSH_TYPES } from '../../domain/plan';
 import { spacing } from '../../styles/layout';
-import { FrontTeeth } from '../artwork/FrontTeeth';
-import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { ListGroup } from '../common/ListGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
 
-const PLAN_FIELDS = ['sensitiveGums', 'braces'];
-
-/** Edits `plan.sensitiveGums` and `plan.braces`. `onChange` receives the changed field. */
-export function MouthQuestions({ plan, onChange }) {
+function Question({ field, options, plan, onChange }) {
   const { t } = useTranslation();
-  const options = [
-    { value: true, label: t('plan.yes') },
-    { value: false, label: t('plan.no') },
-  ];
-
-  return PLAN_FIELDS.map((field) => (
-    <Card key={field} style={styles.card}>
-      <ListRow
-        leading={<FrontTeeth detail={field} size={64} />}
-        title={t(`plan.${field}.question`)}
-        subtitle={t(`plan.${field}.hint`)}
-      />
+  return (
+    <View style={styles.question}>
+      <View accessible>
+        <Text isBold>{t(`plan.${field}.question`)}</Text>
+        <Text variant="caption" color="secondaryText">
+          {t(`plan.${field}.hint`)}
+        </Text>
+      </View>
       <SegmentedControl
         label={t(`plan.${field}.question`)}
         options={options}
         value={plan[field]}
         onChange={(answer) => onChange({ [field]: answer })}
       />
-    </Card>
-  ));
+    </View>
+  );
+}
+
+/** Edits `brushType`, `sensitiveGums` and `braces` of `plan`. `onChange` receives the changed field. */
+export function MouthQuestions(props) {
+  const { t } = useTranslation();
+  const brushOptions = BRUSH_TYPES.map((value) => ({ value, label: t(`plan.brushType.${value}`) }));
+  const booleanOptions = [
+    { value: true, label: t('plan.yes') },
+    { value: false, label: t('plan.no') },
+  ];
+  return (
+    <ListGroup>
+      <Question field="brushType" options={brushOptions} {...props} />
+      <Question field="sensitiveGums" options={booleanOptions} {...props} />
+      <Question field="braces" options={booleanOptions} {...props} />
+    </ListGroup>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: 6 },
+  question: { gap: 6, paddingTop: 10, paddingBottom: spacing.md },
 });

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaDurationsDiagram } from './AreaDurationsDiagram';
 import { FacePacingRow } from './FacePacingRow';
+import { StartQuadrantPicker } from './StartQuadrantPicker';
 import { FACES } from '../../domain/areas';
 import { PACING_MODES } from '../../domain/plan';
 import { ListGroup } from '../common/ListGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
 
-/** Edits `plan.pacing` and `plan.areaWeights`. `onChange` receives the changed field. */
+/** Edits `pacing`, `areaWeights` and `startQuadrantId`. `onChange` receives the changed field. */
 export function PacingEditor({ plan, onChange }) {
   const { t } = useTranslation();
   return (
@@ -19,7 +20,9 @@ export function PacingEditor({ plan, onChange }) {
         onChange={(pacing) => onChange({ pacing })}
       />
       <ListGroup footnote={t(`plan.pacing.hints.${plan.pacing}`)}>
-        <AreaDurationsDiagram plan={plan} />
+        <StartQuadrantPicker plan={plan} onChange={onChange}>
+          <AreaDurationsDiagram plan={plan} />
+        </StartQuadrantPicker>
         {FACES.map((face) => (
           <FacePacingRow key={face} face={face} plan={plan} onChange={onChange} />
         ))}

@@ -1,50 +1,70 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActions, useAppStore } from '../../context/RuntimeContext';
-import { AREAS } from '../../domain/areas';
-import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
+import { AREA_COUNT } from '../../domain/areas';
+import { shapes, spacing } from '../../styles/layout';
+import { Mascot } from '../artwork/Mascot';
+import { Card } from '../common/Card';
 import { FadeIn } from '../common/FadeIn';
-import { IconButton } from '../common/IconButton';
+import { SpringIn } from '../common/SpringIn';
 import { Text } from '../common/Text';
 
-/** The name of the active area, and the switch that has it spoken. */
-export function AreaTitle({ activeAreaIndex }) {
-  const { t } = useTranslation();
-  const isSpoken = useAppStore((state) => state.preferences.spokenGuidance);
-  const { updatePreferences } = useActions();
-  const { quadrant, face } = AREAS[activeAreaIndex];
+const CHEER_IDS = ['letsGo', 'greatJob', 'keepGoing', 'soShiny', 'wellDone', 'almostDone'];
+const SIDE_WIDTH = 72;
 
+function CheerBubble({ activeAreaIndex }) {
+  const { t } = useTranslation();
+  const cheerId = CHEER_IDS[Math.floor((activeAreaIndex * CHEER_IDS.length) / AREA_COUNT)];
+  return (
+    <SpringIn key={cheerId}>
+      <Card style={styles.bubble}>
+        <Text variant="caption" color="accentText" isBold isCentered allowFontScaling={false}>
+          {t(`timer.cheers.${cheerId}`)}
+        </Text>
+      </Card>
+    </SpringIn>
+  );
+}
+
+/** The name of the active area. With `hasMascot`, the mascot cheers at each area. */
+export function AreaTitle({ progress: { activeArea, activeAreaIndex }, hasMascot }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
+      {hasMascot && <Mascot mood="cheer" size={SIDE_WIDTH} reactionKey={activeAreaIndex} />}
       <FadeIn
-        key={activeAreaIndex}
+        key={activeArea.id}
         accessible
         role="heading"
-        aria-label={t(`areas.${quadrant.id}.${face}`)}
+        aria-label={t(`areas.${activeArea.id}`)}
         style={styles.titles}
       >
-        <Text variant="title" isCentered numberOfLines={1} adjustsFontSizeToFit>
-          {t(`quadrants.${quadrant.id}`)}
+        <Text
+          variant="title"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          size={hasMascot ? 24 : 28}
+        >
+          {t(`quadrants.${activeArea.quadrant.id}`)}
         </Text>
-        <Text variant="heading" color="flossText" isCentered>
-          {t(`faces.${face}`)}
+        <Text variant="heading" color="flossText" isCentered numberOfLines={1} adjustsFontSizeToFit>
+          {t(`faces.${activeArea.face}`)}
         </Text>
       </FadeIn>
-      <IconButton
-        role="switch"
-        aria-checked={isSpoken}
-        label={t('timer.spokenGuidance')}
-        icon={isSpoken ? 'chatbubble-ellipses' : 'chatbubble-ellipses-outline'}
-        color={isSpoken ? 'accent' : 'secondaryText'}
-        isRepeatable
-        onPress={() => updatePreferences({ spokenGuidance: !isSpoken })}
-      />
+      {hasMascot && <CheerBubble activeAreaIndex={activeAreaIndex} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingTop: spacing.lg, paddingLeft: MIN_TOUCH_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center', paddingTop: 10 },
   titles: { flex: 1 },
+  bubble: {
+    ...shapes.button,
+    width: SIDE_WIDTH,
+    borderBottomLeftRadius: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -2,37 +2,31 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeContext';
-import { AREAS, FACES } from '../../domain/areas';
+import { FACES } from '../../domain/areas';
 import { shapes, spacing } from '../../styles/layout';
 
-function ActiveFill({ areaStartMs, areaEndMs, positionMs }) {
+function ActiveFill({ motion: { areaProgress } }) {
   const { colors } = useTheme();
-  const fillStyle = useAnimatedStyle(() => {
-    const areaProgress = (positionMs.get() - areaStartMs) / (areaEndMs - areaStartMs);
-    return { transform: [{ scaleX: Math.max(areaProgress, 0) }] };
-  });
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: areaProgress.get() }] }));
   return <Animated.View style={[styles.fill, { backgroundColor: colors.floss }, fillStyle]} />;
 }
 
 /** One segment per area, grouped by quadrant: filled when done, and outlined when skipped. */
-export function SegmentBar({ progress, positionMs }) {
+export function SegmentBar({ areas, progress: { activeAreaIndex, doneAreaIds }, motion }) {
   const { colors } = useTheme();
-  const { activeAreaIndex, areaStartMs, areaEndMs, doneAreaIndexes } = progress;
   return (
     <View aria-hidden style={styles.bar}>
-      {AREAS.map((area, areaIndex) => (
+      {areas.map((area, areaIndex) => (
         <View
-          key={areaIndex}
+          key={area.id}
           style={[
             styles.segment,
-            { backgroundColor: doneAreaIndexes.includes(areaIndex) ? colors.accent : colors.track },
+            { backgroundColor: doneAreaIds.includes(area.id) ? colors.accent : colors.track },
             areaIndex < activeAreaIndex && [styles.passedSegment, { borderColor: colors.accent }],
             areaIndex > 0 && area.face === FACES[0] && styles.quadrantStart,
           ]}
         >
-          {areaIndex === activeAreaIndex && (
-            <ActiveFill areaStartMs={areaStartMs} areaEndMs={areaEndMs} positionMs={positionMs} />
-          )}
+          {areaIndex === activeAreaIndex && <ActiveFill motion={motion} />}
         </View>
       ))}
     </View>

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AreasFigure } from './AreasFigure';
 import { useFormatters } from '../../context/LocaleContext';
-import { useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
-import { selectStatistics } from '../../store/selectors';
+import { spacing } from '../../styles/layout';
 import { Flame } from '../artwork/Flame';
 import { Card } from '../common/Card';
 import { Figure } from '../common/Figure';
 
-export function SessionFigures({ session: { durationSec, areasDone } }) {
+/** The duration and areas of a timer run, and the `streak` unless it is undefined. */
+export function SessionFigures({ durationSec, unfinishedAreaIds, streak }) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatSpokenDuration } = useFormatters();
-  const { currentStreak } = useAppStore(selectStatistics);
   return (
     <Card style={styles.card}>
       <Figure
@@ -20,21 +20,19 @@ export function SessionFigures({ session: { durationSec, areasDone } }) {
         caption={t('sessionComplete.brushed')}
         label={formatSpokenDuration(durationSec)}
       />
-      <Figure
-        value={t('common.fraction', { part: areasDone, total: AREA_COUNT })}
-        caption={t('sessionComplete.areas')}
-        label={t('common.areasDone', { done: areasDone, total: AREA_COUNT })}
-      />
-      <Figure
-        leading={<Flame size={24} isActive={currentStreak > 0} />}
-        value={formatNumber(currentStreak)}
-        caption={t('common.streakUnit', { count: currentStreak })}
-        label={t('common.streakCount', { count: currentStreak })}
-      />
+      <AreasFigure areasDone={AREA_COUNT - unfinishedAreaIds.length} />
+      {streak !== undefined && (
+        <Figure
+          leading={<Flame size={24} isActive={streak > 0} />}
+          value={formatNumber(streak)}
+          caption={t('common.streakUnit', { count: streak })}
+          label={t('common.streakCount', { count: streak })}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', paddingVertical: spacing.md },
 });

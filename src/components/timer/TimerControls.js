@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { shapes, spacing } from '../../styles/layout';
+import { shapes, SHORT_HEIGHT, spacing } from '../../styles/layout';
 import { AccentGradient } from '../common/AccentGradient';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -10,13 +11,16 @@ import { Touchable } from '../common/Touchable';
 
 function Control({ icon, label, isPrimary, ...props }) {
   const { colors } = useTheme();
+  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const primarySize = isShort ? 62 : 76;
+  const size = isPrimary ? primarySize : primarySize - 16;
   const boxShadow = isPrimary ? colors.accentShadow : colors.cardShadow;
   return (
     <Touchable label={label} style={styles.control} {...props}>
       <View
         style={[
           styles.disc,
-          isPrimary && styles.primaryDisc,
+          { width: size, height: size, marginVertical: (primarySize - size) / 2 },
           { backgroundColor: colors.card, boxShadow },
         ]}
       >
@@ -30,11 +34,17 @@ function Control({ icon, label, isPrimary, ...props }) {
   );
 }
 
-export function TimerControls({ isPaused, canSkip, onStop, onPause, onResume, onSkip }) {
+export function TimerControls({ progress, isPaused, onBack, onPause, onResume, onSkip }) {
   const { t } = useTranslation();
+  const isBrushing = progress.phase === 'brushing';
   return (
     <View style={styles.controls}>
-      <Control icon="stop" label={t('timer.stop')} isRepeatable onPress={onStop} />
+      <Control
+        icon="play-skip-back"
+        label={t('timer.back')}
+        isDisabled={!isBrushing || progress.activeAreaIndex === 0}
+        onPress={onBack}
+      />
       <Control
         isPrimary
         icon={isPaused ? 'play' : 'pause'}
@@ -44,8 +54,7 @@ export function TimerControls({ isPaused, canSkip, onStop, onPause, onResume, on
       <Control
         icon="play-skip-forward"
         label={t('timer.skipArea')}
-        isDisabled={!canSkip}
-        isRepeatable
+        isDisabled={!isBrushing}
         onPress={onSkip}
       />
     </View>
@@ -54,15 +63,11 @@ export function TimerControls({ isPaused, canSkip, onStop, onPause, onResume, on
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', justifyContent: 'center' },
-  control: { width: 110, alignItems: 'center', gap: spacing.xs },
+  control: { width: 110, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
   disc: {
     ...shapes.capsule,
-    width: 58,
-    height: 58,
-    marginVertical: 9,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  primaryDisc: { width: 76, height: 76, marginVertical: 0 },
   primaryFill: { ...shapes.capsule, position: 'absolute', inset: 0 },
 });

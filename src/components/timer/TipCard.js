@@ -1,66 +1,77 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { AREAS } from '../../domain/areas';
 import { getAreaTipId, getLeadInTipId } from '../../domain/tips';
-import { shapes, spacing } from '../../styles/layout';
-import { Technique } from '../artwork/Technique';
+import { shapes, SHORT_HEIGHT, spacing } from '../../styles/layout';
+import { Technique } from '../artwork/technique/Technique';
 import { Card } from '../common/Card';
 import { FadeIn } from '../common/FadeIn';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
-const PICTURE_SIZE = 66;
-
-export function TipCard({ progress: { phase, activeAreaIndex }, plan, pauseReason }) {
+export function TipCard({
+  plan,
+  progress: { phase, activeArea, activeAreaIndex },
+  motion,
+  pauseReason,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { quadrant, face } = AREAS[activeAreaIndex];
+  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const pictureSize = isShort ? 80 : 108;
   const isInterrupted = pauseReason === 'interruption';
   const tipId = phase === 'leadIn' ? getLeadInTipId(plan) : getAreaTipId(activeAreaIndex, plan);
-  const message = isInterrupted ? t('timer.interrupted') : t(`tips.${tipId}`);
+  const textKey = isInterrupted ? 'timer.interrupted' : `tips.${tipId}`;
 
   return (
     <Card style={styles.card}>
-      <FadeIn key={message} style={styles.content}>
-        <View style={[styles.picture, { backgroundColor: colors.accentTint }]}>
+      {/* A fixed height keeps the mouth from resizing when the tip changes. */}
+      <FadeIn key={textKey} style={[styles.content, { height: pictureSize }]}>
+        <View style={[styles.picture, { width: pictureSize, backgroundColor: colors.accentTint }]}>
           {isInterrupted ? (
-            <Icon name="call" size={26} color="accentText" />
+            <Icon name="call" size={32} color="accentText" />
           ) : (
             <Technique
-              size={PICTURE_SIZE}
-              jaw={quadrant.jaw}
-              face={face}
-              isUpright={tipId === 'upright'}
-              hasBraces={plan.braces && face === 'outer'}
+              size={pictureSize}
+              area={activeArea}
+              brushType={plan.brushType}
+              hasBraces={plan.braces}
+              motion={motion}
             />
           )}
         </View>
-        <Text numberOfLines={3} adjustsFontSizeToFit style={styles.message}>
-          {message}
-        </Text>
+        <View accessible style={styles.texts}>
+          <Text isBold numberOfLines={1} adjustsFontSizeToFit size={isShort ? 15 : 16}>
+            {t(`${textKey}.title`)}
+          </Text>
+          <Text
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={3}
+            adjustsFontSizeToFit
+            size={isShort ? 13 : 15}
+            style={styles.message}
+          >
+            {t(`${textKey}.message`)}
+          </Text>
+        </View>
       </FadeIn>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 10, paddingVertical: 0 },
-  // A fixed height keeps the mouth from resizing when the tip changes.
-  content: {
-    height: PICTURE_SIZE + 20,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
+  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  content: { flexDirection: 'row', gap: spacing.md },
   picture: {
     ...shapes.control,
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+    borderRadius: 15,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  message: { flex: 1 },
+  texts: { flex: 1, justifyContent: 'center' },
+  message: { flexShrink: 1 },
 });

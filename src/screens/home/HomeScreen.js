@@ -1,23 +1,18 @@
-import { useTranslation } from 'react-i18next';
-
 import { CareNotice } from '../../components/care/CareNotice';
-import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { StartButtons } from '../../components/home/StartButtons';
 import { StreakGapCard } from '../../components/home/StreakGapCard';
 import { StreakHero } from '../../components/home/StreakHero';
 import { TodayCard } from '../../components/home/TodayCard';
 import { WeekGrid } from '../../components/home/WeekGrid';
 import { PinnedStats } from '../../components/stats/PinnedStats';
-import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
 import { selectStatistics } from '../../store/selectors';
 
-export function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+export function HomeScreen() {
   const statistics = useAppStore(selectStatistics);
   const plan = useAppStore((state) => state.plan);
   const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
@@ -26,18 +21,7 @@ export function HomeScreen({ navigation }) {
   const today = recentDays.at(-1);
 
   return (
-    <Screen
-      kind="tab"
-      header={<HomeHeader />}
-      footer={
-        <Button
-          icon="play"
-          label={t('common.startBrushing')}
-          detail={`· ${formatDuration(plan.targetSec)}`}
-          onPress={() => navigation.navigate('Timer')}
-        />
-      }
-    >
+    <Screen kind="tab" header={<HomeHeader />} footer={<StartButtons targetSec={plan.targetSec} />}>
       <StreakHero statistics={statistics} today={today} />
       <StreakGapCard statistics={statistics} />
       <TodayCard statistics={statistics} today={today} />

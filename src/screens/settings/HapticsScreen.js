@@ -17,7 +17,7 @@ export function HapticsScreen() {
 
   function chooseStrength(strength) {
     updatePreferences({ haptics: strength });
-    playPulse(strength);
+    playPulse({ strength });
   }
 
   return (

@@ -1,44 +1,58 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SessionRewards } from '../../components/achievements/SessionRewards';
 import { Button } from '../../components/common/Button';
 import { Confetti } from '../../components/common/Confetti';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { Text } from '../../components/common/Text';
-import { BrushedMouth } from '../../components/timer/BrushedMouth';
-import { LateSessionOffer } from '../../components/timer/LateSessionOffer';
-import { MissedAreas } from '../../components/timer/MissedAreas';
+import { ClosingTip } from '../../components/timer/ClosingTip';
+import { ResultHero } from '../../components/timer/ResultHero';
 import { SessionFigures } from '../../components/timer/SessionFigures';
+import { SessionQuestions } from '../../components/timer/SessionQuestions';
 import { useFormatters } from '../../context/LocaleContext';
-import { useActions } from '../../context/RuntimeContext';
+import { useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
+import { getSessionHeadline } from '../../domain/sessionHeadline';
 import { useSession } from '../../hooks/useSession';
+import { selectNow, selectStatistics } from '../../store/selectors';
 
-function getHeadlineKey(session, milestone) {
-  if (!session.completed) return 'sessionComplete.incomplete';
-  if (milestone) return `milestones.${milestone}`;
-  return session.areasDone === AREA_COUNT
-    ? 'sessionComplete.allAreas'
-    : 'sessionComplete.mostAreas';
+function SessionHero({ session, statistics }) {
+  const { t } = useTranslation();
+  const { formatCompletionThreshold } = useFormatters();
+  const brushingTimes = useAppStore((state) => state.plan.brushingTimes);
+  const { id, nextTimeOfDay } = getSessionHeadline(session, {
+    statistics,
+    brushingTimes,
+    now: useAppStore(selectNow),
+  });
+
+  function getMessageKey() {
+    if (!session.completed) return 'incomplete';
+    if (nextTimeOfDay) return `next.${nextTimeOfDay}`;
+    return session.areasDone === AREA_COUNT ? 'allAreas' : 'mostAreas';
+  }
+
+  return (
+    <ResultHero
+      unfinishedAreaIds={session.unfinishedAreaIds}
+      mood={session.completed ? 'cheer' : 'smile'}
+      title={t(`sessionComplete.headlines.${id}`, { streak: statistics.currentStreak })}
+      message={t(`sessionComplete.messages.${getMessageKey()}`, {
+        threshold: formatCompletionThreshold(session.targetSec),
+      })}
+    />
+  );
 }
 
 export function SessionCompleteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatCompletionThreshold } = useFormatters();
-  const { sessionId, doneAreaIndexes, milestone } = route.params;
-  const session = useSession(sessionId);
-  const { setSessionFlossed } = useActions();
-  const headlineKey = getHeadlineKey(session, milestone);
-  const threshold = formatCompletionThreshold(session.targetSec);
+  const session = useSession(route.params.sessionId);
+  const statistics = useAppStore(selectStatistics);
+  const isChild = useAppStore((state) => state.plan.ageBand === 'child');
+  const { durationSec, unfinishedAreaIds } = session;
 
   return (
     <Screen
       kind="full"
-      backdrop={milestone && <Confetti />}
+      backdrop={isChild && session.completed && <Confetti />}
       footer={
         <Button
           label={t('common.done')}
@@ -46,43 +60,14 @@ export function SessionCompleteScreen({ navigation, route }) {
         />
       }
     >
-      <BrushedMouth
-        doneAreaIndexes={doneAreaIndexes}
-        mood={session.completed ? 'cheer' : 'smile'}
+      <SessionHero session={session} statistics={statistics} />
+      <SessionFigures
+        durationSec={durationSec}
+        unfinishedAreaIds={unfinishedAreaIds}
+        streak={statistics.currentStreak}
       />
-      <View style={styles.headline}>
-        <Text role="heading" variant="title" isCentered>
-          {t(`${headlineKey}.title`)}
-        </Text>
-        <Text variant="secondary" color="secondaryText" isCentered>
-          {t(`${headlineKey}.message`, { threshold })}
-        </Text>
-      </View>
-      <SessionFigures session={session} />
-      <ListGroup>
-        <SwitchRow
-          icon="floss"
-          tone="floss"
-          title={t('sessionComplete.flossQuestion')}
-          subtitle={t(session.flossed ? 'sessionComplete.flossSaved' : 'sessionComplete.flossTip')}
-          isOn={session.flossed}
-          onChange={(flossed) => setSessionFlossed(sessionId, flossed)}
-        />
-      </ListGroup>
-      <LateSessionOffer session={session} />
-      <SessionRewards session={session} milestone={milestone} />
-      <MissedAreas doneAreaIndexes={doneAreaIndexes} />
-      <ListGroup>
-        <ListRow
-          icon="sparkles"
-          title={t('sessionComplete.closingTipTitle')}
-          subtitle={t('sessionComplete.closingTip')}
-        />
-      </ListGroup>
+      <SessionQuestions session={session} statistics={statistics} />
+      <ClosingTip unfinishedAreaIds={unfinishedAreaIds} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { marginBottom: 2 },
-});

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions, useServices } from '../../context/RuntimeContext';
-import { AREA_IDS } from '../../domain/areas';
+import { listOtherAreaIds } from '../../domain/areas';
 import { isCompletedDuration } from '../../domain/sessions';
 import { getTimerProgress, isPauseExpired, pauseTimer, resumeTimer } from '../../domain/timer';
 
 /**
  * Saves or discards the session when the timer ends, is stopped, or was paused for too long.
- * Takes the result of useTimer, and returns `{ stopSession, resumeSession }`.
+ * Takes the result of useTimer, and returns `{ stopSession, resumeSession }`. With a `guestAgeBand`,
+ * nothing is saved.
  */
-export function useSessionEnding({ timer, progress, applyTransition }) {
+export function useSessionEnding({ timer, progress, applyTransition }, guestAgeBand) {
   const { t } = useTranslation();
   const { formatCompletionThreshold, formatDuration } = useFormatters();
   const navigation = useNavigation();
@@ -38,8 +39,8 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
   /** Resolves to 'save', 'discard' or 'resume'. */
   async function decideOutcome(pausedTimer) {
     const { phase, durationSec } = getTimerProgress(pausedTimer, Date.now());
-    if (durationSec === 0 && phase !== 'ended') return 'discard';
     if (isCompletedDuration(durationSec, timer.targetSec)) return 'save';
+    if (durationSec === 0 || guestAgeBand) return 'discard';
 
     const canResume = phase === 'brushing' && !isPauseExpired(pausedTimer, Date.now());
     const outcome = await askForOutcome({ durationSec, canResume });
@@ -47,15 +48,20 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
     return hasExpiredMeanwhile ? askForOutcome({ durationSec, canResume: false }) : outcome;
   }
 
-  function saveSession(pausedTimer) {
-    const { durationSec, doneAreaIndexes } = getTimerProgress(pausedTimer, Date.now());
-    const { session, milestone } = saveTimerSession({
-      startDate: new Date(pausedTimer.startedAtMs),
-      targetSec: pausedTimer.targetSec,
-      durationSec,
-      unfinishedAreaIds: AREA_IDS.filter((_, areaIndex) => !doneAreaIndexes.includes(areaIndex)),
+  function finishSession(pausedTimer) {
+    const { durationSec, doneAreaIds } = getTimerProgress(pausedTimer, Date.now());
+    const result = { durationSec, unfinishedAreaIds: listOtherAreaIds(doneAreaIds) };
+    if (guestAgeBand) {
+      navigation.replace('GuestComplete', { ...result, guestAgeBand });
+      return;
+    }
+    const { startedAtMs, targetSec } = pausedTimer;
+    const { session } = saveTimerSession({
+      ...result,
+      startDate: new Date(startedAtMs),
+      targetSec,
     });
-    navigation.replace('SessionComplete', { sessionId: session.id, doneAreaIndexes, milestone });
+    navigation.replace('SessionComplete', { sessionId: session.id });
   }
 
   async function stopSession() {
@@ -65,7 +71,7 @@ export function useSessionEnding({ timer, progress, applyTransition }) {
     applyTransition(() => pausedTimer);
 
     const outcome = await decideOutcome(pausedTimer);
-    if (outcome === 'save') saveSession(pausedTimer);
+    if (outcome === 'save') finishSession(pausedTimer);
     if (outcome === 'discard') navigation.goBack();
     if (outcome === 'resume') {
       isStoppingRef.current = false;

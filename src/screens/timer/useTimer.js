@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useActions, useServices } from '../../context/RuntimeContext';
+import { useServices } from '../../context/RuntimeContext';
 import {
   compensateClockChange,
   createTimer,
@@ -18,7 +18,6 @@ const interruptTimer = (timer, nowMs) => pauseTimer(timer, nowMs, 'interruption'
  */
 export function useTimer(plan) {
   const { device, timerAudio } = useServices();
-  const { setTimerRunning } = useActions();
   const [snapshot, setSnapshot] = useState(() => {
     const nowMs = Date.now();
     return { timer: createTimer(plan, nowMs), nowMs };
@@ -54,15 +53,13 @@ export function useTimer(plan) {
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    setTimerRunning(true);
     device.setScreenAwake(true);
     const stopAudioSession = timerAudio.startSession();
     return () => {
-      setTimerRunning(false);
       device.setScreenAwake(false);
       stopAudioSession();
     };
-  }, [device, isRunning, setTimerRunning, timerAudio]);
+  }, [device, isRunning, timerAudio]);
 
   return { timer, progress, applyTransition };
 }

@@ -1,44 +1,22 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useRef } from 'react';
 
-import { useLanguage } from '../../context/LocaleContext';
 import { useAppStore, useServices } from '../../context/RuntimeContext';
-import { AREAS } from '../../domain/areas';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getCueName } from '../../domain/timer';
 import { useHaptics } from '../../hooks/useHaptics';
 import { selectSoundId } from '../../store/selectors';
 
-function getGuidanceKey({ phase, activeAreaIndex }) {
-  if (phase === 'ended') return 'timer.spokenFinish';
-  const { quadrant, face } = AREAS[activeAreaIndex];
-  return `areas.${quadrant.id}.${face}`;
-}
-
-/** Marks each area change and the end with one sound, one haptic pulse and the area's name. */
+/** Plays the sound of each change of `progress`, with a haptic pulse for all but the start. */
 export function useTimerCues(progress) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { speech, timerAudio } = useServices();
+  const { timerAudio } = useServices();
   const playPulse = useHaptics();
   const soundId = useAppStore(selectSoundId);
-  const isSpoken = useAppStore((state) => state.preferences.spokenGuidance);
+  const previousProgressRef = useRef(progress);
 
-  const { activeAreaIndex, phase } = progress;
-  const hasEnded = phase === 'ended';
-  const playCue = useEffectEvent((cueName) => {
+  useEffect(() => {
+    const cueName = getCueName(previousProgressRef.current, progress);
+    previousProgressRef.current = progress;
+    if (!cueName) return;
     timerAudio.playCue(soundId, cueName);
-    playPulse();
+    if (cueName !== 'start') playPulse({ isDouble: cueName !== 'area' });
   });
-  useEffect(() => {
-    if (activeAreaIndex > 0) playCue(hasEnded ? 'finish' : 'area');
-  }, [activeAreaIndex, hasEnded]);
-
-  const guidance = phase === 'leadIn' ? null : t(getGuidanceKey(progress));
-  useEffect(() => {
-    speech.stopSpeaking();
-    if (isSpoken && guidance) speech.speakText(guidance, language);
-  }, [guidance, isSpoken, language, speech]);
-
-  // VoiceOver would talk over the spoken guidance.
-  useAnnouncement(isSpoken ? null : guidance);
 }

@@ -1,40 +1,36 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
-import { AREAS } from '../../../domain/areas';
-import { BristlesShape, BRUSH_HANDLE_COLOR } from '../BristlesShape';
-import { getAreaPose, getBrushPose, getStrokePhase } from './brushMotion';
+import { getBrushPose, getStrokePhase } from './brushMotion';
+import { BRUSH_LENGTH, BrushShape } from '../BrushShape';
 
 // The bristles are at the centre of the view box, which is also the origin of the view's transform.
-const VIEW_BOX = '-100 -30 200 60';
-const WIDTH = 224;
-const HEIGHT = 67.2;
-
-const SIDE_VIEW_PATH = 'M-92-27Q-50-20-22-22H18a4.5 4.5 0 0 1 0 9H-22Q-50-12-92-15Z';
-const TOP_VIEW_PATH = 'M-92-7L-26-4Q-20-4-18-10H14a10 10 0 0 1 0 20H-18Q-20 4-26 4L-92 7Z';
+const WIDTH = 2 * (BRUSH_LENGTH + 2);
+const HEIGHT = 60;
+const VIEW_BOX = `${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`;
 
 const FOAM_LAYERS = [
   [
-    { cx: 24, cy: 2, r: 6 },
-    { cx: -29, cy: -2, r: 3 },
-    { cx: 37, cy: 3, r: 2.2 },
+    { cx: 21, cy: 2, r: 5.5 },
+    { cx: -26, cy: -2, r: 3 },
+    { cx: 32, cy: 3, r: 2.2 },
     { cx: -9, cy: 9, r: 2.8 },
   ],
   [
-    { cx: -22, cy: 4, r: 5 },
-    { cx: 31, cy: -6, r: 3.6 },
-    { cx: 16, cy: 9, r: 3.4 },
+    { cx: -19, cy: 5, r: 4.5 },
+    { cx: 27, cy: -6, r: 3.4 },
+    { cx: 13, cy: 9, r: 3.2 },
   ],
 ];
 
 function FoamLayer({ bubbles, phaseOffset, positionMs, isStill }) {
   const animatedStyle = useAnimatedStyle(() => {
-    const scaleOffset = isStill ? 0 : Math.sin(getStrokePhase(positionMs.get()) / 2 + phaseOffset);
+    const phase = getStrokePhase(positionMs.get(), 'manual') / 2 + phaseOffset;
     return {
       opacity: positionMs.get() < 0 ? 0 : 1,
-      transform: [{ scale: 1 + scaleOffset * 0.14 }],
+      transform: [{ scale: isStill ? 1 : 1 + Math.sin(phase) * 0.14 }],
     };
   });
   return (
@@ -48,48 +44,21 @@ function FoamLayer({ bubbles, phaseOffset, positionMs, isStill }) {
   );
 }
 
-function BrushBody({ isTopView }) {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      <Defs>
-        <LinearGradient
-          id={gradientId}
-          gradientUnits="userSpaceOnUse"
-          x1={-52}
-          y1={0}
-          x2={-92}
-          y2={0}
-        >
-          <Stop offset="0" stopColor={BRUSH_HANDLE_COLOR} />
-          <Stop offset="1" stopColor={BRUSH_HANDLE_COLOR} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      {!isTopView && <BristlesShape />}
-      <Path d={isTopView ? TOP_VIEW_PATH : SIDE_VIEW_PATH} fill={`url(#${gradientId})`} />
-      {isTopView && <Path d="M-12-4H12" stroke="#FFD08F" strokeWidth={3} strokeLinecap="round" />}
-    </Svg>
-  );
-}
-
-/** The brush over a Mouth. The shared value `positionMs` drives it on the UI thread. */
+/** The brush on `area`. Its parent must centre it on a Mouth of the same `scale`. */
 export const Brush = memo(function Brush({
   scale,
-  activeAreaIndex,
-  areaStartMs,
-  areaEndMs,
-  positionMs,
-  isPaused,
+  area,
+  brushType,
+  motion: { positionMs, areaProgress },
 }) {
   const isStill = useReducedMotion();
-  const area = AREAS[activeAreaIndex];
-  // After a skip during a pause, no time passes in which the brush could glide.
-  const previousArea = isPaused ? undefined : AREAS[activeAreaIndex - 1];
 
   const poseStyle = useAnimatedStyle(() => {
-    const { x, y, angle, flip } = isStill
-      ? getAreaPose(area, 0.2, 0)
-      : getBrushPose({ area, previousArea, areaStartMs, areaEndMs }, positionMs.get());
+    const { x, y, angle, flip } = getBrushPose(area, {
+      brushType,
+      areaProgress: isStill ? 0.5 : areaProgress.get(),
+      strokePhase: isStill ? 0 : getStrokePhase(positionMs.get(), brushType),
+    });
     return {
       transform: [
         { translateX: x * scale },
@@ -102,10 +71,13 @@ export const Brush = memo(function Brush({
 
   return (
     <Animated.View
+      testID={`${brushType}-brush`}
       aria-hidden
-      style={[styles.brush, { width: WIDTH * scale, height: HEIGHT * scale }, poseStyle]}
+      style={[{ width: WIDTH * scale, height: HEIGHT * scale }, poseStyle]}
     >
-      <BrushBody isTopView={area.face === 'chewing'} />
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+        <BrushShape brushType={brushType} view={area.face === 'chewing' ? 'top' : 'side'} />
+      </Svg>
       {FOAM_LAYERS.map((bubbles, layerIndex) => (
         <FoamLayer
           key={layerIndex}
@@ -117,9 +89,4 @@ export const Brush = memo(function Brush({
       ))}
     </Animated.View>
   );
-});
-
-const styles = StyleSheet.create({
-  // Without insets, the parent's alignment centres it on the mouth.
-  brush: { position: 'absolute' },
 });

@@ -12,6 +12,8 @@ import { SparkleShape } from '../SparkleShape';
 
 const PENDING_COLOR = '#F5E4C0';
 const SKIPPED_COLOR = '#F7C65E';
+// Shown as AreaHighlight fades out. Unlike DONE_COLOR, it does not make a quadrant sparkle.
+const ACTIVE_COLOR = '#F8FEFF';
 export const DONE_COLOR = '#FFFFFF';
 
 function GumLayer({ color, strokeWidth }) {
@@ -67,12 +69,11 @@ function arePropsEqual({ doneAreaIds, ...props }, { doneAreaIds: nextAreaIds, ..
 }
 
 /** A mouth that is white in `doneAreaIds`. Other areas are ivory, or amber when it `isResult`. */
-export const Mouth = memo(function Mouth({ scale, doneAreaIds, isResult }) {
-  const otherColor = isResult ? SKIPPED_COLOR : PENDING_COLOR;
-  return (
-    <ColoredMouth
-      scale={scale}
-      getAreaColor={(areaId) => (doneAreaIds.includes(areaId) ? DONE_COLOR : otherColor)}
-    />
-  );
+export const Mouth = memo(function Mouth({ scale, doneAreaIds, activeAreaId, isResult }) {
+  function getAreaColor(areaId) {
+    if (areaId === activeAreaId) return ACTIVE_COLOR;
+    if (doneAreaIds.includes(areaId)) return DONE_COLOR;
+    return isResult ? SKIPPED_COLOR : PENDING_COLOR;
+  }
+  return <ColoredMouth scale={scale} getAreaColor={getAreaColor} />;
 }, arePropsEqual);

@@ -7,7 +7,7 @@ import { MouthCanvas } from './MouthCanvas';
 import { RAIL_PATHS } from './quadrantPaths';
 import { QuadrantTeeth } from './QuadrantTeeth';
 import { useTheme } from '../../../context/ThemeContext';
-import { AREAS, QUADRANTS } from '../../../domain/areas';
+import { QUADRANTS } from '../../../domain/areas';
 import { shapes, spacing } from '../../../styles/layout';
 import { Text } from '../../common/Text';
 
@@ -42,8 +42,8 @@ function AreaLabel({ area: { quadrant, face }, durationSec }) {
   );
 }
 
-/** A small mouth coloured by face, with `areaDurations` on its areas and `children` at its centre. */
-export function PacingMouth({ areaDurations, children }) {
+/** A small mouth coloured by face, with `areaDurations` on `areas` and `children` at its centre. */
+export function PacingMouth({ areas, areaDurations, children }) {
   return (
     <View style={styles.container}>
       <MouthCanvas scale={SCALE}>
@@ -57,7 +57,7 @@ export function PacingMouth({ areaDurations, children }) {
           </G>
         ))}
       </MouthCanvas>
-      {AREAS.map((area, areaIndex) => (
+      {areas.map((area, areaIndex) => (
         <AreaLabel key={areaIndex} area={area} durationSec={areaDurations[areaIndex]} />
       ))}
       <View style={styles.center}>{children}</View>

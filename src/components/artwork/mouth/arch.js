@@ -5,6 +5,13 @@ export const MOUTH_WIDTH = 320;
 export const MOUTH_HEIGHT = 380;
 export const MOUTH_VIEW_BOX = `${-MOUTH_WIDTH / 2} ${-MOUTH_HEIGHT / 2} ${MOUTH_WIDTH} ${MOUTH_HEIGHT}`;
 
+/** The size of the centred rectangle that the brush never enters. */
+export const CENTER_WIDTH = 112;
+export const CENTER_HEIGHT = 124;
+
+/** The width that the brush can reach. It stays within MOUTH_HEIGHT. */
+export const BRUSH_REACH_WIDTH = 344;
+
 // Control points of the cubic Bézier that runs from the front teeth to the last molar.
 const CONTROL_XS = [0, 62, 108, 112];
 const CONTROL_YS = [-152, -152, -104, -24];

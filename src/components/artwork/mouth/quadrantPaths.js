@@ -70,11 +70,32 @@ function buildBandPath(outerEdge, innerEdge) {
 }
 
 function buildRailPath(direction) {
-  const edge = { depthRatio: direction, margin: 6 * direction, startT: 0.035, endT: 0.98 };
+  const edge = { depthRatio: direction, margin: 9 * direction, startT: 0.035, endT: 0.98 };
   return `M${sampleArch(edge).join('L')}`;
 }
 
-export const TEETH_PATH = TEETH.map(buildToothPath).join('');
+function getBracket({ x, y, degrees, halfDepth }) {
+  const radians = (degrees * Math.PI) / 180;
+  return {
+    x: x + Math.sin(radians) * (halfDepth - 1),
+    y: y - Math.cos(radians) * (halfDepth - 1),
+    degrees,
+  };
+}
+
+/** The centre and the outline of each tooth, in brushing order: from the last molar to the front. */
+export const TOOTH_SHAPES = TEETH.map((tooth) => ({
+  x: tooth.x,
+  y: tooth.y,
+  path: buildToothPath(tooth),
+})).reverse();
+
+export const TEETH_PATH = TOOTH_SHAPES.map(({ path }) => path).join('');
+
+/** The position and rotation of each bracket. The last molar has none. */
+export const BRACKETS = TEETH.slice(0, -1).map(getBracket);
+
+export const WIRE_PATH = `M0 ${BRACKETS[0].y.toFixed(1)}L${BRACKETS.map(formatPoint).join('L')}`;
 
 export const GROOVES_PATH = TEETH.flatMap(buildGroovePaths).join('');
 

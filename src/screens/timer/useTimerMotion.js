@@ -1,12 +1,21 @@
-import { useEffect } from 'react';
-import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useMemo } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useAppStore } from '../../context/RuntimeContext';
 import { SECOND_MS } from '../../domain/days';
 import { getTimerPositionMs } from '../../domain/timer';
 
-/** Returns a shared value that follows the position of `timer`, in ms, on the UI thread. */
-export function useAnimatedPosition(timer) {
+/**
+ * Returns the shared values that drive all of the Timer's animation on the UI thread: `positionMs`
+ * on the timeline, and `areaProgress` from 0 to 1 within the active area.
+ */
+export function useTimerMotion(timer, { areaStartMs, areaEndMs }) {
   const positionMs = useSharedValue(timer.positionMs);
   // The animation clock stops while the device sleeps, so each return to the foreground restarts it.
   const foregroundCount = useAppStore((state) => state.foregroundCount);
@@ -16,7 +25,7 @@ export function useAnimatedPosition(timer) {
     const endMs = timer.targetSec * SECOND_MS;
     positionMs.set(currentMs);
     if (timer.pauseReason) return;
-    // The value is a clock. Each view that reads it applies Reduce Motion itself.
+    // Each view that reads positionMs applies Reduce Motion itself.
     const timing = {
       duration: endMs - currentMs,
       easing: Easing.linear,
@@ -25,5 +34,10 @@ export function useAnimatedPosition(timer) {
     positionMs.set(withTiming(endMs, timing));
   }, [foregroundCount, positionMs, timer]);
 
-  return positionMs;
+  const areaProgress = useDerivedValue(() => {
+    const fraction = (positionMs.get() - areaStartMs) / (areaEndMs - areaStartMs);
+    return Math.min(Math.max(fraction, 0), 1);
+  });
+
+  return useMemo(() => ({ positionMs, areaProgress }), [areaProgress, positionMs]);
 }

@@ -1,6 +1,4 @@
-import moment from 'moment';
-
-import { DAY_MS, DAYS_PER_WEEK, parseIsoDate } from './days';
+import { addMonths, DAYS_PER_WEEK, parseIsoDate } from './days';
 import { clampValue } from './numbers';
 
 export const CARE_KINDS = ['brush_replaced', 'dentist_visit'];
@@ -14,8 +12,7 @@ export const MAX_RECORD_AGE_DAYS = 20 * 365;
 /** Returns the day on which the care of `kind`, last done on `lastDayIndex`, is next due. */
 export function getCareDueDayIndex(kind, lastDayIndex, reminders) {
   if (kind === 'brush_replaced') return lastDayIndex + reminders.brush_replace.intervalDays;
-  const dueDate = moment.utc(lastDayIndex * DAY_MS).add(reminders.dentist.intervalMonths, 'months');
-  return dueDate.valueOf() / DAY_MS;
+  return addMonths(lastDayIndex, reminders.dentist.intervalMonths);
 }
 
 /** Returns a copy of `careRecords` in descending order of date. */

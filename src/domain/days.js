@@ -6,6 +6,8 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAYS_PER_WEEK = 7;
+export const DAYS_PER_YEAR = 365;
+export const MONTHS_PER_YEAR = 12;
 
 const EPOCH_WEEKDAY = 4;
 
@@ -67,7 +69,7 @@ export function getMinuteOfDay(date) {
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-function getWeekday(dayIndex) {
+export function getWeekday(dayIndex) {
   return getModulo(dayIndex + EPOCH_WEEKDAY, DAYS_PER_WEEK);
 }
 
@@ -108,6 +110,21 @@ export function containsDay({ firstDayIndex, lastDayIndex }, dayIndex) {
   return firstDayIndex <= dayIndex && dayIndex <= lastDayIndex;
 }
 
+/** Returns the days that two ranges share. Its `dayCount` is 0 when they share none. */
+export function intersectRanges(first, second) {
+  const lastDayIndex = Math.min(first.lastDayIndex, second.lastDayIndex);
+  const firstDayIndex = Math.min(
+    Math.max(first.firstDayIndex, second.firstDayIndex),
+    lastDayIndex + 1,
+  );
+  return { firstDayIndex, lastDayIndex, dayCount: lastDayIndex - firstDayIndex + 1 };
+}
+
+/** Returns the range from the start of the first of `ranges` to the end of the last. */
+export function spanRanges(ranges) {
+  return { firstDayIndex: ranges[0].firstDayIndex, lastDayIndex: ranges.at(-1).lastDayIndex };
+}
+
 /** Returns whether two `{ firstDayIndex, lastDayIndex }` ranges share a day. */
 export function haveOverlap(first, second) {
   return first.firstDayIndex <= second.lastDayIndex && second.firstDayIndex <= first.lastDayIndex;
@@ -138,4 +155,10 @@ export function parseIsoTime(isoTime) {
 export function createLocalDate(dayIndex, minuteOfDay = 12 * 60) {
   const date = new Date(dayIndex * DAY_MS);
   return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 0, minuteOfDay);
+}
+
+/** Returns the same day of the month `monthCount` months later, or the last day of a shorter month. */
+export function addMonths(dayIndex, monthCount) {
+  const { firstDayIndex, lastDayIndex } = getMonthRange(dayIndex, monthCount);
+  return Math.min(firstDayIndex + dayIndex - getMonthStartIndex(dayIndex), lastDayIndex);
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from './days';
+import { ICON_IDS, SOUND_IDS } from './preferences';
 
 const OFFLINE_GRACE_MS = 7 * DAY_MS;
 
@@ -37,3 +38,6 @@ export function hasProAccess(entitlement, nowMs) {
   if (!entitlement.lastCheckFailed) return true;
   return !isPastExpiry(entitlement, nowMs - OFFLINE_GRACE_MS);
 }
+
+export const PRO_SOUND_IDS = SOUND_IDS.filter((id) => isItemLocked('sound', id, false));
+export const PRO_ICON_IDS = ICON_IDS.filter((id) => isItemLocked('icon', id, false));

@@ -24,3 +24,14 @@ export function apportionTotal(total, weights) {
     .slice(0, total - sumValues(parts));
   return parts.map((part, index) => (roundedUpIndexes.includes(index) ? part + 1 : part));
 }
+
+export function computeMean(values) {
+  return sumValues(values) / values.length;
+}
+
+/** Returns the only element of `items` with the highest `getValue(item)`, or null when several tie. */
+export function findUniqueMaximum(items, getValue) {
+  const maximum = Math.max(...items.map(getValue));
+  const highestItems = items.filter((item) => getValue(item) === maximum);
+  return highestItems.length === 1 ? highestItems[0] : null;
+}

@@ -1,4 +1,4 @@
-const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR } from './days';
 
 /** The App Store product of each billing period, in display order. */
 export const PRODUCT_IDS = {

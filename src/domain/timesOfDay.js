@@ -1,5 +1,4 @@
 import { DAY_MS, HOUR_MS } from './days';
-import { apportionTotal, sumValues } from './numbers';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening'];
 
@@ -32,25 +31,4 @@ export function getTimeOfDaySpan(dayIndex, timeOfDay) {
 export function getFilledTimeOfDay(hour, dayStartHour) {
   const precedesMorning = hour >= dayStartHour && hour < TIME_OF_DAY_START_HOURS.morning;
   return precedesMorning ? null : getTimeOfDay(hour);
-}
-
-/**
- * Describes when the sessions in `hourCounts` happened, or returns null when there are none.
- * `hours` runs from the start of the morning, and the percentages of `shares` sum to 100.
- */
-export function getTimeOfDayPattern(hourCounts) {
-  if (sumValues(hourCounts) === 0) return null;
-  const hours = hourCounts.map((_, offset) => {
-    const hour = (TIME_OF_DAY_START_HOURS.morning + offset) % hourCounts.length;
-    return { hour, timeOfDay: getTimeOfDay(hour), sessionCount: hourCounts[hour] };
-  });
-  const bucketCounts = TIMES_OF_DAY.map((timeOfDay) =>
-    sumValues(hourCounts.filter((_, hour) => getTimeOfDay(hour) === timeOfDay)),
-  );
-  const percents = apportionTotal(100, bucketCounts);
-  return {
-    hours,
-    shares: TIMES_OF_DAY.map((timeOfDay, index) => ({ timeOfDay, percent: percents[index] })),
-    peakHour: hourCounts.indexOf(Math.max(...hourCounts)),
-  };
 }

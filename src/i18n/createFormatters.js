@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { getMomentLocale } from './momentLocales';
 import { groupAreasByQuadrant } from '../domain/areas';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/days';
+import { DAY_MS, DAYS_PER_YEAR, HOUR_MS, MINUTE_MS } from '../domain/days';
 import { getCompletionThresholdSec } from '../domain/sessions';
 import { getTimeOfDay, LATE_DAY_START_HOUR } from '../domain/timesOfDay';
 
@@ -37,6 +37,10 @@ export function createFormatters({ t, language, uses24HourClock }) {
     return formatDay(dayIndex, isCurrentYear ? 'monthDay' : 'date');
   }
 
+  function formatHour(hour) {
+    return formatWallClock(hour * HOUR_MS, uses24HourClock ? 'time24' : 'hour12');
+  }
+
   return {
     formatDay,
     formatShortDay,
@@ -63,7 +67,7 @@ export function createFormatters({ t, language, uses24HourClock }) {
     formatDayRange({ firstDayIndex, lastDayIndex }, todayIndex) {
       const last = formatShortDay(lastDayIndex, todayIndex);
       if (firstDayIndex === lastDayIndex) return last;
-      const spansYear = lastDayIndex - firstDayIndex >= 365;
+      const spansYear = lastDayIndex - firstDayIndex >= DAYS_PER_YEAR;
       return t('common.range', {
         first: formatDay(firstDayIndex, spansYear ? 'date' : 'monthDay'),
         last,
@@ -82,8 +86,22 @@ export function createFormatters({ t, language, uses24HourClock }) {
       return formatWallClock(minuteOfDay * MINUTE_MS, uses24HourClock ? 'time24' : 'time12');
     },
 
-    formatHour(hour) {
-      return formatWallClock(hour * HOUR_MS, uses24HourClock ? 'time24' : 'hour12');
+    formatHour,
+
+    /** Returns "between 7 and 8 AM". The day period is named once when both hours share it. */
+    formatHourSpan(hour) {
+      const [start, end] = [hour, hour + 1].map((value) => value * HOUR_MS);
+      const sharesDayPeriod =
+        formatWallClock(start, 'dayPeriod') === formatWallClock(end, 'dayPeriod');
+      return t(
+        'common.hourSpan',
+        sharesDayPeriod && !uses24HourClock
+          ? {
+              start: formatWallClock(start, 'spanStartHour12'),
+              end: formatWallClock(end, 'spanEndHour12'),
+            }
+          : { start: formatHour(hour), end: formatHour(hour + 1) },
+      );
     },
 
     formatDuration,

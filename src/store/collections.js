@@ -34,6 +34,7 @@ const DEFAULT_VALUES = {
     expiresAt: null,
     lastCheckedAt: null,
     lastCheckFailed: false,
+    wasPro: false,
   },
   preferences: DEFAULT_PREFERENCES,
   widgetSnapshot: {

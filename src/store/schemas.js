@@ -150,6 +150,8 @@ export const SCHEMAS = {
     // The time of the last successful check.
     lastCheckedAt: timestampSchema.nullable(),
     lastCheckFailed: z.boolean().default(false),
+    // True once an earlier entitlement of this installation had `pro`.
+    wasPro: z.boolean().default(false),
   }),
 
   // The figures last sent to the widgets. Only the App Group holds the snapshot's `entries`.

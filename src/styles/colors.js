@@ -3,6 +3,8 @@ const sharedColors = {
   accent: '#F2922B',
   onAccent: '#3A2408',
   success: '#2E9E5B',
+  // Dark enough for `onFill` text.
+  successFill: '#218549',
   floss: '#15A0B0',
   danger: '#EA4B3F',
   // Icons on the success, floss and danger fills.
@@ -10,6 +12,8 @@ const sharedColors = {
   morning: '#F7BA53',
   afternoon: '#F4794B',
   evening: '#7C6CDE',
+  // Shading for 1, 2 and 3 or more sessions in a day. `onAccent` is legible on each.
+  intensity: ['#FFE6BF', '#FCC979', '#F7A645'],
   confetti: ['#F7BA53', '#F4794B', '#9A8CF5', '#36B6C6', '#4CC583'],
   transparent: 'transparent',
 };
@@ -29,6 +33,8 @@ export const lightColors = {
   successTint: '#DDF6E6',
   flossText: '#0B7285',
   flossTint: '#DAF3F5',
+  eveningText: '#5B4CC2',
+  eveningTint: '#ECE9FC',
   dangerText: '#C2352B',
   dangerTint: '#FFEEEB',
   track: '#5A30101A',
@@ -42,10 +48,9 @@ export const lightColors = {
   gridGradient: ['#FFCB7D', '#FFB366'],
   panel: '#FFF5E6',
   outline: '#C9B7A5',
-  mutedBar: '#FBCF8B',
-  // Shading for 1, 2 and 3 or more sessions in a day. `text` is legible on each.
-  intensity: ['#FFEBCB', '#FFD596', '#FAB45C'],
-  heatmap: ['#EEEAE7', '#FDD9A9', '#FAB866', '#EE8618'],
+  mutedBar: '#FAC583',
+  mutedSuccessBar: '#8CCBA5',
+  heatmap: ['#EEEAE7', '#FBD29B', '#F5A238', '#E07B0C'],
   gum: '#F59F9A',
   gumEdge: '#FBC2B9',
 };
@@ -65,6 +70,8 @@ export const darkColors = {
   successTint: '#1E3A2A',
   flossText: '#5FD0DD',
   flossTint: '#17383D',
+  eveningText: '#B9AFFA',
+  eveningTint: '#332F52',
   dangerText: '#FF7A7A',
   dangerTint: '#452422',
   track: '#FFFFFF1F',
@@ -78,9 +85,9 @@ export const darkColors = {
   gridGradient: ['#7F5326', '#6E431D'],
   panel: '#38332F',
   outline: '#7D746C',
-  mutedBar: '#A9763A',
-  intensity: ['#4D3920', '#734E22', '#99611D'],
-  heatmap: ['#46423F', '#785226', '#B4762E', '#F9A640'],
+  mutedBar: '#F2C689',
+  mutedSuccessBar: '#7DC39A',
+  heatmap: ['#46423F', '#F8DDB0', '#F7B24A', '#F08A1D'],
   gum: '#BB6568',
   gumEdge: '#8C4B4F',
 };
@@ -90,6 +97,7 @@ export const TONES = {
   accent: { foreground: 'accentText', background: 'accentTint' },
   success: { foreground: 'successText', background: 'successTint' },
   floss: { foreground: 'flossText', background: 'flossTint' },
+  evening: { foreground: 'eveningText', background: 'eveningTint' },
   danger: { foreground: 'dangerText', background: 'dangerTint' },
   neutral: { foreground: 'secondaryText', background: 'track' },
 };

@@ -24,7 +24,7 @@ export function AppIconChoice({ iconId }) {
   }
 
   if (isItemLocked('icon', iconId, isPro)) {
-    return <LockedRow leading={image} title={name} />;
+    return <LockedRow featureId="icons" leading={image} title={name} />;
   }
   return (
     <ChoiceRow

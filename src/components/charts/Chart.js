@@ -8,18 +8,52 @@ import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 // The top holds the value labels, and the bottom the lower half of a line's stroke and marker.
 const PADDING = { top: 20, bottom: 7, left: 0, right: 0 };
 const Y_AXIS_WIDTH = 36;
 const X_LABEL_WIDTH = 76;
 
+/** A control over each column. Without a `selection`, VoiceOver reads the columns as one image. */
+function ColumnTargets({ columns, selection }) {
+  if (!selection) {
+    const summary = columns
+      .map((column) => column.summary)
+      .filter(Boolean)
+      .join('. ');
+    return (
+      summary !== '' && <View accessible role="img" aria-label={summary} style={styles.targets} />
+    );
+  }
+  const { selectedIndex, selectIndex } = selection;
+  return (
+    <View style={styles.targets}>
+      {columns.map(({ summary }, columnIndex) =>
+        summary ? (
+          <Touchable
+            key={columnIndex}
+            label={summary}
+            aria-selected={columnIndex === selectedIndex}
+            isRepeatable
+            onPress={() => selectIndex(columnIndex === selectedIndex ? null : columnIndex)}
+            style={styles.target}
+          />
+        ) : (
+          <View key={columnIndex} style={styles.target} />
+        ),
+      )}
+    </View>
+  );
+}
+
 /**
- * The axes of a chart with one column per entry of `xLabels` (null leaves it unlabelled).
- * `yTicks` are `{ value, label }`. `renderSeries(props)` returns Victory elements, whose x values
- * are column indexes. Labels are app Text, so they follow its fonts in every language.
+ * The axes and controls of a chart. Each of `columns` has an optional `axisLabel`, and a `summary`
+ * unless it is blank. `yTicks` are `{ value, label }`. `selection` is `{ selectedIndex, selectIndex }`.
+ * `renderSeries(props)` returns Victory elements, whose x values are column indexes.
  */
-export function Chart({ height, maxValue, xLabels, yTicks = [], renderSeries }) {
+export function Chart({ height, maxValue, columns, yTicks = [], selection, renderSeries }) {
+  const xLabels = columns.map((column) => column.axisLabel);
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize();
   const growth = useAnimatedProgress(1);
@@ -29,8 +63,8 @@ export function Chart({ height, maxValue, xLabels, yTicks = [], renderSeries }) 
 
   return (
     <MaxFontScaleContext value={1}>
-      <View aria-hidden style={yTicks.length > 0 && styles.withYAxis}>
-        <View testID="chart-plot" onLayout={handleLayout} style={{ height }}>
+      <View style={yTicks.length > 0 && styles.withYAxis}>
+        <View aria-hidden testID="chart-plot" onLayout={handleLayout} style={{ height }}>
           {yTicks.map(({ value, label }) => (
             <View
               key={value}
@@ -55,7 +89,7 @@ export function Chart({ height, maxValue, xLabels, yTicks = [], renderSeries }) 
             )}
           </Animated.View>
         </View>
-        <View style={styles.xAxis}>
+        <View aria-hidden style={styles.xAxis}>
           {xLabels.map(
             (label, columnIndex) =>
               label && (
@@ -74,6 +108,7 @@ export function Chart({ height, maxValue, xLabels, yTicks = [], renderSeries }) 
               ),
           )}
         </View>
+        <ColumnTargets columns={columns} selection={selection} />
       </View>
     </MaxFontScaleContext>
   );
@@ -91,6 +126,8 @@ const styles = StyleSheet.create({
     textAlign: 'right',
   },
   series: { position: 'absolute', inset: 0, transformOrigin: 'bottom' },
+  targets: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  target: { flex: 1 },
   xAxis: { height: 18 },
   xLabel: { position: 'absolute', width: X_LABEL_WIDTH, marginLeft: -X_LABEL_WIDTH / 2 },
 });

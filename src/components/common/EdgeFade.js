@@ -13,7 +13,6 @@ const EDGES = {
     end: [0, 0],
     frame: { bottom: 0, left: 0, right: 0, height: spacing.lg },
   },
-  left: { start: [0, 0], end: [1, 0], frame: { left: 0, top: 0, bottom: 0, width: spacing.xxl } },
 };
 
 /** Fades scrolling content into the theme colour `color` at one `edge` of its parent. */

@@ -20,7 +20,7 @@ export function EmptyState({ title, message, action, mood = 'sleep' }) {
       <Text color="secondaryText" isCentered>
         {message}
       </Text>
-      <Button style={styles.button} {...action} />
+      {action && <Button style={styles.button} {...action} />}
     </View>
   );
 }

@@ -20,7 +20,12 @@ export function Figure({ value, caption, leading, isText, label = `${value} ${ca
   );
 }
 
+export function FigureRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   figure: { flex: 1, alignItems: 'center' },
   valueRow: { minHeight: 29, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

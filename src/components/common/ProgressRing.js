@@ -8,8 +8,18 @@ import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** A ring filled to `progress` (0 to 1) around `children`. `color` names a theme colour. */
-export function ProgressRing({ progress, size, strokeWidth = 8, color = 'accent', children }) {
+/**
+ * A ring filled to `progress` (0 to 1) around `children`. It is hollow from there to `hollowProgress`.
+ * `color` names a theme colour.
+ */
+export function ProgressRing({
+  progress,
+  hollowProgress = 0,
+  size,
+  strokeWidth = 8,
+  color = 'accent',
+  children,
+}) {
   const { colors } = useTheme();
   const center = size / 2;
   const radius = center - strokeWidth / 2;
@@ -25,17 +35,22 @@ export function ProgressRing({ progress, size, strokeWidth = 8, color = 'accent'
     <View style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
       <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...circleProps} stroke={colors.track} />
-        {progress > 0 && (
-          <G transform={`rotate(-90 ${center} ${center})`}>
+        <G transform={`rotate(-90 ${center} ${center})`} strokeLinecap="round">
+          {hollowProgress > progress && (
+            <G strokeDasharray={[circumference * hollowProgress, circumference]}>
+              <Circle {...circleProps} stroke={colors[color]} />
+              <Circle {...circleProps} stroke={colors.card} strokeWidth={strokeWidth - 2} />
+            </G>
+          )}
+          {progress > 0 && (
             <AnimatedCircle
               {...circleProps}
               stroke={colors[color]}
-              strokeLinecap="round"
               strokeDasharray={[circumference, circumference]}
               animatedProps={arcProps}
             />
-          </G>
-        )}
+          )}
+        </G>
       </Svg>
       <MaxFontScaleContext value={1.1}>{children}</MaxFontScaleContext>
     </View>

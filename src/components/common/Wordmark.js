@@ -5,15 +5,15 @@ import Svg from 'react-native-svg';
 import { Text } from './Text';
 import { SparkleShape } from '../artwork/SparkleShape';
 
-export function Wordmark({ style }) {
+export function Wordmark({ size = 28, style }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.wordmark, style]}>
       {/* The figure variant keeps Nunito in every language. */}
-      <Text role="heading" variant="figure" color="accentText" allowFontScaling={false} size={28}>
+      <Text role="heading" variant="figure" color="accentText" allowFontScaling={false} size={size}>
         {t('common.appName')}
       </Text>
-      <Svg aria-hidden width={13} height={13} viewBox="0 0 20 20">
+      <Svg aria-hidden width={size * 0.46} height={size * 0.46} viewBox="0 0 20 20">
         <SparkleShape x={10} y={10} />
       </Svg>
     </View>

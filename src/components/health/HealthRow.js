@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../context/RuntimeContext';
 import { selectIsHealthSyncActive, selectIsPro } from '../../store/selectors';
 import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
+import { LockedRow } from '../pro/LockedRow';
 
 export function HealthRow() {
   const { t } = useTranslation();
@@ -13,17 +13,7 @@ export function HealthRow() {
   const isSyncActive = useAppStore(selectIsHealthSyncActive);
   const title = t('health.title');
 
-  if (!isPro) {
-    return (
-      <ListRow
-        icon="heart"
-        title={title}
-        label={`${title}, ${t('common.pro')}`}
-        accessory={<Pill label={t('common.pro')} />}
-        onPress={() => navigation.navigate('Paywall')}
-      />
-    );
-  }
+  if (!isPro) return <LockedRow featureId="health" icon="heart" title={title} />;
 
   return (
     <ListRow

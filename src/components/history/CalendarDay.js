@@ -15,7 +15,8 @@ export function CalendarDay({ date, marking, onPress }) {
   const { dayIndex, completedCount, isIncomplete, isFlossed, isToday, isSelected } = marking;
   const shading = colors.intensity[Math.min(completedCount, colors.intensity.length) - 1];
   const handlePress = useDoubleTapFilter(() => onPress(date), true);
-  const textColor = isSelected ? 'card' : 'text';
+  const unselectedColor = shading ? 'onAccent' : 'text';
+  const textColor = isSelected ? 'card' : unselectedColor;
   const labelParts = [
     isToday && t('common.today'),
     formatDay(dayIndex, 'fullDate'),

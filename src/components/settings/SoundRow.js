@@ -41,7 +41,7 @@ export function SoundRow({ soundId }) {
       />
       <View style={styles.choice}>
         {isLocked ? (
-          <LockedRow title={name} subtitle={description} />
+          <LockedRow featureId="sounds" title={name} subtitle={description} />
         ) : (
           <ChoiceRow
             title={name}

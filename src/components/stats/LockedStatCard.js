@@ -19,7 +19,7 @@ export function LockedStatCard({ statId }) {
     <View>
       <Card
         label={[title, t('stats.unlock'), teaser].join(', ')}
-        onPress={() => navigation.navigate('Paywall')}
+        onPress={() => navigation.navigate('Paywall', { featureId: statId })}
       >
         <Text variant="heading" style={styles.title}>
           {title}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Quantity } from './Quantity';
 import { StatCard } from './StatCard';
 import { useFormatters } from '../../context/LocaleContext';
 import { spacing } from '../../styles/layout';
 import { Flame } from '../artwork/Flame';
 import { Icon } from '../common/Icon';
+import { Quantity } from '../common/Quantity';
 import { Text } from '../common/Text';
 
 function StreakCard({ statId, symbol, run, todayIndex }) {

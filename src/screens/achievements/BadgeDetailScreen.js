@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BadgeShowcase } from '../../components/achievements/BadgeShowcase';
-import { ShareButton } from '../../components/achievements/ShareButton';
 import { useAward } from '../../components/achievements/useAward';
 import { useBadgeStates } from '../../components/achievements/useBadgeStates';
 import { useBadgeTexts } from '../../components/achievements/useBadgeTexts';
@@ -10,6 +9,7 @@ import { Card } from '../../components/common/Card';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ShareButton } from '../../components/common/ShareButton';
 import { Text } from '../../components/common/Text';
 import { spacing } from '../../styles/layout';
 

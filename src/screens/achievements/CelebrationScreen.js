@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BadgeShowcase } from '../../components/achievements/BadgeShowcase';
-import { ShareButton } from '../../components/achievements/ShareButton';
 import { useAward } from '../../components/achievements/useAward';
 import { Button } from '../../components/common/Button';
 import { Confetti } from '../../components/common/Confetti';
 import { Screen } from '../../components/common/Screen';
+import { ShareButton } from '../../components/common/ShareButton';
 import { Text } from '../../components/common/Text';
 import { useActions } from '../../context/RuntimeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

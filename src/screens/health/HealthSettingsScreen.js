@@ -39,7 +39,7 @@ export function HealthSettingsScreen({ navigation }) {
           message={t('health.locked.message')}
           action={{
             label: t('health.locked.action'),
-            onPress: () => navigation.navigate('Paywall'),
+            onPress: () => navigation.navigate('Paywall', { featureId: 'health' }),
           }}
         />
       )}

@@ -6,7 +6,7 @@ import { StreakGapCard } from '../../components/home/StreakGapCard';
 import { StreakHero } from '../../components/home/StreakHero';
 import { TodayCard } from '../../components/home/TodayCard';
 import { WeekGrid } from '../../components/home/WeekGrid';
-import { PinnedStats } from '../../components/stats/PinnedStats';
+import { PinnedStats } from '../../components/stats/tiles/PinnedStats';
 import { useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';

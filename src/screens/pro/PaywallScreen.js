@@ -8,8 +8,11 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { useHaptics } from '../../hooks/useHaptics';
 import { selectIsPro } from '../../store/selectors';
 
-/** Closes itself when Pro begins, whether by a purchase, a restore or a later approval. */
-export function PaywallScreen({ navigation }) {
+/**
+ * Opens on the example of the route's optional `featureId`. It closes itself when Pro begins, whether
+ * by a purchase, a restore or a later approval.
+ */
+export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { showToast } = useActions();
   const playPulse = useHaptics();
@@ -29,5 +32,9 @@ export function PaywallScreen({ navigation }) {
     if (shouldClose) handlePurchaseSuccess();
   }, [shouldClose]);
 
-  return isPro && wasProOnOpen ? <SubscriberSheet /> : <PurchaseSheet />;
+  return isPro && wasProOnOpen ? (
+    <SubscriberSheet />
+  ) : (
+    <PurchaseSheet featureId={route.params?.featureId} />
+  );
 }

@@ -4,11 +4,13 @@ import { useCheckout } from './useCheckout';
 import { useOffers } from './useOffers';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { ExampleCard } from '../../components/pro/ExampleCard';
 import { OfferPicker } from '../../components/pro/OfferPicker';
-import { PaywallLayout } from '../../components/pro/PaywallLayout';
 import { PaywallTerms } from '../../components/pro/PaywallTerms';
+import { ProBenefits } from '../../components/pro/ProBenefits';
 
-export function PurchaseSheet() {
+export function PurchaseSheet({ featureId }) {
   const { t } = useTranslation();
   const { offers, selectedOffer, selectOffer, reloadOffers } = useOffers();
   const { activeRequest, notice, startPurchase, startRestore } = useCheckout();
@@ -23,8 +25,9 @@ export function PurchaseSheet() {
   }
 
   return (
-    <PaywallLayout
-      title={t('pro.title')}
+    <Screen
+      kind="sheet"
+      title={t('pro.name')}
       footer={
         <>
           {notice && <Notice {...notice} />}
@@ -44,6 +47,9 @@ export function PurchaseSheet() {
           <PaywallTerms isRestoreDisabled={isBusy} onRestore={startRestore} />
         </>
       }
-    />
+    >
+      <ExampleCard initialFeatureId={featureId} />
+      <ProBenefits />
+    </Screen>
   );
 }

@@ -11,11 +11,12 @@ import { RestorePurchasesRow } from '../../components/pro/RestorePurchasesRow';
 import { AppearanceSection } from '../../components/settings/AppearanceSection';
 import { PlanSection } from '../../components/settings/PlanSection';
 import { TimerSection } from '../../components/settings/TimerSection';
-import { useServices } from '../../context/RuntimeContext';
+import { useAppStore, useServices } from '../../context/RuntimeContext';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const hasSubscribed = useAppStore(({ entitlement }) => entitlement.pro || entitlement.wasPro);
 
   return (
     <Screen kind="stack" title={t('settings.title')}>
@@ -34,7 +35,7 @@ export function SettingsScreen({ navigation }) {
       </ListGroup>
       <ListGroup title={t('settings.sections.subscription')}>
         <RestorePurchasesRow />
-        <ManageSubscriptionRow />
+        {hasSubscribed && <ManageSubscriptionRow />}
       </ListGroup>
       <ListGroup title={t('settings.sections.about')}>
         <ListRow

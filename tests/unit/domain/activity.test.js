@@ -1,10 +1,10 @@
 import {
   getActivityPage,
   getAverageDurationSec,
-  GRANULARITIES,
   listActivityBars,
 } from '../../../src/domain/activity';
 import { formatIsoDate } from '../../../src/domain/days';
+import { GRANULARITIES } from '../../../src/domain/periods';
 import { setClock } from '../../utils/clock';
 import {
   buildDailySessions,

@@ -1,4 +1,4 @@
-import { getTimeOfDayPattern } from '../../../src/domain/timesOfDay';
+import { getTimeOfDayPattern } from '../../../src/domain/timeOfDayPattern';
 import { buildSession, buildStatistics } from '../../utils/sessions';
 
 function getPattern(times) {

@@ -124,6 +124,14 @@ export const ACCESSORIES = {
       strokeWidth={2.4}
     />
   ),
+  crown: (
+    <Path
+      d="M35 15L31-8 42 1 50-13 58 1 69-8 65 15Q50 20 35 15Z"
+      fill="#F7BA53"
+      stroke="#E0952B"
+      strokeWidth={1.8}
+    />
+  ),
   calendar: (
     <G transform="translate(-62 38) rotate(-8)">
       <Rect

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useFormatters } from '../../context/LocaleContext';
-import { NARROW_WIDTH, spacing } from '../../styles/layout';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { useFormatters } from '../../../context/LocaleContext';
+import { NARROW_WIDTH, spacing } from '../../../styles/layout';
+import { Card } from '../../common/Card';
+import { Text } from '../../common/Text';
 
 /** The compact form of a statistic, with a small picture as `children`. A tap opens its card. */
 export function StatTile({ statId, title, value, caption, children }) {

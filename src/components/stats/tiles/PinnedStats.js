@@ -8,11 +8,11 @@ import {
   LockedTile,
   TimeOfDayTile,
 } from './ProTiles';
-import { useAppStore } from '../../context/RuntimeContext';
-import { isItemLocked } from '../../domain/entitlement';
-import { listPinnedStatIds } from '../../domain/pinnedStats';
-import { selectIsPro } from '../../store/selectors';
-import { spacing } from '../../styles/layout';
+import { useAppStore } from '../../../context/RuntimeContext';
+import { isItemLocked } from '../../../domain/entitlement';
+import { listPinnedStatIds } from '../../../domain/pinnedStats';
+import { selectIsPro } from '../../../store/selectors';
+import { spacing } from '../../../styles/layout';
 
 const TILES = {
   currentStreak: CurrentStreakTile,

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CountTile } from './StatTile';
-import { listActivityBars, summarizePastYear } from '../../domain/activity';
-import { Flame } from '../artwork/Flame';
-import { HeatmapGrid } from '../charts/HeatmapGrid';
-import { MiniBars } from '../charts/MiniBars';
-import { IconDisc } from '../common/IconDisc';
+import { MONTHS_PER_YEAR } from '../../../domain/days';
+import { getPeriodPage } from '../../../domain/periods';
+import { Flame } from '../../artwork/Flame';
+import { MiniBars } from '../../charts/MiniBars';
+import { MonthGrid } from '../../charts/MonthGrid';
+import { IconDisc } from '../../common/IconDisc';
 
 export function CurrentStreakTile({ statId, statistics: { currentStreak } }) {
   return (
@@ -25,7 +27,7 @@ export function LongestStreakTile({ statId, statistics }) {
 
 export function ActivityTile({ statId, statistics }) {
   const { t } = useTranslation();
-  const days = listActivityBars(statistics, 'daily');
+  const days = getPeriodPage(statistics, { granularity: 'daily' }).periods;
   return (
     <CountTile
       statId={statId}
@@ -42,13 +44,19 @@ export function ActivityTile({ statId, statistics }) {
 }
 
 export function HeatmapTile({ statId, statistics }) {
+  const { range, periods } = getPeriodPage(statistics, {
+    granularity: 'monthly',
+    pageSize: MONTHS_PER_YEAR,
+  });
   return (
-    <CountTile
-      statId={statId}
-      count={summarizePastYear(statistics).activeDayCount}
-      unitKey="stats.activeDaysUnit"
-    >
-      <HeatmapGrid statistics={statistics} weekCount={9} cellPitch={6.5} />
+    <CountTile statId={statId} count={range.activeDayCount} unitKey="stats.activeDaysUnit">
+      <View style={styles.month}>
+        <MonthGrid statistics={statistics} range={periods.at(-1)} kind="sessions" />
+      </View>
     </CountTile>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { width: 44 },
+});

@@ -1,5 +1,20 @@
-import { BADGE_FAMILIES, BADGES } from './badges';
-import { getMonthStartIndex } from './days';
+import { BADGE_FAMILIES, BADGES, MILESTONE_BADGES } from './badges';
+import { getDayIndex, getMonthStartIndex, parseIsoDate } from './days';
+import { findMilestoneRun } from './milestones';
+
+/**
+ * @typedef {object} AchievementState One of BADGES or MILESTONE_BADGES, with the user's progress.
+ * @property {string} id
+ * @property {string} family
+ * @property {number} tier
+ * @property {number} threshold
+ * @property {number} count The progress of the current attempt, out of `goal`.
+ * @property {number} goal
+ * @property {boolean} [isMonthMissed] True when this month can no longer be perfect.
+ * @property {number[]} unlockDayIndexes Ascending. Only a milestone can have more than one.
+ * @property {boolean} isUnlocked
+ * @property {boolean} isUnseen True while its celebration is pending.
+ */
 
 /** Adds a record for each newly earned badge, and removes none. Without any, returns `achievements`. */
 export function evaluateAchievements(achievements, statistics, now) {
@@ -36,28 +51,61 @@ function getBadgeProgress({ family, threshold }, statistics) {
   };
 }
 
-/** Returns each of BADGES with its `category`, its `unlockedAt` or null, and `count` out of `goal`. */
-export function listBadgeStates(achievements, statistics) {
-  return BADGES.map((badge) => ({
+function getBadgeState(badge, achievements, statistics) {
+  const achievement = achievements.find(({ id }) => id === badge.id);
+  return {
     ...badge,
     ...getBadgeProgress(badge, statistics),
-    category: BADGE_FAMILIES[badge.family].category,
-    unlockedAt: achievements.find(({ id }) => id === badge.id)?.unlockedAt ?? null,
-  }));
+    unlockDayIndexes: achievement ? [getDayIndex(new Date(achievement.unlockedAt))] : [],
+    isUnlocked: achievement !== undefined,
+    isUnseen: achievement?.seen === false,
+  };
 }
 
-/** Returns the locked badge with the most progress (the first of equals), or undefined. */
-export function findNearestBadge(badgeStates) {
-  const lockedBadges = badgeStates.filter((badge) => !badge.unlockedAt);
-  const progresses = lockedBadges.map(({ count, goal }) => count / goal);
-  return lockedBadges[progresses.indexOf(Math.max(...progresses))];
+function getMilestoneState(badge, milestones, { currentStreak, streakRuns }) {
+  const records = milestones.filter(({ dayCount }) => dayCount === badge.threshold);
+  // After a deletion, the celebration waits until the run has that length again.
+  const isReached = (record) =>
+    findMilestoneRun(record, streakRuns.all)?.dayCount >= badge.threshold;
+  return {
+    ...badge,
+    count: Math.min(currentStreak, badge.threshold),
+    goal: badge.threshold,
+    unlockDayIndexes: records
+      .map(({ date }) => date)
+      .sort()
+      .map(parseIsoDate),
+    isUnlocked: records.length > 0,
+    isUnseen: records.some((record) => !record.seen && isReached(record)),
+  };
 }
 
-/** Lists what is still to be celebrated. An award is `{ milestone }` or `{ badgeId }`. */
-export function listPendingAwards(achievements, pendingMilestone) {
-  const unseenIds = achievements.filter(({ seen }) => !seen).map(({ id }) => id);
-  const badgeAwards = BADGES.filter(({ id }) => unseenIds.includes(id)).map(({ id }) => ({
-    badgeId: id,
-  }));
-  return pendingMilestone ? [{ milestone: pendingMilestone }, ...badgeAwards] : badgeAwards;
+/** Returns an {@link AchievementState} for each milestone and each badge, in display order. */
+export function listAchievementStates({ achievements, milestones }, statistics) {
+  return [
+    ...MILESTONE_BADGES.map((badge) => getMilestoneState(badge, milestones, statistics)),
+    ...BADGES.map((badge) => getBadgeState(badge, achievements, statistics)),
+  ];
+}
+
+export function isMilestone({ family }) {
+  return family === 'streakMilestone';
+}
+
+/** Returns the locked element of `states` with the most progress (the first of equals), or undefined. */
+export function findNearestAchievement(states) {
+  const lockedStates = states.filter((state) => !state.isUnlocked);
+  const progresses = lockedStates.map(({ count, goal }) => count / goal);
+  return lockedStates[progresses.indexOf(Math.max(...progresses))];
+}
+
+/** Lists the items of the pending celebration. A streak badge replaces the milestone of its length. */
+export function listUnseenAchievements(states) {
+  const unseenStates = states.filter((state) => state.isUnseen);
+  const badgeStreaks = unseenStates
+    .filter(({ family }) => family === 'streak')
+    .map(({ threshold }) => threshold);
+  return unseenStates.filter(
+    (state) => !isMilestone(state) || !badgeStreaks.includes(state.threshold),
+  );
 }

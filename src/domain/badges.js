@@ -1,4 +1,5 @@
 import { getMonthStartIndex } from './days';
+import { MILESTONE_DAY_COUNTS } from './milestones';
 import { sumValues } from './numbers';
 
 /** The wall-clock hours in which a completed session must start. */
@@ -58,3 +59,13 @@ export const BADGES = [
   { id: 'floss7', family: 'floss', threshold: 7, tier: 1 },
   { id: 'floss30', family: 'floss', threshold: 30, tier: 3 },
 ];
+
+const MILESTONE_TIERS = { 3: 1, 7: 1, 14: 2, 30: 2, 60: 3, 100: 3, 365: 4 };
+
+/** The badge of each milestone, in the shape of BADGES. */
+export const MILESTONE_BADGES = MILESTONE_DAY_COUNTS.map((dayCount) => ({
+  id: `milestone${dayCount}`,
+  family: 'streakMilestone',
+  threshold: dayCount,
+  tier: MILESTONE_TIERS[dayCount],
+}));

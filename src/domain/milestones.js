@@ -1,4 +1,4 @@
-import { containsDay, formatIsoDate, haveOverlap, parseIsoDate } from './days';
+import { containsDay, DAYS_PER_YEAR, formatIsoDate, haveOverlap, parseIsoDate } from './days';
 
 /**
  * @typedef {object} Milestone A streak length that one run reached. It is never revoked.
@@ -9,9 +9,15 @@ import { containsDay, formatIsoDate, haveOverlap, parseIsoDate } from './days';
 
 export const MILESTONE_DAY_COUNTS = [3, 7, 14, 30, 60, 100, 365];
 
-/** Returns the lowest milestone above `streak`, or null after the last one. */
-export function getNextMilestone(streak) {
-  return MILESTONE_DAY_COUNTS.find((dayCount) => dayCount > streak) ?? null;
+/**
+ * Returns the next `goal` of `streak`, a milestone or else the next whole year, with the `progress`
+ * toward it from 0 to 1, and the `yearCount` that `streak` has completed.
+ */
+export function getStreakGoal(streak) {
+  const yearCount = Math.floor(streak / DAYS_PER_YEAR);
+  const start = yearCount * DAYS_PER_YEAR;
+  const goal = MILESTONE_DAY_COUNTS.find((dayCount) => dayCount > streak) ?? start + DAYS_PER_YEAR;
+  return { goal, progress: (streak - start) / (goal - start), yearCount };
 }
 
 /** Returns the element of `runs` that contains the date of `milestone`, or undefined. */

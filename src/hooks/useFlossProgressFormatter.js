@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStoreApi } from '../context/RuntimeContext';
-import { listBadgeStates } from '../domain/achievements';
+import { selectAchievementStates } from '../store/achievementSelectors';
 import { selectStatistics } from '../store/selectors';
 
 /** Returns a function that describes the progress toward the next floss badge in the latest state. */
@@ -12,8 +12,8 @@ export function useFlossProgressFormatter() {
   return function formatFlossProgress() {
     const state = store.getState();
     const statistics = selectStatistics(state);
-    const nextBadge = listBadgeStates(state.achievements, statistics).find(
-      ({ family, unlockedAt }) => family === 'floss' && !unlockedAt,
+    const nextBadge = selectAchievementStates(state).find(
+      ({ family, isUnlocked }) => family === 'floss' && !isUnlocked,
     );
     if (!nextBadge) return t('floss.loggedTotal', { count: statistics.flossDayCount });
     const name = t(`achievements.names.${nextBadge.id}`);

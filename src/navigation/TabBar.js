@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
-import { useAppStore } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 import { shapes, spacing } from '../styles/layout';
 
@@ -16,7 +15,7 @@ const TAB_ICONS = {
   Care: 'medkit',
 };
 
-function TabButton({ routeName, isSelected, hasDot, onPress }) {
+function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const title = t(`tabs.${routeName}`);
@@ -25,7 +24,7 @@ function TabButton({ routeName, isSelected, hasDot, onPress }) {
   return (
     // It keeps the button role, because iOS has no trait for the tab role.
     <Touchable
-      label={hasDot ? t('tabs.unseenAchievements') : title}
+      label={title}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
@@ -33,18 +32,11 @@ function TabButton({ routeName, isSelected, hasDot, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon
-          name={isSelected ? icon : `${icon}-outline`}
-          size={25}
-          color={isSelected ? 'accent' : 'secondaryText'}
-        />
-        {hasDot && (
-          <View
-            style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.card }]}
-          />
-        )}
-      </View>
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={25}
+        color={isSelected ? 'accent' : 'secondaryText'}
+      />
       <Text
         variant="caption"
         color={isSelected ? 'accentText' : 'secondaryText'}
@@ -61,7 +53,6 @@ function TabButton({ routeName, isSelected, hasDot, onPress }) {
 
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
-  const hasUnseenBadge = useAppStore(({ achievements }) => achievements.some(({ seen }) => !seen));
 
   function openTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -82,7 +73,6 @@ export function TabBar({ state, navigation, insets }) {
           key={route.key}
           routeName={route.name}
           isSelected={routeIndex === state.index}
-          hasDot={route.name === 'Achievements' && hasUnseenBadge}
           onPress={() => openTab(route)}
         />
       ))}
@@ -104,14 +94,5 @@ const styles = StyleSheet.create({
     minHeight: 54,
     alignItems: 'center',
     paddingTop: spacing.sm,
-  },
-  dot: {
-    ...shapes.capsule,
-    position: 'absolute',
-    top: -2,
-    right: -5,
-    width: 12,
-    height: 12,
-    borderWidth: 2,
   },
 });

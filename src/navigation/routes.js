@@ -18,7 +18,8 @@ const MAIN_ROUTES = [
     Celebration: () => require('../screens/achievements/CelebrationScreen').CelebrationScreen,
   }),
   ...defineRoutes(SHEET_OPTIONS, {
-    BadgeDetail: () => require('../screens/achievements/BadgeDetailScreen').BadgeDetailScreen,
+    AchievementDetail: () =>
+      require('../screens/achievements/AchievementDetailScreen').AchievementDetailScreen,
     SessionForm: () => require('../screens/history/SessionFormScreen').SessionFormScreen,
     SessionDetail: () => require('../screens/history/SessionDetailScreen').SessionDetailScreen,
     CareRecord: () => require('../screens/care/CareRecordScreen').CareRecordScreen,

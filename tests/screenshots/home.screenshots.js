@@ -13,6 +13,9 @@ defineScreenshot('home', ({ openScenario }) => openScenario('free'));
 defineScreenshot('home-first-day', ({ openScenario }) => openScenario('first-day'));
 defineScreenshot('home-at-risk', ({ openScenario }) => openScenario('streak-at-risk'));
 defineScreenshot('home-welcome-back', ({ openScenario }) => openScenario('long-gap'));
+defineScreenshot('home-new-month', ({ openScenario }) =>
+  openScenario('free', { now: '2027-02-02T20:00' }),
+);
 defineScreenshot('home-gap', ({ openScenario }) =>
   openScenario('missed-days', { now: '2027-01-22T08:00' }),
 );

@@ -49,3 +49,19 @@ defineScreenshot('paywall-nothing-to-restore', async (fixtures) => {
 });
 
 defineScreenshot('paywall-purchased', (fixtures) => startPurchase(fixtures));
+
+for (const statId of ['timeOfDay', 'flossing', 'averageDuration']) {
+  defineScreenshot(`paywall-${statId}`, async ({ openScenario, tapTab, tapButton }) => {
+    await openScenario('free');
+    await tapTab('Stats');
+    await tapButton(`stats.${statId}.teaser`);
+  });
+}
+
+['icons', 'sounds', 'health'].forEach((featureId, featureIndex) => {
+  defineScreenshot(`paywall-${featureId}`, async (fixtures) => {
+    await openPaywall(fixtures);
+    for (let tapCount = 0; tapCount <= featureIndex; tapCount += 1)
+      await fixtures.tapButton('pro.previousExample');
+  });
+});

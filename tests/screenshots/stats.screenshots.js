@@ -7,10 +7,9 @@ const HISTORIES = {
   pro: ['pro'],
   'ten-years': ['ten-years'],
   'one-session': ['pro', { sessions: buildDailySessions('2027-01-22', 1) }],
-  'three-days': ['pro', { sessions: buildDailySessions('2027-01-22', 3, { flossed: true }) }],
   'long-gap': ['pro', { sessions: buildDailySessions('2026-10-05', 6) }],
 };
-const SCROLL_OFFSETS = { top: 0, middle: 800, bottom: 3000 };
+const SCROLL_OFFSETS = { top: 0, year: 600, middle: 1320, bottom: 3000 };
 
 for (const [historyName, scenarioArguments] of Object.entries(HISTORIES)) {
   for (const [position, offset] of Object.entries(SCROLL_OFFSETS)) {
@@ -28,14 +27,14 @@ defineScreenshot('stats-empty', async (fixtures) => {
 });
 
 for (const granularity of ['weekly', 'monthly']) {
-  defineScreenshot(`stats-${granularity}-detail`, async (fixtures) => {
+  defineScreenshot(`stats-activity-${granularity}`, async (fixtures) => {
     await fixtures.openScenario('free', { pinnedStats: [] });
     await fixtures.tapTab('Stats');
     await fixtures.pressControl('radio', t(`stats.activity.${granularity}.name`));
     await fixtures.page
       .getByTestId('chart-plot')
       .click({ force: true, position: { x: 240, y: 100 } });
-    await fixtures.scrollBy(300);
+    await fixtures.scrollBy(110);
   });
 }
 

@@ -1,45 +1,43 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { AchievementBadge } from './AchievementBadge';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../styles/layout';
-import { Badge } from '../artwork/badge/Badge';
 import { Rays } from '../artwork/Rays';
 import { FadeIn } from '../common/FadeIn';
 import { Pill } from '../common/Pill';
+import { SpringIn } from '../common/SpringIn';
 import { Text } from '../common/Text';
 
-const SCREEN_HEIGHT_RATIO = 0.32;
-const SPRING = { damping: 11, stiffness: 130, mass: 1 };
+const MAX_BADGE_SIZE = 272;
+const BADGE_HEIGHT_RATIO = 0.86;
+const RAYS_SIZE_RATIO = 1.75;
 
-/** A large badge that springs in above its texts. `artwork` holds Badge props, and `pill` Pill props. */
-export function BadgeShowcase({ artwork, pill, title, description, children }) {
-  const size = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
-  const entrance = useSharedValue(artwork.isLocked ? 1 : 0);
-  useEffect(() => entrance.set(withSpring(1, SPRING)), [entrance]);
-  const entranceStyle = useAnimatedStyle(() => ({
-    transform: [
-      { scale: 0.2 + 0.8 * entrance.get() },
-      { rotate: `${((entrance.get() - 1) * 24).toFixed(2)}deg` },
-    ],
-  }));
+/** The badge of `achievement` above its texts, in the height that the screen leaves. `pill` is Pill props. */
+export function BadgeShowcase({ achievement, pill, title, description }) {
+  const [{ height }, handleLayout] = useLayoutSize();
+  const size = Math.min(height * BADGE_HEIGHT_RATIO, MAX_BADGE_SIZE);
 
   return (
     <View style={styles.showcase}>
-      <View style={{ marginTop: size * 0.3 }}>
-        {!artwork.isLocked && <Rays color="badgeRays" size={size * 1.75} />}
-        <Animated.View style={entranceStyle}>
-          <Badge {...artwork} size={size} />
-        </Animated.View>
+      <View onLayout={handleLayout} style={styles.frame}>
+        {size > 0 && (
+          <View style={styles.artwork}>
+            {achievement.isUnlocked && <Rays color="badgeRays" size={size * RAYS_SIZE_RATIO} />}
+            <SpringIn key={achievement.id}>
+              <AchievementBadge achievement={achievement} size={size} />
+            </SpringIn>
+          </View>
+        )}
       </View>
-      <FadeIn style={styles.texts}>
+      <FadeIn key={achievement.id} style={styles.texts}>
         <Pill {...pill} />
         <Text role="heading" variant="title" isCentered>
           {title}
         </Text>
-        <Text isCentered>{description}</Text>
-        {children}
+        <Text variant="secondary" isCentered size={15}>
+          {description}
+        </Text>
       </FadeIn>
     </View>
   );
@@ -48,17 +46,18 @@ export function BadgeShowcase({ artwork, pill, title, description, children }) {
 const styles = StyleSheet.create({
   showcase: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xxl,
     marginHorizontal: -spacing.lg,
     overflow: 'hidden',
   },
-  texts: {
-    alignSelf: 'stretch',
+  frame: {
+    flexGrow: 1,
+    minHeight: 104,
+    maxHeight: MAX_BADGE_SIZE * 1.4,
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xl,
+    justifyContent: 'center',
   },
+  // Absolute, so that the badge does not prevent its frame from shrinking.
+  artwork: { position: 'absolute' },
+  texts: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.lg },
 });

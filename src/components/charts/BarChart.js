@@ -36,11 +36,14 @@ export function BarChart({ columns, height, yTicks = [], selection }) {
       <>
         <VictoryBar
           {...barProps}
+          // Narrower, so that the filled bar covers the dashes beside it.
+          barWidth={barWidth - 2}
           data={bars.map((bar) => ({ ...bar, y: getY(getTopValue(bar)), label: bar.valueLabel }))}
           style={{
             data: {
               fill: 'none',
-              stroke: ({ datum }) => (datum.outlineValue ? colors[datum.color] : 'none'),
+              stroke: ({ datum }) =>
+                datum.outlineValue > datum.value ? colors[datum.color] : 'none',
               strokeWidth: 1.5,
               strokeDasharray: '4 3',
             },

@@ -2,29 +2,27 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** Plays one burst over its parent when it mounts. It never receives a tap. */
 export function Confetti() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const [{ width }, handleLayout] = useLayoutSize();
+  const { width } = useSafeAreaFrame();
   const [hasEnded, setHasEnded] = useState(false);
   if (isMotionReduced || hasEnded) return null;
 
   return (
-    <View testID="confetti" onLayout={handleLayout} style={styles.overlay}>
-      {width > 0 && (
-        <ConfettiCannon
-          count={70}
-          origin={{ x: width / 2, y: -20 }}
-          colors={colors.confetti}
-          fadeOut
-          onAnimationEnd={() => setHasEnded(true)}
-        />
-      )}
+    <View style={styles.overlay}>
+      <ConfettiCannon
+        count={70}
+        origin={{ x: width / 2, y: -20 }}
+        colors={colors.confetti}
+        fadeOut
+        onAnimationEnd={() => setHasEnded(true)}
+      />
     </View>
   );
 }

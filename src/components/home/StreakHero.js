@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../context/RuntimeContext';
 import { isStreakAtRisk } from '../../domain/dayProgress';
-import { getNextMilestone } from '../../domain/milestones';
+import { getStreakGoal } from '../../domain/milestones';
 import { getTimeOfDay } from '../../domain/timesOfDay';
 import { selectNow } from '../../store/selectors';
 import { NARROW_WIDTH, spacing } from '../../styles/layout';
@@ -18,12 +18,12 @@ const LONG_STREAK_DAY_COUNT = 1000;
 
 function RunningStreak({ currentStreak, isAtRisk }) {
   const { t } = useTranslation();
-  const milestone = getNextMilestone(currentStreak);
+  const { goal, progress, yearCount } = getStreakGoal(currentStreak);
 
   function formatCaption() {
     if (isAtRisk) return t('home.streak.atRisk', { count: currentStreak });
-    if (!milestone) return t('home.streak.beyondMilestones');
-    return t('home.streak.nextMilestone', { count: milestone - currentStreak, milestone });
+    if (yearCount > 0) return t('home.streak.years', { count: yearCount });
+    return t('home.streak.nextMilestone', { count: goal - currentStreak, milestone: goal });
   }
 
   return (
@@ -43,7 +43,7 @@ function RunningStreak({ currentStreak, isAtRisk }) {
           {t('common.streakUnit', { count: currentStreak })}
         </Text>
       </View>
-      <ProgressBar progress={milestone ? currentStreak / milestone : 1} />
+      <ProgressBar progress={progress} />
       <Text
         variant="caption"
         color={isAtRisk ? 'accentText' : 'secondaryText'}

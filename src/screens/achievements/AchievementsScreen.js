@@ -1,45 +1,105 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeCell } from '../../components/achievements/BadgeCell';
-import { NextBadgeCard } from '../../components/achievements/NextBadgeCard';
-import { useBadgeStates } from '../../components/achievements/useBadgeStates';
+import { AchievementBadge } from '../../components/achievements/AchievementBadge';
+import { AchievementGrid } from '../../components/achievements/AchievementGrid';
+import { MonthMedals } from '../../components/achievements/MonthMedals';
+import { useAchievementTexts } from '../../components/achievements/useAchievementTexts';
+import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
+import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Text } from '../../components/common/Text';
-import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
-import { findNearestBadge } from '../../domain/achievements';
-import { spacing } from '../../styles/layout';
+import { TitledCard } from '../../components/common/TitledCard';
+import { SummaryBanner } from '../../components/summary/SummaryBanner';
+import { useAppStore } from '../../context/RuntimeContext';
+import { findNearestAchievement, isMilestone } from '../../domain/achievements';
+import { BADGE_FAMILIES, BADGES } from '../../domain/badges';
+import { selectAchievementStates } from '../../store/achievementSelectors';
+import { lightColors } from '../../styles/colors';
+import { shapes, spacing } from '../../styles/layout';
 
-const CategoryCard = memo(function CategoryCard({ category, allBadges }) {
+const CATEGORIES = [...new Set(BADGES.map(({ family }) => BADGE_FAMILIES[family].category))];
+
+function NextUpBanner({ achievements }) {
   const { t } = useTranslation();
-  const badges = allBadges.filter((badge) => badge.category === category);
+  const navigation = useNavigation();
+  const getAchievementTexts = useAchievementTexts();
+  const achievement = findNearestAchievement(achievements);
+  if (!achievement) return null;
+
+  const { name, remainingText } = getAchievementTexts(achievement);
   return (
-    <Card>
-      <Text role="heading" variant="heading">
-        {t(`achievements.categories.${category}`)}
-      </Text>
-      <MaxFontScaleContext value={1.2}>
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <BadgeCell key={badge.id} badge={badge} columnCount={badges.length === 3 ? 3 : 2} />
-          ))}
+    <Banner
+      leading={
+        <View style={styles.disc}>
+          <AchievementBadge achievement={{ ...achievement, isUnlocked: true }} size={56} />
         </View>
-      </MaxFontScaleContext>
-    </Card>
+      }
+      title={t('achievements.nextUp', { name })}
+      subtitle={remainingText}
+      onPress={() => navigation.navigate('AchievementDetail', { achievementId: achievement.id })}
+    >
+      <ProgressBar
+        progress={achievement.count / achievement.goal}
+        color="card"
+        style={styles.progress}
+      />
+    </Banner>
   );
-});
+}
+
+function BadgesPage({ achievements }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NextUpBanner achievements={achievements} />
+      {achievements.every(({ isUnlocked }) => isUnlocked) && (
+        <Notice icon="trophy" message={t('achievements.allUnlocked')} />
+      )}
+      {CATEGORIES.map((category) => {
+        const members = achievements.filter(
+          ({ family }) => BADGE_FAMILIES[family].category === category,
+        );
+        return (
+          <TitledCard key={category} title={t(`achievements.categories.${category}`)}>
+            <AchievementGrid achievements={members} columnCount={members.length === 3 ? 3 : 2} />
+          </TitledCard>
+        );
+      })}
+    </>
+  );
+}
+
+function MilestonesPage({ achievements }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TitledCard title={t('achievements.medalsTitle')}>
+        <AchievementGrid achievements={achievements} columnCount={4} />
+      </TitledCard>
+      <NextUpBanner achievements={achievements} />
+      <MonthMedals />
+    </>
+  );
+}
+
+const PAGES = { badges: BadgesPage, milestones: MilestonesPage };
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
-  const badges = useBadgeStates();
-  const nearestBadge = findNearestBadge(badges);
-  const categories = [...new Set(badges.map((badge) => badge.category))];
+  const [pageId, setPageId] = useState('badges');
+  const Page = PAGES[pageId];
+  const achievements = useAppStore(selectAchievementStates).filter(
+    (achievement) => isMilestone(achievement) === (pageId === 'milestones'),
+  );
   const counts = {
-    unlocked: badges.filter((badge) => badge.unlockedAt).length,
-    total: badges.length,
+    unlocked: achievements.filter(({ isUnlocked }) => isUnlocked).length,
+    total: achievements.length,
   };
 
   return (
@@ -60,24 +120,23 @@ export function AchievementsScreen() {
         </Card>
       }
     >
-      {nearestBadge ? (
-        <NextBadgeCard badge={nearestBadge} />
-      ) : (
-        <Notice icon="trophy" message={t('achievements.allUnlocked')} />
-      )}
-      {categories.map((category) => (
-        <CategoryCard key={category} category={category} allBadges={badges} />
-      ))}
+      <SegmentedControl
+        label={t('achievements.pagesLabel')}
+        options={Object.keys(PAGES).map((value) => ({
+          value,
+          label: t(`achievements.pages.${value}`),
+        }))}
+        value={pageId}
+        onChange={setPageId}
+      />
+      <SummaryBanner />
+      <Page achievements={achievements} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   count: { paddingHorizontal: spacing.md, paddingVertical: 6 },
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-    marginHorizontal: -spacing.sm,
-  },
+  disc: { ...shapes.capsule, padding: 6, backgroundColor: lightColors.card },
+  progress: { marginTop: 6 },
 });

@@ -7,6 +7,7 @@ import { StreakHero } from '../../components/home/StreakHero';
 import { TodayCard } from '../../components/home/TodayCard';
 import { WeekGrid } from '../../components/home/WeekGrid';
 import { PinnedStats } from '../../components/stats/tiles/PinnedStats';
+import { SummaryBanner } from '../../components/summary/SummaryBanner';
 import { useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
@@ -25,6 +26,7 @@ export function HomeScreen() {
       <StreakHero statistics={statistics} today={today} />
       <StreakGapCard statistics={statistics} />
       <TodayCard statistics={statistics} today={today} />
+      <SummaryBanner isHiddenOnceOpened />
       <CareNotice />
       <PinnedStats statistics={statistics} />
       <WeekGrid statistics={statistics} days={recentDays} />

@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { AchievementShareButton } from '../../components/achievements/AchievementShareButton';
+import { Celebration } from '../../components/achievements/Celebration';
+import { useCelebration } from '../../components/achievements/useCelebration';
 import { Button } from '../../components/common/Button';
 import { Confetti } from '../../components/common/Confetti';
 import { Screen } from '../../components/common/Screen';
@@ -8,11 +13,12 @@ import { ResultHero } from '../../components/timer/ResultHero';
 import { SessionFigures } from '../../components/timer/SessionFigures';
 import { SessionQuestions } from '../../components/timer/SessionQuestions';
 import { useFormatters } from '../../context/LocaleContext';
-import { useAppStore } from '../../context/RuntimeContext';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
 import { getSessionHeadline } from '../../domain/sessionHeadline';
 import { useSession } from '../../hooks/useSession';
 import { selectNow, selectStatistics } from '../../store/selectors';
+import { SHORT_HEIGHT, spacing } from '../../styles/layout';
 
 function SessionHero({ session, statistics }) {
   const { t } = useTranslation();
@@ -42,32 +48,57 @@ function SessionHero({ session, statistics }) {
   );
 }
 
+/** The result of a saved timer session. It is also the celebration of what that session unlocked. */
 export function SessionCompleteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const session = useSession(route.params.sessionId);
   const statistics = useAppStore(selectStatistics);
   const isChild = useAppStore((state) => state.plan.ageBand === 'child');
-  const { durationSec, unfinishedAreaIds } = session;
+  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const { markAchievementsSeen } = useActions();
+  const celebration = useCelebration();
+  const { achievements, selected } = celebration;
+  const { completed, durationSec, unfinishedAreaIds } = session;
+
+  function returnHome() {
+    navigation.popTo('Tabs', { screen: 'Home' });
+    markAchievementsSeen();
+  }
 
   return (
     <Screen
       kind="full"
-      backdrop={isChild && session.completed && <Confetti />}
+      backdrop={(selected || (isChild && completed)) && <Confetti key={achievements.length} />}
       footer={
-        <Button
-          label={t('common.done')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-        />
+        <View style={styles.buttons}>
+          {selected && (
+            <AchievementShareButton
+              achievement={selected}
+              variant="secondary"
+              style={styles.button}
+            />
+          )}
+          <Button label={t('common.done')} onPress={returnHome} style={styles.button} />
+        </View>
       }
     >
-      <SessionHero session={session} statistics={statistics} />
+      {selected ? (
+        <Celebration celebration={celebration} isCompact={isShort} />
+      ) : (
+        <SessionHero session={session} statistics={statistics} />
+      )}
       <SessionFigures
         durationSec={durationSec}
         unfinishedAreaIds={unfinishedAreaIds}
         streak={statistics.currentStreak}
       />
       <SessionQuestions session={session} statistics={statistics} />
-      <ClosingTip unfinishedAreaIds={unfinishedAreaIds} />
+      {!selected && <ClosingTip unfinishedAreaIds={unfinishedAreaIds} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,14 +1,19 @@
+import { selectUnseenAchievements } from '../achievementSelectors';
+
+function markAllSeen(records) {
+  return records.map((record) => ({ ...record, seen: true }));
+}
+
 export function createAchievementActions({ store }) {
   return {
-    /** Each of `awards` is `{ milestone }` or `{ badgeId }`. */
-    markAwardsSeen(awards) {
-      const badgeIds = awards.map((award) => award.badgeId);
-      store.setState(({ achievements, milestones }) => ({
-        achievements: achievements.map((achievement) =>
-          badgeIds.includes(achievement.id) ? { ...achievement, seen: true } : achievement,
-        ),
-        milestones: milestones.map((milestone) => ({ ...milestone, seen: true })),
-      }));
+    /** Ends the pending celebration, if there is one. */
+    markAchievementsSeen() {
+      const state = store.getState();
+      if (selectUnseenAchievements(state).length === 0) return;
+      store.setState({
+        achievements: markAllSeen(state.achievements),
+        milestones: markAllSeen(state.milestones),
+      });
     },
   };
 }

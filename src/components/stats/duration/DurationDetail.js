@@ -52,7 +52,7 @@ export function DurationChart({ statistics, view: { page, selection } }) {
       axisLabel,
       value: durations.averageSec,
       outlineValue: durations.targetSec,
-      color: !selectedPeriod || period === selectedPeriod ? 'accent' : 'mutedBar',
+      color: period === (selectedPeriod ?? page.periods.at(-1)) ? 'accent' : 'mutedBar',
       summary: `${formatPeriodName(period)}: ${formatSpokenDuration(durations.averageSec)}`,
     };
   });

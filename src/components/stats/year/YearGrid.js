@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../context/LocaleContext';
 import { MONTHS_PER_YEAR } from '../../../domain/days';
+import { spacing } from '../../../styles/layout';
 import { MonthGrid } from '../../charts/MonthGrid';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
@@ -49,6 +50,6 @@ export function YearGrid({ statistics, kind, name }) {
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, marginHorizontal: -5 },
   month: { width: '25%', paddingHorizontal: 5 },
 });

@@ -12,7 +12,7 @@ const LAYER_IMPORTS = {
   styles: [],
   domain: [],
   i18n: ['domain'],
-  presenters: ['domain'],
+  presenters: ['domain', 'utils'],
   services: ['domain'],
   store: ['domain', 'utils'],
   sync: ['domain', 'utils', 'i18n', 'presenters', 'store'],

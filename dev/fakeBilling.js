@@ -14,6 +14,8 @@ export function createFakeBilling(initialState) {
     // `{ productId, expiresAt }`. It lapses at `expiresAt`, unless `isInGracePeriod` is set.
     subscription: null,
     isInGracePeriod: false,
+    // Makes every method reject except currentEntitlement, which reads a cache.
+    isOffline: false,
     // 'purchased', 'pending' or 'cancelled'.
     purchaseStatus: 'purchased',
     // 'synced' or 'cancelled'.
@@ -24,6 +26,12 @@ export function createFakeBilling(initialState) {
     ...initialState,
   };
   const transactionEmitter = createEmitter();
+
+  async function callAppStore(methodName) {
+    await simulateCall(state, methodName);
+    if (state.isOffline)
+      throw new Error(`${methodName} requires the App Store, but isOffline is true`);
+  }
 
   function getActiveSubscription() {
     const isExpired = Date.now() > Date.parse(state.subscription?.expiresAt);
@@ -37,24 +45,24 @@ export function createFakeBilling(initialState) {
 
   return {
     async getProducts() {
-      await simulateCall(state, 'getProducts');
+      await callAppStore('getProducts');
       return state.products;
     },
     async purchase(productId) {
-      await simulateCall(state, 'purchase');
+      await callAppStore('purchase');
       if (state.purchaseStatus !== 'purchased') return { status: state.purchaseStatus };
       startSubscription(productId);
       return { status: 'purchased', subscription: state.subscription };
     },
     async restore() {
-      await simulateCall(state, 'restore');
+      await callAppStore('restore');
       if (state.restoreStatus !== 'synced') return { status: state.restoreStatus };
       return { status: 'synced', subscription: getActiveSubscription() };
     },
     async currentEntitlement() {
       // Read before the delay, so that a slow check can return an outdated result.
       const subscription = getActiveSubscription();
-      await simulateCall(state, 'currentEntitlement');
+      await simulateCall({ ...state, failingMethods: [] }, 'currentEntitlement');
       return subscription;
     },
     addTransactionListener: transactionEmitter.addListener,

@@ -30,6 +30,7 @@ export function createFakeHealth(initialState) {
       await simulateCall(state, 'requestAccess');
       return state.isWriteAllowed;
     },
+    hasWriteAccess: async () => state.isWriteAllowed,
     async writeBrushing(startDate, endDate, syncId) {
       await simulateCall(state, 'writeBrushing');
       if (!state.isWriteAllowed) throw new Error('writeBrushing requires write access');
@@ -54,6 +55,7 @@ export function createFakeHealth(initialState) {
         .filter((sample) => sample.endMs >= sinceDate && sample.startMs < untilDate)
         .map(({ startMs, endMs, ...ids }) => ({
           ...ids,
+          isOwn: ids.syncId !== undefined,
           startDate: new Date(startMs),
           endDate: new Date(endMs),
         }));

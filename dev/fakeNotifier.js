@@ -1,4 +1,5 @@
 import { createEmitter } from './createEmitter';
+import { simulateCall } from './simulateCall';
 
 const MAX_PENDING_COUNT = 64;
 
@@ -9,12 +10,15 @@ export function createFakeNotifier(initialState) {
     promptAnswer: 'granted',
     promptCount: 0,
     pendingNotifications: [],
-    // The `{ routeName }` of the notification that launched the app.
+    deliveredIds: [],
+    // The press on a notification that launched the app.
     launchPress: null,
+    doneButtonTitle: null,
+    calls: [],
+    delaysMs: {},
+    failingMethods: [],
     ...initialState,
   };
-  // The names of the calls that change pendingNotifications, in order.
-  const calls = [];
   const pressEmitter = createEmitter();
 
   function removeNotifications(ids) {
@@ -32,8 +36,11 @@ export function createFakeNotifier(initialState) {
     },
     getPendingNotifications: async () =>
       state.pendingNotifications.map(({ id, revision }) => ({ id, revision })),
+    async setDoneButtonTitle(title) {
+      state.doneButtonTitle = title;
+    },
     async schedule(notification) {
-      calls.push('schedule');
+      await simulateCall(state, 'schedule');
       if (notification.timestampMs <= Date.now()) {
         throw new Error(`timestampMs must be in the future, received ${notification.timestampMs}`);
       }
@@ -42,12 +49,17 @@ export function createFakeNotifier(initialState) {
         state.pendingNotifications.push(notification);
       }
     },
+    getDeliveredIds: async () => state.deliveredIds,
+    async removeDelivered(ids) {
+      state.deliveredIds = state.deliveredIds.filter((id) => !ids.includes(id));
+    },
     async cancel(ids) {
-      calls.push('cancel');
+      await simulateCall(state, 'cancel');
       removeNotifications(ids);
     },
     async cancelAll() {
-      calls.push('cancelAll');
+      await simulateCall(state, 'cancelAll');
+      state.deliveredIds = [];
       state.pendingNotifications = [];
     },
     addPressListener(listener) {
@@ -58,7 +70,6 @@ export function createFakeNotifier(initialState) {
 
     // Test controls
     state,
-    calls,
     emitPress: pressEmitter.emitEvent,
   };
 }

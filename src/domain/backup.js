@@ -1,8 +1,11 @@
-import { getSessionDayIndex } from './days';
+import { getDayIndex, getSessionDayIndex, parseIsoDate } from './days';
+import { clearDeletedSampleId } from './healthQueue';
 import { listNewMilestones, mergeMilestones } from './milestones';
 import { subtractById } from './records';
 import { mergeSessions } from './sessionMerge';
 import { listSessionRuns } from './statistics';
+
+const MAX_BRUSH_BACKUP_AGE_DAYS = 30;
 
 // Scheduled notifications belong to one install.
 function clearScheduledIds(reminders) {
@@ -36,16 +39,19 @@ function isSameCareEvent(first, second) {
   return first.kind === second.kind && first.date === second.date;
 }
 
-// Onboarding on a new phone assumes a brush started today, which would hide the backup's date.
-function removeAssumedRecords(localRecords, restoredRecords) {
+// Onboarding assumes a brush started that day. Only a recent backup knows the brush in use better.
+function removeAssumedRecords(localRecords, { careRecords: restoredRecords, exportedAt }) {
+  const latestDayIndex = getDayIndex(new Date(exportedAt)) + MAX_BRUSH_BACKUP_AGE_DAYS;
   const replacedRecords = subtractById(localRecords, restoredRecords).filter(
-    (local) => local.isAssumed && restoredRecords.some(({ kind }) => kind === local.kind),
+    (local) =>
+      local.isAssumed &&
+      parseIsoDate(local.date) <= latestDayIndex &&
+      restoredRecords.some(({ kind }) => kind === local.kind),
   );
   return subtractById(localRecords, replacedRecords);
 }
 
-function mergeCareRecords(allLocalRecords, restoredRecords) {
-  const localRecords = removeAssumedRecords(allLocalRecords, restoredRecords);
+function mergeCareRecords(localRecords, restoredRecords) {
   const localOnly = subtractById(localRecords, restoredRecords);
   const restoredOnly = subtractById(restoredRecords, localRecords);
 
@@ -86,11 +92,18 @@ function getUnion(firstValues, secondValues) {
 
 /** Returns the changes that restore `backup`: records are merged, and settings are replaced. */
 export function getRestoreChanges(collections, backup, now) {
-  const mergedSessions = mergeSessions(collections.sessions, backup.sessions);
+  const deletedStarts = new Set(collections.healthDeletedStarts);
+  const restoredSessions = backup.sessions.map((session) =>
+    deletedStarts.has(session.startedAt) ? clearDeletedSampleId(session) : session,
+  );
+  const mergedSessions = mergeSessions(collections.sessions, restoredSessions);
   return {
     sessions: mergedSessions,
     flossDates: getUnion(collections.flossDates, backup.flossDates),
-    careRecords: mergeCareRecords(collections.careRecords, backup.careRecords),
+    careRecords: mergeCareRecords(
+      removeAssumedRecords(collections.careRecords, backup),
+      backup.careRecords,
+    ),
     dentistAppointment: {
       date: collections.dentistAppointment.date ?? backup.dentistAppointment.date,
     },
@@ -100,7 +113,12 @@ export function getRestoreChanges(collections, backup, now) {
     plan: backup.plan,
     reminders: clearScheduledIds(backup.reminders),
     pinnedStats: backup.pinnedStats,
-    preferences: { ...collections.preferences, ...backup.preferences, onboarded: true },
+    preferences: {
+      ...collections.preferences,
+      ...backup.preferences,
+      language: backup.preferences.language ?? collections.preferences.language,
+      onboarded: true,
+    },
   };
 }
 

@@ -162,3 +162,11 @@ export function addMonths(dayIndex, monthCount) {
   const { firstDayIndex, lastDayIndex } = getMonthRange(dayIndex, monthCount);
   return Math.min(firstDayIndex + dayIndex - getMonthStartIndex(dayIndex), lastDayIndex);
 }
+
+/** Like createLocalDate, but a week later if daylight saving skips `minuteOfDay` on `dayIndex`. */
+export function findDateWithTime(dayIndex, minuteOfDay) {
+  const date = createLocalDate(dayIndex, minuteOfDay);
+  return getMinuteOfDay(date) === minuteOfDay
+    ? date
+    : createLocalDate(dayIndex + DAYS_PER_WEEK, minuteOfDay);
+}

@@ -3,6 +3,9 @@ import { ICON_IDS, SOUND_IDS } from './preferences';
 
 const OFFLINE_GRACE_MS = 7 * DAY_MS;
 
+// An Ask to Buy request expires after a day, and StoreKit reports neither that nor a refusal.
+const PENDING_PURCHASE_MS = DAY_MS;
+
 const FREE_IDS = {
   stat: ['currentStreak', 'longestStreak', 'activity', 'heatmap'],
   sound: ['chime', 'marimba'],
@@ -27,6 +30,19 @@ export function createEntitlement(subscription, now) {
 
 export function isPastExpiry(entitlement, nowMs) {
   return entitlement.expiresAt !== null && nowMs > Date.parse(entitlement.expiresAt);
+}
+
+/**
+ * Returns whether StoreKit's `subscription`, or null, may come from an outdated cache: the cached
+ * `entitlement` has expired, and `subscription` does not extend it.
+ */
+export function needsStoreConfirmation(entitlement, subscription, nowMs) {
+  const hasLaterExpiry = Date.parse(subscription?.expiresAt) > Date.parse(entitlement.expiresAt);
+  return isPastExpiry(entitlement, nowMs) && !hasLaterExpiry;
+}
+
+export function isPurchasePending({ purchasePendingAt }, nowMs) {
+  return purchasePendingAt !== null && nowMs < Date.parse(purchasePendingAt) + PENDING_PURCHASE_MS;
 }
 
 /**

@@ -1,11 +1,11 @@
 import moment from 'moment';
 
 import { SECOND_MS } from './days';
+import { createDuplicateFinder, MATCH_TOLERANCE_MS } from './sessionMatching';
 import { createSession } from './sessions';
 
 const IMPORT_YEAR_COUNT = 2;
 const IMPORT_RANGE_COUNT = 8;
-export const DUPLICATE_TOLERANCE_MS = 60 * SECOND_MS;
 
 // An event that another app left running for hours would distort the average duration.
 const MAX_IMPORTED_DURATION_SEC = 600;
@@ -26,83 +26,65 @@ export function listImportRanges(now) {
 
 /** Returns the timestamps in `deletedStarts` that an import at or after `now` can still match. */
 export function pruneDeletedStarts(deletedStarts, now) {
-  const earliestMs = getImportStartMs(now) - DUPLICATE_TOLERANCE_MS;
+  const earliestMs = getImportStartMs(now) - MATCH_TOLERANCE_MS;
   return deletedStarts.filter((startedAt) => Date.parse(startedAt) >= earliestMs);
 }
 
-function parseAndSortTimestamps(timestamps) {
-  // A typed array sorts numerically, with no comparator call per pair.
-  return new Float64Array(timestamps.map(Date.parse)).sort();
+/**
+ * Joins samples that overlap or are at most MATCH_TOLERANCE_MS apart, as a paused electric brush
+ * writes them. `coveredMs` excludes the gaps, and counts an overlap once.
+ */
+function joinSamples(samples) {
+  const events = [];
+  for (const sample of [...samples].sort((first, second) => first.startDate - second.startDate)) {
+    const startMs = sample.startDate.getTime();
+    const endMs = sample.endDate.getTime();
+    const isContinuation = startMs - events.at(-1)?.endMs <= MATCH_TOLERANCE_MS;
+    if (!isContinuation) events.push({ sampleIds: [], startMs, endMs: startMs, coveredMs: 0 });
+
+    const event = events.at(-1);
+    event.sampleIds.push(sample.id);
+    event.coveredMs += Math.max(endMs - Math.max(startMs, event.endMs), 0);
+    event.endMs = Math.max(event.endMs, endMs);
+  }
+  return events;
 }
 
-/** Binary-searches `sortedStartsMs` for a value within DUPLICATE_TOLERANCE_MS of `startMs`. */
-function hasMatchingStart(sortedStartsMs, startMs) {
-  let lowIndex = 0;
-  let highIndex = sortedStartsMs.length - 1;
-  while (lowIndex <= highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const differenceMs = sortedStartsMs[middleIndex] - startMs;
-    if (Math.abs(differenceMs) <= DUPLICATE_TOLERANCE_MS) return true;
-    if (differenceMs < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex - 1;
-  }
-  return false;
+/** An imported session is completed whatever its duration. */
+function createImportedSession({ sampleIds, startMs, coveredMs }, { createId, ...fields }) {
+  const durationSec = Math.min(Math.round(coveredMs / SECOND_MS), MAX_IMPORTED_DURATION_SEC);
+  return {
+    ...createSession({
+      ...fields,
+      id: createId(),
+      source: 'health',
+      startDate: new Date(startMs),
+      durationSec,
+    }),
+    completed: true,
+    healthSampleId: sampleIds[0],
+  };
 }
 
 /**
- * Returns `{ newSamples, duplicateCount, deletedCount }`. A duplicate has the sample id or the start
- * of one of `sessions`, or the start of an earlier new sample. A deleted sample has a start in
- * `deletedStarts`.
+ * Converts `samples` to `newSessions`. `duplicateCount` counts the events that match one of `sessions`,
+ * and `deletedCount` those that match one of `deletedStarts`. `sessionOptions` is
+ * `{ createId, dayStartHour, targetSec, now }`.
  */
-export function classifySamples(samples, { sessions, deletedStarts }) {
+export function convertSamples(samples, { sessions, deletedStarts, ...sessionOptions }) {
   const knownSampleIds = new Set(sessions.map((session) => session.healthSampleId));
-  const sessionStartsMs = parseAndSortTimestamps(sessions.map((session) => session.startedAt));
-  const deletedStartsMs = parseAndSortTimestamps(deletedStarts);
-  const result = { newSamples: [], duplicateCount: 0, deletedCount: 0 };
-  let latestNewStartMs = -Infinity;
+  const listDuplicates = createDuplicateFinder(sessions);
+  const listDeletions = createDuplicateFinder(
+    deletedStarts.map((startedAt) => ({ startedAt, durationSec: 0 })),
+  );
+  const result = { newSessions: [], duplicateCount: 0, deletedCount: 0 };
 
-  for (const sample of [...samples].sort((first, second) => first.startDate - second.startDate)) {
-    const startMs = sample.startDate.getTime();
-    const isDuplicate =
-      knownSampleIds.has(sample.id) ||
-      hasMatchingStart(sessionStartsMs, startMs) ||
-      startMs - latestNewStartMs <= DUPLICATE_TOLERANCE_MS;
-
-    if (isDuplicate) {
-      result.duplicateCount += 1;
-    } else if (hasMatchingStart(deletedStartsMs, startMs)) {
-      result.deletedCount += 1;
-    } else {
-      result.newSamples.push(sample);
-      latestNewStartMs = startMs;
-    }
+  for (const event of joinSamples(samples)) {
+    const session = createImportedSession(event, sessionOptions);
+    const hasKnownSample = event.sampleIds.some((id) => knownSampleIds.has(id));
+    if (hasKnownSample || listDuplicates(session).length > 0) result.duplicateCount += 1;
+    else if (listDeletions(session).length > 0) result.deletedCount += 1;
+    else result.newSessions.push(session);
   }
   return result;
-}
-
-/** Returns whether any sample is not that of a timer session. Without read access, none is. */
-export function hasExternalSample(samples, sessions) {
-  const timerSessions = sessions.filter((session) => session.source === 'app');
-  const writtenSampleIds = new Set(timerSessions.map((session) => session.healthSampleId));
-  return samples.some((sample) => !writtenSampleIds.has(sample.id));
-}
-
-/** Builds the session for `sample`. It is completed whatever its duration. */
-export function createImportedSession(sample, { id, dayStartHour, targetSec, now }) {
-  const { startDate, endDate } = sample;
-  const sampleDurationSec = Math.round((endDate - startDate) / SECOND_MS);
-  const durationSec = Math.min(sampleDurationSec, MAX_IMPORTED_DURATION_SEC);
-  return {
-    ...createSession({
-      id,
-      source: 'health',
-      startDate,
-      dayStartHour,
-      durationSec,
-      targetSec,
-      now,
-    }),
-    completed: true,
-    healthSampleId: sample.id,
-  };
 }

@@ -21,9 +21,10 @@ export function applyPlanChanges(plan, changes) {
   return { ...nextPlan, targetSec: getRecommendedTargetSec(nextPlan) };
 }
 
-/** Returns the draft's reminders, enabled for each planned time and for both kinds of care. */
+/** Returns the draft's reminders, enabled for each planned time, for care, and for floss if chosen. */
 export function buildInitialReminders({ plan, reminders }) {
   const enabledKinds = [...plan.brushingTimes, ...Object.values(CARE_REMINDER_KINDS)];
+  if (plan.flossGoal === 'daily' && reminders.floss.enabled) enabledKinds.push('floss');
   return Object.fromEntries(
     Object.entries(reminders).map(([kind, reminder]) => [
       kind,

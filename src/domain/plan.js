@@ -68,17 +68,13 @@ export function toggleBrushingTime(brushingTimes, timeOfDay) {
   return TIMES_OF_DAY.filter((time) => time === timeOfDay || brushingTimes.includes(time));
 }
 
-/**
- * Returns `reminders` for a plan that changes from `previousTimes` to `nextTimes`. A removed time
- * has its reminder disabled. An added time has it enabled, unless all brushing reminders are off.
- */
+/** Returns `reminders` with each time that `nextTimes` adds enabled, and each that it removes disabled. */
 export function adjustBrushingReminders(reminders, previousTimes, nextTimes) {
-  const hasEnabledReminder = TIMES_OF_DAY.some((timeOfDay) => reminders[timeOfDay].enabled);
   const changedEntries = TIMES_OF_DAY.filter(
     (timeOfDay) => previousTimes.includes(timeOfDay) !== nextTimes.includes(timeOfDay),
   ).map((timeOfDay) => [
     timeOfDay,
-    { ...reminders[timeOfDay], enabled: hasEnabledReminder && nextTimes.includes(timeOfDay) },
+    { ...reminders[timeOfDay], enabled: nextTimes.includes(timeOfDay) },
   ]);
   return { ...reminders, ...Object.fromEntries(changedEntries) };
 }

@@ -1,34 +1,23 @@
-import { CARE_KINDS, CARE_REMINDER_KINDS, getCareSummary } from './care';
+import { CARE_KINDS, CARE_REMINDER_KINDS } from './care';
+import { DAYS_PER_WEEK, parseIsoTime } from './days';
+import { isOccurrenceDone } from './reminderCompletion';
+import { DAILY_REMINDER_KINDS } from './reminders';
 import {
-  createLocalDate,
-  DAYS_PER_WEEK,
-  formatIsoDate,
-  formatIsoTime,
-  getDayIndex,
-  getMinuteOfDay,
-  parseIsoTime,
-} from './days';
-import { canInterruptTimer, isFulfilledBySession } from './reminderSkipping';
-import { TIMES_OF_DAY } from './timesOfDay';
-
-/**
- * @typedef {object} ScheduledReminder
- * @property {string} id Encodes the wall-clock trigger, so it is the same in every time zone.
- * @property {string} kind The key of its setting in `reminders`.
- * @property {string} messageId `kind`, or 'dentist_follow_up'.
- * @property {'Timer' | 'Care'} routeName The screen that a tap opens.
- * @property {number} dayIndex The calendar day of the first delivery.
- * @property {number} minuteOfDay
- * @property {number} timestampMs The first delivery, in the device's current zone.
- * @property {boolean} repeatsDaily
- */
+  createRepeatingTrigger,
+  createSingleTrigger,
+  getLatestOccurrence,
+  getNextDeliveryDayIndex,
+} from './reminderTriggers';
 
 export const CARE_REMINDER_MINUTE_OF_DAY = 10 * 60;
 
-// Three brushing reminders of 20 and three care reminders stay within the 64 that iOS keeps.
-const ONE_SHOT_COUNT = 20;
+// iOS keeps 64 notifications. Four daily reminders of 6 + 9, and three care reminders, make 63.
+const SKIPPED_WEEKDAY_TRIGGER_COUNT = 9;
 
-const CARE_MESSAGES = {
+const OVERDUE_INTERVAL_DAYS = 30;
+
+/** The reminders from the due date on, by kind of reminder. Each `messageId` starts with that kind. */
+const DUE_MESSAGES = {
   brush_replace: [{ messageId: 'brush_replace', delayDays: 0 }],
   dentist: [
     { messageId: 'dentist', delayDays: 0 },
@@ -36,88 +25,76 @@ const CARE_MESSAGES = {
   ],
 };
 
-function createOneShot({ kind, messageId = kind, routeName, dayIndex, minuteOfDay }) {
-  return {
-    id: `${messageId}.${formatIsoDate(dayIndex)}.${formatIsoTime(minuteOfDay)}`,
-    kind,
-    messageId,
-    routeName,
-    dayIndex,
-    minuteOfDay,
-    timestampMs: createLocalDate(dayIndex, minuteOfDay).getTime(),
-    repeatsDaily: false,
-  };
+function buildDailyTriggers(kind, { reminders, statistics, now }) {
+  const minuteOfDay = parseIsoTime(reminders[kind].time);
+  const next = { kind, minuteOfDay, dayIndex: getNextDeliveryDayIndex(minuteOfDay, now) };
+  if (!isOccurrenceDone(next, statistics)) return [createRepeatingTrigger(next, 1)];
+
+  // iOS discards the start date of a repeating trigger, so the skipped weekday needs single ones.
+  const addDays = (dayCount) => ({ ...next, dayIndex: next.dayIndex + dayCount });
+  return [
+    ...Array.from({ length: DAYS_PER_WEEK - 1 }, (_, index) =>
+      createRepeatingTrigger(addDays(index + 1), DAYS_PER_WEEK),
+    ),
+    ...Array.from({ length: SKIPPED_WEEKDAY_TRIGGER_COUNT }, (_, index) =>
+      createSingleTrigger(addDays((index + 1) * DAYS_PER_WEEK)),
+    ),
+  ];
 }
 
-/** Lists the next occurrence of a brushing reminder and the ONE_SHOT_COUNT that follow it. */
-function listOccurrences(kind, time, now) {
-  const minuteOfDay = parseIsoTime(time);
-  const todayIndex = getDayIndex(now);
-  const firstDayIndex =
-    createLocalDate(todayIndex, minuteOfDay) > now ? todayIndex : todayIndex + 1;
-  return Array.from({ length: ONE_SHOT_COUNT + 1 }, (_, dayOffset) =>
-    createOneShot({ kind, routeName: 'Timer', dayIndex: firstDayIndex + dayOffset, minuteOfDay }),
-  );
-}
-
-// Yesterday's evening can fulfill a reminder after midnight. Travel west leaves later dates.
-function listRecentCompletedSessions({ days, dayIndexes, todayIndex }) {
-  return dayIndexes
-    .filter((dayIndex) => dayIndex >= todayIndex - 1)
-    .flatMap((dayIndex) => days.get(dayIndex).sessions)
-    .filter((session) => session.completed);
-}
-
-function buildBrushingReminders(kind, { reminders, statistics, isTimerRunning, now }) {
-  const { enabled, time } = reminders[kind];
-  if (!enabled) return [];
-
-  const sessions = listRecentCompletedSessions(statistics);
-  const isSkipped = (occurrence) =>
-    (isTimerRunning && canInterruptTimer(occurrence, now)) ||
-    sessions.some((session) => isFulfilledBySession(occurrence, session));
-  const occurrences = listOccurrences(kind, time, now);
-
-  // iOS discards the start date of a repeating trigger, so only one-shots can skip a day.
-  if (occurrences.some(isSkipped)) {
-    return occurrences.filter((occurrence) => !isSkipped(occurrence)).slice(0, ONE_SHOT_COUNT);
+function listCareMessages(kind, { dueDayIndex, appointmentDayIndex }, earliestDayIndex) {
+  const isAhead = ({ dayIndex }) => dayIndex >= earliestDayIndex;
+  if (appointmentDayIndex !== undefined) {
+    return [{ messageId: 'dentist_appointment', dayIndex: appointmentDayIndex - 1 }].filter(
+      isAhead,
+    );
   }
+  if (dueDayIndex === undefined) return [];
 
-  // A daily trigger repeats the clock time of its timestamp, which a daylight saving gap shifts.
-  const firstOccurrence = occurrences.find(
-    ({ timestampMs, minuteOfDay }) => getMinuteOfDay(new Date(timestampMs)) === minuteOfDay,
-  );
-  return [{ ...firstOccurrence, id: `${kind}.daily.${time}`, repeatsDaily: true }];
+  const dueMessages = DUE_MESSAGES[kind]
+    .map(({ messageId, delayDays }) => ({ messageId, dayIndex: dueDayIndex + delayDays }))
+    .filter(isAhead);
+  if (dueMessages.length > 0) return dueMessages;
+
+  const intervalCount = Math.ceil((earliestDayIndex - dueDayIndex) / OVERDUE_INTERVAL_DAYS);
+  return [
+    { messageId: `${kind}_overdue`, dayIndex: dueDayIndex + intervalCount * OVERDUE_INTERVAL_DAYS },
+  ];
 }
 
-function buildCareReminders(careKind, { reminders, careRecords, now }) {
-  const kind = CARE_REMINDER_KINDS[careKind];
-  const todayIndex = getDayIndex(now);
-  const { status, dueDayIndex } = getCareSummary(careKind, { careRecords, reminders, todayIndex });
-  if (!reminders[kind].enabled || status === 'noDate') return [];
-
-  return CARE_MESSAGES[kind]
-    .map(({ messageId, delayDays }) =>
-      createOneShot({
-        kind,
-        messageId,
-        routeName: 'Care',
-        dayIndex: dueDayIndex + delayDays,
-        minuteOfDay: CARE_REMINDER_MINUTE_OF_DAY,
-      }),
-    )
-    .filter(({ timestampMs }) => timestampMs > now.getTime());
+function buildCareTriggers(careSummary, now) {
+  const kind = CARE_REMINDER_KINDS[careSummary.kind];
+  const minuteOfDay = CARE_REMINDER_MINUTE_OF_DAY;
+  const messages = listCareMessages(kind, careSummary, getNextDeliveryDayIndex(minuteOfDay, now));
+  return messages.map((message) => createSingleTrigger({ ...message, kind, minuteOfDay }));
 }
 
 /**
  * Lists the notifications that must be pending at `now`, each kind in order of delivery.
  *
- * @param {{ reminders, careRecords, statistics, isTimerRunning: boolean, now: Date }} inputs
- * @returns {ScheduledReminder[]}
+ * @param {{ reminders, statistics, careSummaries, now: Date }} inputs
+ * @returns {import('./reminderTriggers').ScheduledReminder[]}
  */
 export function buildReminderSchedule(inputs) {
   return [
-    ...TIMES_OF_DAY.flatMap((kind) => buildBrushingReminders(kind, inputs)),
-    ...CARE_KINDS.flatMap((careKind) => buildCareReminders(careKind, inputs)),
-  ];
+    ...DAILY_REMINDER_KINDS.flatMap((kind) => buildDailyTriggers(kind, inputs)),
+    ...Object.values(inputs.careSummaries).flatMap((summary) =>
+      buildCareTriggers(summary, inputs.now),
+    ),
+  ].filter(({ kind }) => inputs.reminders[kind].enabled);
+}
+
+/** Returns whether the delivered notification `id` must leave Notification Center. */
+export function isDeliveryObsolete(id, { statistics, careSummaries, schedule, now }) {
+  const occurrence = getLatestOccurrence(id, now);
+  if (DAILY_REMINDER_KINDS.includes(occurrence.kind)) {
+    // Once its daily trigger is cancelled, getLatestOccurrence would return a later day for it.
+    const isCancelled = occurrence.repeatsDaily && !schedule.some((reminder) => reminder.id === id);
+    return isCancelled || isOccurrenceDone(occurrence, statistics);
+  }
+  const careKind = CARE_KINDS.find((kind) => id.startsWith(CARE_REMINDER_KINDS[kind]));
+  const { status, appointmentDayIndex } = careSummaries[careKind];
+  if (occurrence.kind === 'dentist_appointment')
+    return appointmentDayIndex !== occurrence.dayIndex + 1;
+  return status !== 'dueToday' && status !== 'overdue';
 }

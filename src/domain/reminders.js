@@ -1,3 +1,5 @@
+import { TIMES_OF_DAY } from './timesOfDay';
+
 export const BRUSH_INTERVAL_DAYS_RANGE = { minimum: 30, maximum: 180, step: 5 };
 export const DENTIST_INTERVAL_MONTHS_RANGE = { minimum: 1, maximum: 24, step: 1 };
 
@@ -12,6 +14,8 @@ export const DEFAULT_REMINDERS = {
 };
 
 export const REMINDER_KINDS = Object.keys(DEFAULT_REMINDERS);
+
+export const DAILY_REMINDER_KINDS = [...TIMES_OF_DAY, 'floss'];
 
 export function countEnabledReminders(reminders) {
   return REMINDER_KINDS.filter((kind) => reminders[kind].enabled).length;

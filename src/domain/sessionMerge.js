@@ -1,33 +1,14 @@
-import { DUPLICATE_TOLERANCE_MS } from './healthImport';
 import { subtractById } from './records';
+import { createDuplicateFinder } from './sessionMatching';
 
 const isImported = (session) => session.source === 'health';
 
-function getBucketIndex(session) {
-  return Math.floor(Date.parse(session.startedAt) / DUPLICATE_TOLERANCE_MS);
-}
-
-// Each install gives a Health sample a new session id, so only an import can duplicate a session.
-function isDuplicate(first, second) {
-  const distanceMs = Math.abs(Date.parse(first.startedAt) - Date.parse(second.startedAt));
-  return (isImported(first) || isImported(second)) && distanceMs <= DUPLICATE_TOLERANCE_MS;
-}
-
 /** Returns a Map from a local session to its restored duplicate. No session is paired twice. */
 function pairDuplicates(localSessions, restoredSessions) {
-  const buckets = new Map();
-  const getBucket = (bucketIndex) => buckets.get(bucketIndex) ?? [];
-  for (const local of localSessions) {
-    const bucketIndex = getBucketIndex(local);
-    buckets.set(bucketIndex, [...getBucket(bucketIndex), local]);
-  }
-
+  const listDuplicates = createDuplicateFinder(localSessions);
   const duplicates = new Map();
   for (const restored of restoredSessions) {
-    const bucketIndex = getBucketIndex(restored);
-    const local = [bucketIndex, bucketIndex - 1, bucketIndex + 1]
-      .flatMap(getBucket)
-      .find((candidate) => !duplicates.has(candidate) && isDuplicate(candidate, restored));
+    const local = listDuplicates(restored).find((candidate) => !duplicates.has(candidate));
     if (local) duplicates.set(local, restored);
   }
   return duplicates;

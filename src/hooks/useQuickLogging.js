@@ -5,8 +5,14 @@ import { useFlossProgressFormatter } from './useFlossProgressFormatter';
 import { useHaptics } from './useHaptics';
 import { useFormatters } from '../context/LocaleContext';
 import { useActions, useStoreApi } from '../context/RuntimeContext';
+import { createLocalDate } from '../domain/days';
+import {
+  getFlossOccurrenceDayIndex,
+  getOccurrenceDayStartHour,
+  isOccurrenceDone,
+} from '../domain/reminderCompletion';
 import { getSessionStart } from '../domain/sessions';
-import { selectCalendarDayIndex } from '../store/selectors';
+import { selectCalendarDayIndex, selectStatistics } from '../store/selectors';
 
 /** Returns functions that log brushing or floss in one tap, and confirm it in a toast with Undo. */
 export function useQuickLogging() {
@@ -14,12 +20,12 @@ export function useQuickLogging() {
   const { formatDayPart, formatTime } = useFormatters();
   const navigation = useNavigation();
   const store = useStoreApi();
-  const { checkFlossDay, clearFlossDay, logPlannedSession, showToast } = useActions();
+  const { checkFlossDay, clearFlossDay, logPlannedSession, saveManualSession, showToast } =
+    useActions();
   const playPulse = useHaptics();
   const formatFlossProgress = useFlossProgressFormatter();
 
-  function logBrushing({ dayIndex, timeOfDay }) {
-    const { session, restoredStreak, undoChanges } = logPlannedSession({ dayIndex, timeOfDay });
+  function confirmSession({ session, restoredStreak, undoChanges }) {
     const start = getSessionStart(session);
     playPulse();
     showToast({
@@ -47,5 +53,26 @@ export function useQuickLogging() {
     });
   }
 
-  return { logBrushing, setFlossDay };
+  function logBrushing({ dayIndex, timeOfDay }) {
+    confirmSession(logPlannedSession({ dayIndex, timeOfDay }));
+  }
+
+  /** Logs what a reminder's `occurrence` asked for, at its own day and time, unless that is recorded. */
+  function logOccurrence(occurrence) {
+    const state = store.getState();
+    const statistics = selectStatistics(state);
+    if (isOccurrenceDone(occurrence, statistics)) {
+      showToast({ message: t('home.alreadyLogged') });
+    } else if (occurrence.kind === 'floss') {
+      setFlossDay(getFlossOccurrenceDayIndex(occurrence, statistics), true);
+    } else {
+      const startDate = createLocalDate(occurrence.dayIndex, occurrence.minuteOfDay);
+      const dayStartHour = getOccurrenceDayStartHour(occurrence);
+      confirmSession(
+        saveManualSession({ startDate, dayStartHour, durationSec: state.plan.targetSec }),
+      );
+    }
+  }
+
+  return { logBrushing, logOccurrence, setFlossDay };
 }

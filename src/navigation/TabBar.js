@@ -17,7 +17,6 @@ const TAB_ICONS = {
 
 function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const title = t(`tabs.${routeName}`);
   const icon = TAB_ICONS[routeName];
 

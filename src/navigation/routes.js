@@ -23,6 +23,7 @@ const MAIN_ROUTES = [
     SessionForm: () => require('../screens/history/SessionFormScreen').SessionFormScreen,
     SessionDetail: () => require('../screens/history/SessionDetailScreen').SessionDetailScreen,
     CareRecord: () => require('../screens/care/CareRecordScreen').CareRecordScreen,
+    Appointment: () => require('../screens/care/AppointmentScreen').AppointmentScreen,
     MonthSummary: () => require('../screens/stats/MonthSummaryScreen').MonthSummaryScreen,
     VisitSummary: () => require('../screens/care/VisitSummaryScreen').VisitSummaryScreen,
     Paywall: () => require('../screens/pro/PaywallScreen').PaywallScreen,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { useAppStore, useServices } from '../context/RuntimeContext';
+import { useActions, useAppStore, useServices } from '../context/RuntimeContext';
+import { getLatestOccurrence } from '../domain/reminderTriggers';
 import { selectAppPhase } from '../store/selectors';
 
 const URL_PREFIX = 'glint://';
@@ -13,6 +14,7 @@ const LINKING_CONFIG = {
 /** Returns the `linking` options that open the screen which a widget or a notification requests. */
 export function useLinkingOptions(navigationRef, isNavigationReady) {
   const { device, notifier } = useServices();
+  const { setDoneOccurrence } = useActions();
   const isMainPhase = useAppStore(selectAppPhase) === 'main';
 
   return useMemo(
@@ -27,15 +29,17 @@ export function useLinkingOptions(navigationRef, isNavigationReady) {
         // The notifier holds the press that launched the app until it has a listener.
         if (!isNavigationReady) return undefined;
         const removeUrlListener = device.addUrlListener(openUrl);
-        const removePressListener = notifier.addPressListener(({ routeName }) =>
-          openUrl(URL_PREFIX + routeName.toLowerCase()),
-        );
+        const removePressListener = notifier.addPressListener(({ id, routeName, isDoneButton }) => {
+          openUrl(URL_PREFIX + (isDoneButton ? 'home' : routeName.toLowerCase()));
+          // Not a URL parameter, because any app can open a URL.
+          if (isDoneButton) setDoneOccurrence(getLatestOccurrence(id, new Date()));
+        });
         return () => {
           removeUrlListener();
           removePressListener();
         };
       },
     }),
-    [device, isMainPhase, isNavigationReady, navigationRef, notifier],
+    [device, isMainPhase, isNavigationReady, navigationRef, notifier, setDoneOccurrence],
   );
 }

@@ -4,6 +4,7 @@ import { DAYS_PER_WEEK, formatIsoDate, listRecentDayIndexes } from '../domain/da
 import { clampValue } from '../domain/numbers';
 import { getDaySummary } from '../domain/statistics';
 import { findCurrentRun } from '../domain/streaks';
+import { memoizeByArguments } from '../utils/memoizeByArguments';
 
 // Travel can date a session up to two days after today. A later one comes from a wrong clock.
 const MAX_FUTURE_ENTRY_COUNT = DAYS_PER_WEEK + 2;
@@ -84,15 +85,6 @@ function listEntryDayIndexes({ todayIndex, dayIndexes }) {
   const lastDayIndex = clampValue(emptyDayIndex, todayIndex, todayIndex + MAX_FUTURE_ENTRY_COUNT);
   const firstDayIndex = todayIndex - 1;
   return listRecentDayIndexes(lastDayIndex, lastDayIndex - firstDayIndex + 1);
-}
-
-function memoizeByArguments(formatText) {
-  const textsByKey = new Map();
-  return (...values) => {
-    const key = JSON.stringify(values);
-    if (!textsByKey.has(key)) textsByKey.set(key, formatText(...values));
-    return textsByKey.get(key);
-  };
 }
 
 function buildEntries({ t, formatters, ...inputs }) {

@@ -1,6 +1,7 @@
 import {
   AuthorizationStatus,
   authorizationStatusFor,
+  currentAppSource,
   deleteObjects,
   queryCategorySamples,
   requestAuthorization,
@@ -16,20 +17,28 @@ const NO_LIMIT = 0;
  * @property {string} id
  * @property {Date} startDate
  * @property {Date} endDate
+ * @property {boolean} isOwn Whether this app wrote the sample.
  * @property {string} [syncId] The identifier that the writing app gave to the sample.
  */
+
+async function hasWriteAccess() {
+  return authorizationStatusFor(SAMPLE_TYPE) === AuthorizationStatus.sharingAuthorized;
+}
 
 /** Toothbrushing events in Apple Health. Each method rejects when HealthKit fails. */
 export function createHealthStore() {
   return {
     /**
      * Shows the system prompt if it was never shown, and resolves to whether writing is allowed.
-     * iOS does not reveal whether reading is. Call it before any other method.
+     * iOS does not reveal whether reading is.
      */
     async requestAccess() {
       await requestAuthorization({ toShare: [SAMPLE_TYPE], toRead: [SAMPLE_TYPE] });
-      return authorizationStatusFor(SAMPLE_TYPE) === AuthorizationStatus.sharingAuthorized;
+      return hasWriteAccess();
     },
+
+    /** Resolves to whether writing is allowed, without a prompt. */
+    hasWriteAccess,
 
     /** Writes a sample that replaces any earlier one with `syncId`, and resolves to its id. */
     async writeBrushing(startDate, endDate, syncId) {
@@ -63,10 +72,12 @@ export function createHealthStore() {
         ascending: true,
         filter: { date: { startDate: sinceDate, endDate: untilDate } },
       });
-      return samples.map(({ uuid, startDate, endDate, metadata }) => ({
+      const { bundleIdentifier } = currentAppSource();
+      return samples.map(({ uuid, startDate, endDate, metadata, sourceRevision }) => ({
         id: uuid,
         startDate,
         endDate,
+        isOwn: sourceRevision.source.bundleIdentifier === bundleIdentifier,
         syncId: metadata.HKMetadataKeySyncIdentifier,
       }));
     },

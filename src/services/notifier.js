@@ -5,6 +5,14 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 
+const DONE_CATEGORY_ID = 'habit';
+const DONE_ACTION_ID = 'done';
+
+function getRepeatFrequency({ repeatsDaily, repeatsWeekly }) {
+  if (repeatsDaily) return RepeatFrequency.DAILY;
+  return repeatsWeekly ? RepeatFrequency.WEEKLY : RepeatFrequency.NONE;
+}
+
 function parsePermissionStatus({ authorizationStatus }) {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
@@ -22,8 +30,9 @@ export function createNotifier() {
   }
 
   async function handleEvent({ type, detail }) {
-    if (type !== EventType.PRESS) return;
-    pendingPress = { routeName: detail.notification.data.routeName };
+    if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
+    const { id, data } = detail.notification;
+    pendingPress = { id, routeName: data.routeName, isDoneButton: type === EventType.ACTION_PRESS };
     deliverPendingPress();
   }
 
@@ -49,26 +58,46 @@ export function createNotifier() {
       return requests.map(({ notification: { id, data } }) => ({ id, revision: data.revision }));
     },
 
+    /** Sets the title of the button on each notification with `hasDoneButton`. It opens the app. */
+    setDoneButtonTitle: (title) =>
+      notifee.setNotificationCategories([
+        { id: DONE_CATEGORY_ID, actions: [{ id: DONE_ACTION_ID, title, foreground: true }] },
+      ]),
+
     /**
-     * Adds the notification `id`, or replaces it. iOS keeps the wall-clock time of `timestampMs`,
-     * which must be in the future, and with `repeatsDaily` discards its date.
+     * Adds a result of buildNotification, or replaces the one with its `id`. iOS keeps the wall-clock
+     * time of `timestampMs`, which must be in the future. A repeating trigger discards its date.
      */
-    async schedule({ id, revision, title, body, routeName, timestampMs, repeatsDaily }) {
+    async schedule(notification) {
+      const { id, revision, title, body, routeName, hasDoneButton, timestampMs } = notification;
       await notifee.createTriggerNotification(
         {
           id,
           title,
           body,
           data: { revision, routeName },
-          ios: { sound: 'default', foregroundPresentationOptions: { sound: false } },
+          ios: {
+            sound: 'default',
+            foregroundPresentationOptions: { sound: false },
+            ...(hasDoneButton && { categoryId: DONE_CATEGORY_ID }),
+          },
         },
         {
           type: TriggerType.TIMESTAMP,
           timestamp: timestampMs,
-          repeatFrequency: repeatsDaily ? RepeatFrequency.DAILY : RepeatFrequency.NONE,
+          repeatFrequency: getRepeatFrequency(notification),
         },
       );
     },
+
+    /** Resolves to the ids of the notifications in Notification Center. */
+    async getDeliveredIds() {
+      const notifications = await notifee.getDisplayedNotifications();
+      return notifications.map(({ id }) => id);
+    },
+
+    /** Removes `ids` from Notification Center, and leaves their triggers pending. */
+    removeDelivered: (ids) => notifee.cancelDisplayedNotifications(ids),
 
     cancel: (ids) => notifee.cancelTriggerNotifications(ids),
 
@@ -76,8 +105,8 @@ export function createNotifier() {
     cancelAll: () => notifee.cancelAllNotifications(),
 
     /**
-     * Calls the one `listener` with `{ routeName }` for each press, including one that preceded
-     * this call. Returns a function that removes it.
+     * Calls the one `listener` with `{ id, routeName, isDoneButton }` for each press, including one
+     * that preceded this call. Returns a function that removes it.
      */
     addPressListener(listener) {
       pressListener = listener;

@@ -44,7 +44,7 @@ export function serializeBackup(backup) {
 
 /**
  * Returns `{ backup }`, or `{ failure }` with the cause: 'empty', 'truncated', 'foreign', 'newer'
- * or 'invalid'. With 'invalid', `invalidPath` locates the first invalid value.
+ * or 'invalid'. With 'invalid', `invalidPath` is the array of keys that leads to the first invalid value.
  */
 export function parseBackup(text) {
   // trim() also removes a byte order mark, which JSON.parse rejects.
@@ -62,7 +62,7 @@ export function parseBackup(text) {
 
   const result = backupSchema.safeParse(json);
   if (!result.success) {
-    return { failure: 'invalid', invalidPath: result.error.issues[0].path.join('.') };
+    return { failure: 'invalid', invalidPath: result.error.issues[0].path };
   }
   const { version, ...backup } = result.data;
   return { backup: { ...backup, ...upgradeHistory(backup, new Date()) } };

@@ -1,18 +1,17 @@
 import memoizeOne from 'memoize-one';
 
 import { selectCalendarDayIndex } from './selectors';
-import { CARE_KINDS, getCareSummary } from '../domain/care';
+import { getCareSummaries } from '../domain/care';
 
-const getCareSummariesMemoized = memoizeOne((careRecords, reminders, todayIndex) =>
-  Object.fromEntries(
-    CARE_KINDS.map((kind) => [kind, getCareSummary(kind, { careRecords, reminders, todayIndex })]),
-  ),
+const getCareSummariesMemoized = memoizeOne(
+  (careRecords, dentistAppointment, reminders, todayIndex) =>
+    getCareSummaries({ careRecords, dentistAppointment, reminders, todayIndex }),
 );
 
-/** Selects the results of getCareSummary, keyed by kind of care. */
 export function selectCareSummaries(state) {
   return getCareSummariesMemoized(
     state.careRecords,
+    state.dentistAppointment,
     state.reminders,
     selectCalendarDayIndex(state),
   );

@@ -23,6 +23,7 @@ import { createPersistence } from './persistence';
  * @property {object} deviceSettings The result of `device.getSettings()`.
  * @property {string} launchTimeZone `deviceSettings.timeZone` at launch.
  * @property {'undetermined' | 'granted' | 'denied'} notificationPermission
+ * @property {?object} doneOccurrence The reminder whose "Already done" press Home has yet to log.
  * @property {string[]} unreadableNames Collections of user data whose read failed.
  * @property {string[]} failedSyncNames Syncs whose latest run failed or timed out.
  * @property {number} syncRequestCount Incremented to run every sync again.
@@ -41,7 +42,7 @@ export async function createAppStore(services) {
       deviceSettings,
       launchTimeZone: deviceSettings.timeZone,
       notificationPermission: 'undetermined',
-      isTimerRunning: false,
+      doneOccurrence: null,
       failedSyncNames: [],
       syncRequestCount: 0,
       toast: null,
@@ -62,7 +63,8 @@ export async function createAppStore(services) {
     ...createSettingsActions(dependencies),
     ...createStorageActions(dependencies),
     ...createToastActions(dependencies),
-    retrySyncs: () => store.setState((state) => ({ syncRequestCount: state.syncRequestCount + 1 })),
+    runAllSyncs: () =>
+      store.setState((state) => ({ syncRequestCount: state.syncRequestCount + 1 })),
   };
   return { store, persistence, actions };
 }

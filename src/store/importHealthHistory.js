@@ -1,13 +1,7 @@
 import { commitHistoryChanges } from './commitHistoryChanges';
 import { selectIsPro } from './selectors';
 import { SECOND_MS } from '../domain/days';
-import {
-  classifySamples,
-  createImportedSession,
-  hasExternalSample,
-  listImportRanges,
-  pruneDeletedStarts,
-} from '../domain/healthImport';
+import { convertSamples, listImportRanges, pruneDeletedStarts } from '../domain/healthImport';
 import { applyTimeout } from '../utils/applyTimeout';
 
 const READ_TIMEOUT_MS = 20 * SECOND_MS;
@@ -46,29 +40,35 @@ async function readSamples({ store, services: { healthStore } }, onProgress) {
 function commitSamples({ store, services }, samples) {
   const now = new Date();
   const { sessions, healthDeletedStarts: deletedStarts, plan, preferences } = store.getState();
-  const { newSamples, ...skippedCounts } = classifySamples(samples, { sessions, deletedStarts });
-  const newSessions = newSamples.map((sample) =>
-    createImportedSession(sample, {
-      id: services.createId(),
-      dayStartHour: preferences.dayStartHour,
-      targetSec: plan.targetSec,
-      now,
-    }),
-  );
+  const { newSessions, ...skippedCounts } = convertSamples(samples, {
+    sessions,
+    deletedStarts,
+    createId: services.createId,
+    dayStartHour: preferences.dayStartHour,
+    targetSec: plan.targetSec,
+    now,
+  });
+  // Without read access, HealthKit returns only this app's samples, and no error.
+  const isReadAccessProven = samples.some((sample) => !sample.isOwn);
+  if (!isReadAccessProven && newSessions.length === 0) return { status: 'empty' };
 
   commitHistoryChanges(store, {
     sessions: newSessions.length > 0 ? [...sessions, ...newSessions] : sessions,
     healthDeletedStarts: pruneDeletedStarts(deletedStarts, now),
     preferences: { ...preferences, lastHealthImportAt: now.toISOString() },
   });
-  return { addedCount: newSessions.length, ...skippedCounts };
+  return {
+    status: isReadAccessProven ? 'imported' : 'ownOnly',
+    addedCount: newSessions.length,
+    ...skippedCounts,
+  };
 }
 
 /**
  * Adds all new samples as sessions in one update, or none. Calls
  * `onProgress({ progress, sampleCount })` after each read. Resolves to `{ status }`: 'failed',
- * 'cancelled', 'empty', or 'imported' with `addedCount`, `duplicateCount` and
- * `deletedCount`.
+ * 'cancelled' or 'empty', or else 'imported' or 'ownOnly' (every sample is this app's) with
+ * `addedCount`, `duplicateCount` and `deletedCount`.
  */
 export async function importHealthHistory(dependencies, onProgress) {
   const { store } = dependencies;
@@ -80,8 +80,5 @@ export async function importHealthHistory(dependencies, onProgress) {
   } catch {
     return { status: 'failed' };
   }
-  if (samples === null) return { status: 'cancelled' };
-
-  if (!hasExternalSample(samples, store.getState().sessions)) return { status: 'empty' };
-  return { status: 'imported', ...commitSamples(dependencies, samples) };
+  return samples === null ? { status: 'cancelled' } : commitSamples(dependencies, samples);
 }

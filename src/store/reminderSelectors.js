@@ -1,33 +1,25 @@
 import memoizeOne from 'memoize-one';
 
-import { selectStatistics } from './selectors';
+import { selectCareSummaries } from './careSelectors';
+import { selectNow, selectStatistics } from './selectors';
 import { countEnabledReminders } from '../domain/reminders';
 import { buildReminderSchedule } from '../domain/reminderSchedule';
 
 const EMPTY_SCHEDULE = [];
 
-const buildScheduleMemoized = memoizeOne(
-  (reminders, careRecords, statistics, isTimerRunning, nowMs) =>
-    buildReminderSchedule({
-      reminders,
-      careRecords,
-      statistics,
-      isTimerRunning,
-      now: new Date(nowMs),
-    }),
+const buildScheduleMemoized = memoizeOne((reminders, statistics, careSummaries, now) =>
+  buildReminderSchedule({ reminders, statistics, careSummaries, now }),
 );
 
 /** Selects the notifications that must be pending: none before onboarding or without permission. */
 export function selectReminderSchedule(state) {
-  const { preferences, notificationPermission, reminders, careRecords, isTimerRunning, nowMs } =
-    state;
-  if (!preferences.onboarded || notificationPermission !== 'granted') return EMPTY_SCHEDULE;
+  if (!state.preferences.onboarded || state.notificationPermission !== 'granted')
+    return EMPTY_SCHEDULE;
   return buildScheduleMemoized(
-    reminders,
-    careRecords,
+    state.reminders,
     selectStatistics(state),
-    isTimerRunning,
-    nowMs,
+    selectCareSummaries(state),
+    selectNow(state),
   );
 }
 

@@ -1,32 +1,21 @@
 import { startReconciler } from './startReconciler';
 import { SECOND_MS } from '../domain/days';
+import { needsHealthSample } from '../domain/healthQueue';
 import { selectIsHealthSyncActive } from '../store/selectors';
+import { waitForAll } from '../utils/waitForAll';
 
-/** Must be checked before each Health call, because the state can change during the previous one. */
-function canProcessEntry(store, entry) {
-  const state = store.getState();
-  return selectIsHealthSyncActive(state) && state.healthQueue.includes(entry);
-}
+// Each batch ends with one write of all sessions, and must finish within the reconciler's timeout.
+const WRITE_BATCH_SIZE = 250;
 
-/** Removes `entry`, unless a deletion has replaced or erased it. */
-function completeEntry(store, entry) {
-  const { healthQueue } = store.getState();
-  if (!healthQueue.includes(entry)) return;
-  store.setState({ healthQueue: healthQueue.filter((other) => other !== entry) });
-}
-
-async function writeSample({ store, services, persistence }, entry, session) {
-  const startDate = new Date(session.startedAt);
-  const endDate = new Date(startDate.getTime() + session.durationSec * SECOND_MS);
-  // With the session id as `syncId`, a write that is repeated after termination replaces the first.
-  const healthSampleId = await services.healthStore.writeBrushing(startDate, endDate, session.id);
-
-  const changes = { healthSampleId, updatedAt: new Date().toISOString() };
+function setSampleIds(store, sampleIdsBySessionId) {
+  if (sampleIdsBySessionId.size === 0) return;
   store.setState(({ sessions }) => ({
-    sessions: sessions.map((other) => (other.id === session.id ? { ...other, ...changes } : other)),
+    sessions: sessions.map((session) =>
+      sampleIdsBySessionId.has(session.id)
+        ? { ...session, healthSampleId: sampleIdsBySessionId.get(session.id) }
+        : session,
+    ),
   }));
-  // Until the sample id is stored, only the entry records that the session has a sample.
-  if (await persistence.saveCollections()) completeEntry(store, entry);
 }
 
 // The sample is looked up first: its id may never have been stored, and HealthKit can reject the
@@ -34,46 +23,64 @@ async function writeSample({ store, services, persistence }, entry, session) {
 async function deleteSample({ store, services: { healthStore } }, entry) {
   const startMs = Date.parse(entry.startedAt);
   const samples = await healthStore.readBrushing(new Date(startMs), new Date(startMs + SECOND_MS));
-  if (!canProcessEntry(store, entry)) return;
-
   const sample = samples.find(
     ({ id, syncId }) => id === entry.healthSampleId || syncId === entry.id,
   );
-  if (sample) await healthStore.deleteSample(sample.id);
-  completeEntry(store, entry);
+  // Undo or deleteAllData can remove `entry` during the read.
+  if (sample && store.getState().healthQueue.includes(entry))
+    await healthStore.deleteSample(sample.id);
 }
 
-async function processEntry(runtime, entry) {
-  const { store, services, actions, i18n } = runtime;
-  const isGranted = await services.healthStore.requestAccess();
-  if (!canProcessEntry(store, entry)) return;
-  if (!isGranted) {
-    actions.applyHealthAccess(false);
-    actions.showToast({ message: i18n.t('health.sync.revoked') });
-    return;
+async function processQueueEntry(runtime, entry) {
+  const { store } = runtime;
+  // The session exists if its deletion was not stored, or if format version 1 queued its write.
+  const hasSession = store.getState().sessions.some(({ id }) => id === entry.id);
+  if (hasSession) setSampleIds(store, new Map([[entry.id, null]]));
+  else await deleteSample(runtime, entry);
+  store.setState(({ healthQueue }) => ({
+    healthQueue: healthQueue.filter((other) => other !== entry),
+  }));
+}
+
+/** Writes the latest sessions that have no sample. Storing their ids triggers the next batch. */
+async function writeBatch({ store, services: { healthStore } }) {
+  const state = store.getState();
+  if (!selectIsHealthSyncActive(state)) return;
+
+  const sampleIds = new Map();
+  async function writeSample({ id, startedAt, durationSec }) {
+    const startDate = new Date(startedAt);
+    const endDate = new Date(startDate.getTime() + durationSec * SECOND_MS);
+    // With the session id as `syncId`, a repeated write replaces the earlier sample.
+    sampleIds.set(id, await healthStore.writeBrushing(startDate, endDate, id));
   }
 
-  const session = store.getState().sessions.find(({ id }) => id === entry.id);
-  if (!session) await deleteSample(runtime, entry);
-  else if (session.healthSampleId === null) await writeSample(runtime, entry, session);
-  else completeEntry(store, entry);
+  const batch = state.sessions.filter(needsHealthSample).slice(-WRITE_BATCH_SIZE);
+  await waitForAll(batch.map(writeSample)).finally(() => setSampleIds(store, sampleIds));
 }
 
-async function processQueue(runtime, healthQueue) {
-  for (const entry of healthQueue) {
-    try {
-      if (canProcessEntry(runtime.store, entry)) await processEntry(runtime, entry);
-    } catch {
-      // HealthKit fails routinely while the phone is locked. The entry stays queued.
+/** Deletes the samples in `healthQueue` and, while sync is on, writes each missing sample. */
+export function startHealthSync(runtime) {
+  const { services, actions, i18n } = runtime;
+
+  async function reconcileState(state) {
+    const isSyncActive = selectIsHealthSyncActive(state);
+    if (!isSyncActive && state.healthQueue.length === 0) return;
+
+    if (await services.healthStore.hasWriteAccess()) {
+      const deletions = state.healthQueue.map((entry) => processQueueEntry(runtime, entry));
+      await waitForAll(deletions).finally(() => writeBatch(runtime));
+    } else if (isSyncActive) {
+      actions.applyHealthAccess(false);
+      actions.showToast({ message: i18n.t('health.sync.revoked') });
     }
   }
-}
 
-/** Applies `healthQueue` to Apple Health, and retries each minute and in the foreground. */
-export function startHealthSync(runtime) {
   return startReconciler(runtime, {
     name: 'health',
-    selectInputs: (state) => [state.healthQueue, selectIsHealthSyncActive(state), state.nowMs],
-    reconcileState: (state) => processQueue(runtime, state.healthQueue),
+    selectInputs: (state) => [state.sessions, state.healthQueue, selectIsHealthSyncActive(state)],
+    reconcileState,
+    // HealthKit rejects reads while the device is locked.
+    isFailureExpected: true,
   });
 }

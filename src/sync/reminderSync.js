@@ -1,53 +1,72 @@
 import { shallow } from 'zustand/shallow';
 
 import { startReconciler } from './startReconciler';
-import { getUtcOffsetMin } from '../domain/days';
+import { subtractById } from '../domain/records';
 import { REMINDER_KINDS } from '../domain/reminders';
+import { isDeliveryObsolete } from '../domain/reminderSchedule';
+import { buildNotification } from '../presenters/notifications';
+import { selectCareSummaries } from '../store/careSelectors';
 import { selectReminderSchedule } from '../store/reminderSelectors';
-import { selectIsTimeZoneStale, selectLanguage } from '../store/selectors';
+import { selectIsTimeZoneStale, selectLanguage, selectStatistics } from '../store/selectors';
+import { memoizeByArguments } from '../utils/memoizeByArguments';
+import { waitForAll } from '../utils/waitForAll';
 
-function createNotification({ id, messageId, routeName, timestampMs, repeatsDaily }, t) {
-  const title = t(`notifications.${messageId}.title`);
-  const body = t(`notifications.${messageId}.body`);
-  // A pending notification is replaced when its text or the offset of its trigger changes.
-  const revision = JSON.stringify([title, body, getUtcOffsetMin(new Date(timestampMs))]);
-  return { id, revision, title, body, routeName, timestampMs, repeatsDaily };
+function includesNotification(notifications, { id, revision }) {
+  return notifications.some((other) => other.id === id && other.revision === revision);
 }
 
-function isSameNotification(first, second) {
-  return first.id === second.id && first.revision === second.revision;
+/** Reads the pending notifications, and stores which ids of `schedule` are among them. */
+async function readPendingNotifications({ store, services, actions }, schedule) {
+  const pendingNotifications = await services.notifier.getPendingNotifications();
+  const pendingIds = pendingNotifications.map(({ id }) => id);
+  for (const kind of REMINDER_KINDS) {
+    const scheduledIds = schedule
+      .filter((reminder) => reminder.kind === kind && pendingIds.includes(reminder.id))
+      .map(({ id }) => id);
+    if (!shallow(scheduledIds, store.getState().reminders[kind].scheduledIds))
+      actions.updateReminder(kind, { scheduledIds });
+  }
+  return pendingNotifications;
 }
 
-// Compares with the system's list, because a restore, an erase or a termination during a run
-// leaves `scheduledIds` incomplete.
-async function applyNotifications(notifier, expectedNotifications) {
-  const pendingNotifications = await notifier.getPendingNotifications();
-  const obsoleteIds = pendingNotifications
-    .map(({ id }) => id)
-    .filter((id) => !expectedNotifications.some((expected) => expected.id === id));
+async function applySchedule(runtime, state, schedule) {
+  const { notifier } = runtime.services;
+  const t = runtime.i18n.getFixedT(selectLanguage(state));
+  const context = { t: memoizeByArguments(t), brushType: state.plan.brushType };
+  const expectedNotifications = schedule.map((reminder) => buildNotification(reminder, context));
+  const pendingNotifications = await readPendingNotifications(runtime, schedule);
+  const obsoleteIds = subtractById(pendingNotifications, schedule).map(({ id }) => id);
   const missingNotifications = expectedNotifications.filter(
-    (expected) => !pendingNotifications.some((pending) => isSameNotification(pending, expected)),
+    (expected) => !includesNotification(pendingNotifications, expected),
   );
 
   // Cancelling comes first, because iOS drops notifications beyond its limit.
-  if (obsoleteIds.length > 0) {
-    await (expectedNotifications.length > 0 ? notifier.cancel(obsoleteIds) : notifier.cancelAll());
-  }
-  await Promise.all(missingNotifications.map((notification) => notifier.schedule(notification)));
+  if (obsoleteIds.length > 0) await notifier.cancel(obsoleteIds);
+  if (missingNotifications.length === 0) return;
+  await notifier.setDoneButtonTitle(t('notifications.alreadyDone'));
+  const requests = missingNotifications.map((notification) => notifier.schedule(notification));
+  await waitForAll(requests).finally(() => readPendingNotifications(runtime, schedule));
 }
 
-function storeScheduledIds({ store, actions }, schedule) {
-  for (const kind of REMINDER_KINDS) {
-    const scheduledIds = schedule.filter((reminder) => reminder.kind === kind).map(({ id }) => id);
-    if (!shallow(scheduledIds, store.getState().reminders[kind].scheduledIds)) {
-      actions.updateReminder(kind, { scheduledIds });
-    }
-  }
+async function removeObsoleteDeliveries(notifier, state, schedule) {
+  const context = {
+    statistics: selectStatistics(state),
+    careSummaries: selectCareSummaries(state),
+    schedule,
+    now: new Date(),
+  };
+  const deliveredIds = await notifier.getDeliveredIds();
+  const obsoleteIds = deliveredIds.filter((id) => isDeliveryObsolete(id, context));
+  if (obsoleteIds.length > 0) await notifier.removeDelivered(obsoleteIds);
 }
 
-/** Keeps `notificationPermission` current, and the pending notifications equal to the schedule. */
+function serializeSettings(reminders) {
+  return JSON.stringify(Object.values(reminders).map(({ scheduledIds, ...settings }) => settings));
+}
+
+/** Keeps `notificationPermission`, the pending notifications and Notification Center current. */
 export function startReminderSync(runtime) {
-  const { store, services, i18n } = runtime;
+  const { store, services } = runtime;
 
   async function reconcileState() {
     store.setState({ notificationPermission: await services.notifier.getPermissionStatus() });
@@ -58,19 +77,23 @@ export function startReminderSync(runtime) {
     if (selectIsTimeZoneStale(state)) return;
 
     const schedule = selectReminderSchedule(state);
-    const t = i18n.getFixedT(selectLanguage(state));
-    const notifications = schedule.map((reminder) => createNotification(reminder, t));
-    await applyNotifications(services.notifier, notifications);
-    storeScheduledIds(runtime, schedule);
+    await applySchedule(runtime, state, schedule);
+    await removeObsoleteDeliveries(services.notifier, state, schedule);
   }
 
   return startReconciler(runtime, {
     name: 'reminders',
     selectInputs: (state) => [
-      // Compared by value, because the schedule is rebuilt every minute and rarely differs.
-      JSON.stringify(selectReminderSchedule(state)),
+      // `scheduledIds` is an output of this sync.
+      serializeSettings(state.reminders),
+      selectStatistics(state),
       selectLanguage(state),
-      state.reminders,
+      state.careRecords,
+      state.dentistAppointment,
+      state.plan.brushType,
+      state.preferences.onboarded,
+      state.notificationPermission,
+      state.nowMs,
     ],
     reconcileState,
   });

@@ -4,6 +4,7 @@ import { BrushShape } from './BrushShape';
 import { TOOTH_PATH } from './paths';
 import { SparkleShape } from './SparkleShape';
 import { useTheme } from '../../context/ThemeContext';
+import { useBrushType } from '../../hooks/useBrushTranslation';
 
 const SCENES = {
   brush_replaced: (
@@ -33,7 +34,8 @@ const SCENES = {
 };
 
 /** A round picture for a `kind` of care. */
-export function CareArtwork({ kind, brushType, size }) {
+export function CareArtwork({ kind, size }) {
+  const brushType = useBrushType();
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">

@@ -43,8 +43,12 @@ function FileCard({ fileName, backup, summary: { firstDayIndex, lastDayIndex } }
 function RestoreEffects({ summary: { addedCount, existingCount } }) {
   const { t } = useTranslation();
   const isOnboarded = useAppStore((state) => state.preferences.onboarded);
+  const isHealthSyncEnabled = useAppStore((state) => state.preferences.healthSyncEnabled);
   return (
-    <ListGroup title={t('restoreBackup.effectsTitle')} footnote={t('restoreBackup.footnote')}>
+    <ListGroup
+      title={t('restoreBackup.effectsTitle')}
+      footnote={t(isHealthSyncEnabled ? 'restoreBackup.footnote' : 'restoreBackup.healthFootnote')}
+    >
       <ListRow
         icon="add-circle"
         tone="success"

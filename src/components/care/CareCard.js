@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CARE_STATUS_TONES } from './careAppearance';
 import { CareDates } from './CareDates';
 import { CareRing } from './CareRing';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
@@ -11,7 +11,7 @@ import { Text } from '../common/Text';
 
 /** The ring, status and dates of `summary`, above the buttons in `children`. */
 export function CareCard({ summary, children }) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { kind, status } = summary;
   const statusKey = status === 'soon' ? `care.${kind}.soon` : `care.status.${status}`;
 

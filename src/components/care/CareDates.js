@@ -8,39 +8,59 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-function DateContent({ title, date, icon }) {
-  return (
+function DateRow({ title, dayIndex, onEdit }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const label = `${title}, ${formatDay(dayIndex)}`;
+  const content = (
     <>
       <Text variant="secondary" color="secondaryText" style={styles.title}>
         {title}
       </Text>
-      {icon && <Icon name={icon} size={18} color="accentText" />}
-      <Text isBold>{date}</Text>
+      {onEdit && <Icon name="create-outline" size={18} color="accentText" />}
+      <Text isBold>{formatDay(dayIndex)}</Text>
     </>
+  );
+  return onEdit ? (
+    <Touchable
+      label={label}
+      accessibilityHint={t('care.editHint')}
+      onPress={onEdit}
+      style={[styles.row, styles.control]}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
   );
 }
 
-/** The last date of `summary`, which a tap opens for correction, and its due date. */
-export function CareDates({ summary: { kind, latestRecord, lastDayIndex, dueDayIndex } }) {
+/** The last date of `summary`, and its appointment or else its due date. */
+export function CareDates({
+  summary: { kind, latestRecord, lastDayIndex, dueDayIndex, appointmentDayIndex },
+}) {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
   const navigation = useNavigation();
-  const last = { title: t(`care.${kind}.lastDate`), date: formatDay(lastDayIndex) };
-  const due = { title: t(`care.${kind}.dueDate`), date: formatDay(dueDayIndex) };
-
   return (
     <View style={styles.dates}>
-      <Touchable
-        label={`${last.title}, ${last.date}`}
-        accessibilityHint={t('care.editHint')}
-        onPress={() => navigation.navigate('CareRecord', { kind, recordId: latestRecord.id })}
-        style={[styles.row, styles.control]}
-      >
-        <DateContent {...last} icon="create-outline" />
-      </Touchable>
-      <View accessible aria-label={`${due.title}, ${due.date}`} style={styles.row}>
-        <DateContent {...due} />
-      </View>
+      {latestRecord && (
+        <DateRow
+          title={t(`care.${kind}.lastDate`)}
+          dayIndex={lastDayIndex}
+          onEdit={() => navigation.navigate('CareRecord', { kind, recordId: latestRecord.id })}
+        />
+      )}
+      {appointmentDayIndex === undefined ? (
+        <DateRow title={t(`care.${kind}.dueDate`)} dayIndex={dueDayIndex} />
+      ) : (
+        <DateRow
+          title={t('care.appointment.title')}
+          dayIndex={appointmentDayIndex}
+          onEdit={() => navigation.navigate('Appointment')}
+        />
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { CARE_ICONS, CARE_STATUS_TONES } from './careAppearance';
 import { useAppStore } from '../../context/RuntimeContext';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { selectCareSummaries } from '../../store/careSelectors';
 import { IconDisc } from '../common/IconDisc';
 import { ListGroup } from '../common/ListGroup';
@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow';
 
 /** Lists the care that is due within a week or overdue. A tap opens Care. */
 export function CareNotice() {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const navigation = useNavigation();
   const summaries = useAppStore(selectCareSummaries);
   const dueSummaries = Object.values(summaries).filter((summary) => summary.needsAttention);

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CARE_ICONS } from './careAppearance';
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { sortCareRecords } from '../../domain/care';
 import { parseIsoDate } from '../../domain/days';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -15,7 +15,7 @@ const COLLAPSED_ROW_COUNT = 5;
 
 /** The care records, newest first. A tap opens one to correct or delete it. */
 export function CareRecordList() {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { formatDay } = useFormatters();
   const navigation = useNavigation();
   const records = sortCareRecords(useAppStore((state) => state.careRecords));

@@ -7,10 +7,11 @@ import { Icon } from '../common/Icon';
 import { ProgressRing } from '../common/ProgressRing';
 
 const RING_SIZE = 100;
+const UNIT_KEYS = { overdue: 'care.ring.overdueUnit', booked: 'care.ring.bookedUnit' };
 
 /** Empties as the due date of `summary` approaches, and is full again from that date on. */
 export function CareRing({ summary: { kind, status, remainingDayCount, remainingFraction } }) {
-  if (status === 'noDate') {
+  if (status === 'noDate' || status === 'unconfirmed') {
     return (
       <ProgressRing size={RING_SIZE} progress={0}>
         <Icon name={CARE_ICONS[kind]} size={32} color="secondaryText" />
@@ -19,7 +20,7 @@ export function CareRing({ summary: { kind, status, remainingDayCount, remaining
   }
 
   const dayCount = Math.abs(remainingDayCount);
-  const unitKey = status === 'overdue' ? 'care.ring.overdueUnit' : 'care.ring.remainingUnit';
+  const unitKey = UNIT_KEYS[status] ?? 'care.ring.remainingUnit';
   return (
     <ProgressRing
       size={RING_SIZE}

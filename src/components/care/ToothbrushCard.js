@@ -16,8 +16,7 @@ export function ToothbrushCard({ summary }) {
   const todayIndex = useAppStore(selectCalendarDayIndex);
   const { kind, status, lastDayIndex } = summary;
   const logCare = useCareLogging(kind);
-  // After westward travel, lastDayIndex can be later than todayIndex.
-  const isReplacedToday = status !== 'noDate' && lastDayIndex >= todayIndex;
+  const isReplacedToday = lastDayIndex === todayIndex;
 
   return (
     <CareCard summary={summary}>

@@ -12,4 +12,6 @@ export const CARE_STATUS_TONES = {
   soon: 'accent',
   dueToday: 'accent',
   overdue: 'danger',
+  booked: 'success',
+  unconfirmed: 'accent',
 };

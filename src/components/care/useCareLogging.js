@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../context/LocaleContext';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { findCareConflicts, getCareDueDayIndex } from '../../domain/care';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { useHaptics } from '../../hooks/useHaptics';
 import { selectCalendarDayIndex } from '../../store/selectors';
 
 /** Returns a function that adds a record of `kind`, and confirms it in a toast with Undo. */
 export function useCareLogging(kind) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { formatShortDay } = useFormatters();
   const { addCareRecord, deleteCareRecord, showToast } = useActions();
   const careRecords = useAppStore((state) => state.careRecords);
@@ -17,7 +16,10 @@ export function useCareLogging(kind) {
   const playPulse = useHaptics();
 
   return function logCare({ dayIndex, note }) {
-    const { newerRecord } = findCareConflicts(kind, dayIndex, careRecords);
+    const { newerRecord } = findCareConflicts(kind, dayIndex, {
+      otherRecords: careRecords,
+      todayIndex,
+    });
     const date = formatShortDay(getCareDueDayIndex(kind, dayIndex, reminders), todayIndex);
     const record = addCareRecord(kind, { dayIndex, note });
     playPulse();

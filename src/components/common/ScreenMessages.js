@@ -13,7 +13,7 @@ export function ScreenMessages({ bottomInset }) {
   const isFocused = useIsFocused();
   const toast = useAppStore((state) => state.toast);
   const hasSaveFailed = useAppStore(selectHasSaveFailed);
-  const { dismissToast, retrySyncs } = useActions();
+  const { dismissToast, runAllSyncs } = useActions();
   if (!isFocused || (!toast && !hasSaveFailed)) return null;
 
   function addDismissal({ label, onPress }) {
@@ -30,7 +30,7 @@ export function ScreenMessages({ bottomInset }) {
       {hasSaveFailed && (
         <Toast
           message={t('storage.saveFailed')}
-          actions={[{ label: t('common.retry'), onPress: retrySyncs }]}
+          actions={[{ label: t('common.retry'), onPress: runAllSyncs }]}
         />
       )}
     </View>

@@ -6,14 +6,14 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 /** Shows `message` and Try again while the latest run of the sync `syncName` has failed. */
 export function SyncFailureNotice({ syncName, message }) {
   const { t } = useTranslation();
-  const { retrySyncs } = useActions();
+  const { runAllSyncs } = useActions();
   const hasFailed = useAppStore((state) => state.failedSyncNames.includes(syncName));
   if (!hasFailed) return null;
   return (
     <Notice
       tone="danger"
       message={message}
-      action={{ label: t('common.retry'), onPress: retrySyncs }}
+      action={{ label: t('common.retry'), onPress: runAllSyncs }}
     />
   );
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '../../context/RuntimeContext';
-import { selectIsHealthSyncActive } from '../../store/selectors';
 import { TONES } from '../../styles/colors';
 import { shapes, spacing } from '../../styles/layout';
 import { Mascot } from '../artwork/Mascot';
@@ -17,16 +15,9 @@ const PILL_PROPS_BY_STATUS = {
   synced: { tone: 'success', icon: 'checkmark-circle' },
 };
 
-function selectSyncStatus(state) {
-  if (!selectIsHealthSyncActive(state)) return 'off';
-  return state.healthQueue.length > 0 ? 'waiting' : 'synced';
-}
-
-/** Illustrates the two apps, with the sync status below them. */
-export function HealthConnection() {
+/** Illustrates the two apps above `status`, a key of PILL_PROPS_BY_STATUS. */
+export function HealthConnection({ status, waitingCount }) {
   const { t } = useTranslation();
-  const status = useAppStore(selectSyncStatus);
-  const queuedCount = useAppStore((state) => state.healthQueue.length);
   const pillProps = PILL_PROPS_BY_STATUS[status];
 
   return (
@@ -40,7 +31,7 @@ export function HealthConnection() {
           <Icon name="heart" size={40} color="danger" />
         </Card>
       </View>
-      <Pill label={t(`health.status.${status}`, { count: queuedCount })} {...pillProps} />
+      <Pill label={t(`health.status.${status}`, { count: waitingCount })} {...pillProps} />
     </View>
   );
 }

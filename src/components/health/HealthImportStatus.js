@@ -17,7 +17,10 @@ export function HealthImportStatus({
 }) {
   const { t } = useTranslation();
   const openHealthAction = useOpenHealthAction();
-  useAnnouncement(status === 'empty' ? t('health.import.empty') : null);
+  const accessHint = ['empty', 'ownOnly'].includes(status)
+    ? t(`health.import.${status}`, { count: addedCount })
+    : null;
+  useAnnouncement(accessHint);
 
   function formatResult() {
     return t(deletedCount > 0 ? 'health.import.resultWithDeleted' : 'health.import.result', {
@@ -40,7 +43,8 @@ export function HealthImportStatus({
     case 'imported':
       return <Notice tone="success" icon="checkmark-circle" message={formatResult()} />;
     case 'empty':
-      return <Notice message={t('health.import.empty')} action={openHealthAction} />;
+    case 'ownOnly':
+      return <Notice message={accessHint} action={openHealthAction} />;
     case 'failed':
       return <Notice tone="danger" message={t('health.import.failed')} />;
     default:

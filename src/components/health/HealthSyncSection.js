@@ -1,18 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HealthConnection } from './HealthConnection';
 import { useOpenHealthAction } from './useOpenHealthAction';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { needsHealthSample } from '../../domain/healthQueue';
 import { selectIsHealthSyncActive } from '../../store/selectors';
 import { ListGroup } from '../common/ListGroup';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';
+
+function selectWaitingCount({ sessions, healthQueue }) {
+  return sessions.filter(needsHealthSample).length + healthQueue.length;
+}
 
 export function HealthSyncSection() {
   const { t } = useTranslation();
   const { enableHealthSync, updatePreferences } = useActions();
   const openHealthAction = useOpenHealthAction();
   const isSyncActive = useAppStore(selectIsHealthSyncActive);
+  const waitingCount = useAppStore(selectWaitingCount);
+  const activeStatus = waitingCount > 0 ? 'waiting' : 'synced';
   const isDenied = useAppStore((state) => state.healthAccess.isDenied);
   const [requestStatus, setRequestStatus] = useState(null);
   const isRequesting = requestStatus === 'pending';
@@ -28,6 +36,7 @@ export function HealthSyncSection() {
 
   return (
     <>
+      <HealthConnection status={isSyncActive ? activeStatus : 'off'} waitingCount={waitingCount} />
       <ListGroup>
         <SwitchRow
           icon="sync"

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../context/LocaleContext';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { CARE_REMINDER_KINDS, getCareDueDayIndex } from '../../domain/care';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { selectCalendarDayIndex } from '../../store/selectors';
 import { ListRow } from '../common/ListRow';
 import { REMINDER_ICONS } from '../reminders/reminderIcons';
 
 /** A ListRow whose value is the day on which the draft's care of `kind` is next due. */
 export function CareDueRow({ kind, ...rowProps }) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { formatRelativeDay } = useFormatters();
   const { draft } = useOnboardingDraft();
   const todayIndex = useAppStore(selectCalendarDayIndex);

@@ -1,5 +1,5 @@
 import { useAppStore } from '../../context/RuntimeContext';
-import { createLocalDate, formatIsoTime, getMinuteOfDay, parseIsoTime } from '../../domain/days';
+import { findDateWithTime, formatIsoTime, getMinuteOfDay, parseIsoTime } from '../../domain/days';
 import { selectCalendarDayIndex } from '../../store/selectors';
 import { DateTimeRow } from '../common/DateTimeRow';
 
@@ -9,7 +9,7 @@ export function ReminderTimeRow({ time, onChange, ...rowProps }) {
   return (
     <DateTimeRow
       mode="time"
-      value={createLocalDate(todayIndex, parseIsoTime(time))}
+      value={findDateWithTime(todayIndex, parseIsoTime(time))}
       onChange={(date) => onChange({ time: formatIsoTime(getMinuteOfDay(date)) })}
       {...rowProps}
     />

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { REMINDER_ICONS } from './reminderIcons';
 import { BRUSH_INTERVAL_DAYS_RANGE, DENTIST_INTERVAL_MONTHS_RANGE } from '../../domain/reminders';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 import { ListRow } from '../common/ListRow';
 import { Stepper } from '../common/Stepper';
 
@@ -16,7 +16,7 @@ const INTERVALS = {
  * `isCompact` omits the reminder's icon and name.
  */
 export function IntervalRow({ kind, reminder, isCompact, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { field, range } = INTERVALS[kind];
   const formatInterval = (count) => t(`reminders.${kind}.interval`, { count });
   const intervalText = formatInterval(reminder[field]);

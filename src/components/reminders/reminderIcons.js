@@ -1,7 +1,7 @@
-import { TIME_OF_DAY_ICONS } from '../common/Icon';
+import { GOAL_ICONS } from '../common/Icon';
 
 export const REMINDER_ICONS = {
-  ...TIME_OF_DAY_ICONS,
+  ...GOAL_ICONS,
   brush_replace: 'toothbrush',
   dentist: 'medkit',
 };

@@ -9,7 +9,7 @@ import { selectCalendarDayIndex } from '../../store/selectors';
 export function useReminderStatus(kind, careSummary) {
   const { t } = useTranslation();
   const { formatShortDay, formatTime } = useFormatters();
-  const isEnabled = useAppStore((state) => state.reminders[kind].enabled);
+  const { enabled, scheduledIds } = useAppStore((state) => state.reminders[kind]);
   const isPermitted = useAppStore((state) => state.notificationPermission === 'granted');
   const todayIndex = useAppStore(selectCalendarDayIndex);
   const schedule = useAppStore(selectReminderSchedule);
@@ -22,13 +22,15 @@ export function useReminderStatus(kind, careSummary) {
     return t('reminders.status.nextDate', { date: formatShortDay(dayIndex, todayIndex), time });
   }
 
-  function describeCare({ status, dueDayIndex }) {
-    if (status === 'noDate') return t(`reminders.${kind}.noDate`);
-    if (status === 'dueToday') return t('care.status.dueToday');
-    return t('reminders.status.overdue', { date: formatShortDay(dueDayIndex, todayIndex) });
-  }
-
-  if (!isEnabled) return t('reminders.status.off');
-  if (nextReminder) return describeDelivery(nextReminder);
-  return isPermitted && careSummary ? describeCare(careSummary) : t('reminders.status.blocked');
+  if (!enabled) return t('reminders.status.off');
+  if (!isPermitted) return t('reminders.status.blocked');
+  if (!nextReminder)
+    return t(
+      careSummary.status === 'noDate'
+        ? `reminders.${kind}.noDate`
+        : 'reminders.status.awaitingVisit',
+    );
+  return scheduledIds.includes(nextReminder.id)
+    ? describeDelivery(nextReminder)
+    : t('reminders.status.unscheduled');
 }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCareRecordForm } from './useCareRecordForm';
 import { CareDayRow } from '../../components/care/CareDayRow';
 import { DueDatePreview } from '../../components/care/DueDatePreview';
@@ -10,10 +8,11 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { useFormatters } from '../../context/LocaleContext';
 import { parseIsoDate } from '../../domain/days';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 
 /** `route.params` are the parameters of useCareRecordForm. */
 export function CareRecordScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { formatDay } = useFormatters();
   const form = useCareRecordForm(route.params);
   const { kind, recordId } = route.params;
@@ -42,7 +41,6 @@ export function CareRecordScreen({ route }) {
           message={t('care.form.superseded', {
             date: formatDay(parseIsoDate(form.newerRecord.date)),
           })}
-          action={isNew && { label: t('care.form.moveLatest'), onPress: form.moveNewerRecord }}
         />
       )}
       <NoteField

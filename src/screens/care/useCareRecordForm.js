@@ -27,9 +27,12 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
 
   const [dayIndex, setDayIndex] = useState(initialDayIndex);
   const [note, setNote] = useState(initialNote);
-  const closeScreen = useDiscardGuard(note.trim() !== initialNote);
+  const closeScreen = useDiscardGuard(dayIndex !== initialDayIndex || note.trim() !== initialNote);
   const isStoredDate = Boolean(record) && dayIndex === initialDayIndex;
-  const conflicts = findCareConflicts(kind, dayIndex, isStoredDate ? [] : otherRecords);
+  const conflicts = findCareConflicts(kind, dayIndex, {
+    otherRecords: isStoredDate ? [] : otherRecords,
+    todayIndex,
+  });
 
   const editedRecords = [...otherRecords, { kind, date: formatIsoDate(dayIndex) }];
   const { dueDayIndex } = getCareSummary(kind, {
@@ -38,22 +41,14 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
     todayIndex,
   });
 
-  function updateRecord(id, fields) {
-    updateCareRecord(id, fields);
-    showToast({ message: t('care.form.updated') });
-  }
-
   function saveRecord() {
-    if (record) updateRecord(recordId, { dayIndex, note });
-    else logCare({ dayIndex, note });
     closeScreen();
-  }
-
-  function moveNewerRecord() {
-    const { newerRecord } = conflicts;
-    const notes = [newerRecord.note, note.trim()].filter(Boolean);
-    updateRecord(newerRecord.id, { dayIndex, note: notes.join('\n') });
-    closeScreen();
+    if (record) {
+      updateCareRecord(recordId, { dayIndex, note });
+      showToast({ message: t('care.form.updated') });
+    } else {
+      logCare({ dayIndex, note });
+    }
   }
 
   async function deleteRecord() {
@@ -76,7 +71,6 @@ export function useCareRecordForm({ kind, recordId, daysAgo = 0 }) {
     setDayIndex,
     setNote,
     saveRecord,
-    moveNewerRecord,
     deleteRecord,
   };
 }

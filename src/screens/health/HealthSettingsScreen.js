@@ -4,7 +4,6 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
-import { HealthConnection } from '../../components/health/HealthConnection';
 import { HealthImportCard } from '../../components/health/HealthImportCard';
 import { HealthSyncSection } from '../../components/health/HealthSyncSection';
 import { useOpenHealthAction } from '../../components/health/useOpenHealthAction';
@@ -20,7 +19,6 @@ export function HealthSettingsScreen({ navigation }) {
     <Screen kind="stack" title={t('health.title')}>
       {isPro ? (
         <>
-          <HealthConnection />
           <HealthSyncSection />
           <HealthImportCard />
           <ListGroup footnote={t('health.privacy')}>

@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
 import { CareNotice } from '../../components/care/CareNotice';
 import { Screen } from '../../components/common/Screen';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -8,12 +11,28 @@ import { TodayCard } from '../../components/home/TodayCard';
 import { WeekGrid } from '../../components/home/WeekGrid';
 import { PinnedStats } from '../../components/stats/tiles/PinnedStats';
 import { SummaryBanner } from '../../components/summary/SummaryBanner';
-import { useAppStore } from '../../context/RuntimeContext';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
+import { useQuickLogging } from '../../hooks/useQuickLogging';
 import { selectStatistics } from '../../store/selectors';
 
+/** Logs the reminder whose "Already done" button was pressed, once Home is focused. */
+function useDoneOccurrence() {
+  const doneOccurrence = useAppStore((state) => state.doneOccurrence);
+  const { setDoneOccurrence } = useActions();
+  const logOccurrence = useEffectEvent(useQuickLogging().logOccurrence);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!doneOccurrence || !isFocused) return;
+    setDoneOccurrence(null);
+    logOccurrence(doneOccurrence);
+  }, [doneOccurrence, isFocused, setDoneOccurrence]);
+}
+
 export function HomeScreen() {
+  useDoneOccurrence();
   const statistics = useAppStore(selectStatistics);
   const plan = useAppStore((state) => state.plan);
   const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListGroup } from '../../components/common/ListGroup';
 import { CareDueRow } from '../../components/onboarding/CareDueRow';
 import { DentistVisitGroup } from '../../components/onboarding/DentistVisitGroup';
@@ -8,10 +6,11 @@ import { DraftSheet } from '../../components/onboarding/DraftSheet';
 import { IntervalRow } from '../../components/reminders/IntervalRow';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
 import { CARE_REMINDER_KINDS } from '../../domain/care';
+import { useBrushTranslation } from '../../hooks/useBrushTranslation';
 
 /** Edits the interval and the last date of the care named by `route.params.kind`. */
 export function DraftCareScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useBrushTranslation();
   const { draft, updateReminder } = useOnboardingDraft();
   const { kind } = route.params;
   const reminderKind = CARE_REMINDER_KINDS[kind];

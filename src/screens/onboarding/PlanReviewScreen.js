@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { Text } from '../../components/common/Text';
 import { CareDueRow } from '../../components/onboarding/CareDueRow';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
@@ -48,6 +49,24 @@ export function PlanReviewScreen({ navigation }) {
             onChange={(changes) => updateReminder(timeOfDay, changes)}
           />
         ))}
+        {plan.flossGoal === 'daily' && (
+          <SwitchRow
+            icon="floss"
+            tone="floss"
+            title={t('onboarding.review.reminders.floss')}
+            isOn={reminders.floss.enabled}
+            onChange={(enabled) => updateReminder('floss', { enabled })}
+          />
+        )}
+        {plan.flossGoal === 'daily' && reminders.floss.enabled && (
+          <ReminderTimeRow
+            icon="time"
+            tone="floss"
+            title={t('onboarding.review.flossTime')}
+            time={reminders.floss.time}
+            onChange={(changes) => updateReminder('floss', changes)}
+          />
+        )}
         {CARE_KINDS.map((kind) => (
           <CareDueRow
             key={kind}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActions } from '../../context/RuntimeContext';
+import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { isPurchasePending } from '../../domain/entitlement';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 // A successful request has no notice, because the Paywall closes.
@@ -12,6 +13,11 @@ const NOTICE_PROPS_BY_STATUS = {
   failed: { tone: 'danger' },
 };
 
+function createNotice(requestName, status, t) {
+  const noticeProps = NOTICE_PROPS_BY_STATUS[status];
+  return noticeProps ? { ...noticeProps, message: t(`pro.${requestName}.${status}`) } : null;
+}
+
 /**
  * Runs purchases and restores. `activeRequest` is 'purchase', 'restore' or null, and `notice`
  * holds the Notice props for the last unsuccessful request.
@@ -20,7 +26,8 @@ export function useCheckout() {
   const { t } = useTranslation();
   const { purchaseProduct, restorePurchases } = useActions();
   const [activeRequest, setActiveRequest] = useState(null);
-  const [notice, setNotice] = useState(null);
+  const isPending = useAppStore((state) => isPurchasePending(state.installation, state.nowMs));
+  const [notice, setNotice] = useState(isPending ? createNotice('purchase', 'pending', t) : null);
   // Notice does not announce the 'accent' tone.
   useAnnouncement(notice?.tone === 'accent' ? notice.message : null);
 
@@ -29,8 +36,7 @@ export function useCheckout() {
     setActiveRequest(requestName);
     const status = await sendRequest();
     setActiveRequest(null);
-    const noticeProps = NOTICE_PROPS_BY_STATUS[status];
-    if (noticeProps) setNotice({ ...noticeProps, message: t(`pro.${requestName}.${status}`) });
+    setNotice(createNotice(requestName, status, t));
   }
 
   return {

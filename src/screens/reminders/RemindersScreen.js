@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
-import { BrushingReminderCard } from '../../components/reminders/BrushingReminderCard';
+import { SyncFailureNotice } from '../../components/common/SyncFailureNotice';
 import { CareReminderCard } from '../../components/reminders/CareReminderCard';
+import { DailyReminderCard } from '../../components/reminders/DailyReminderCard';
 import { PermissionNotice } from '../../components/reminders/PermissionNotice';
 import { useFormatters } from '../../context/LocaleContext';
 import { CARE_REMINDER_MINUTE_OF_DAY } from '../../domain/reminderSchedule';
@@ -15,10 +16,12 @@ export function RemindersScreen() {
   return (
     <Screen kind="stack" title={t('reminders.title')}>
       <PermissionNotice />
+      <SyncFailureNotice syncName="reminders" message={t('reminders.schedulingFailed')} />
       <SectionTitle>{t('reminders.brushingSection')}</SectionTitle>
-      <BrushingReminderCard kind="morning" />
-      <BrushingReminderCard kind="afternoon" />
-      <BrushingReminderCard kind="evening" footnote={t('reminders.brushingFootnote')} />
+      <DailyReminderCard kind="morning" />
+      <DailyReminderCard kind="afternoon" />
+      <DailyReminderCard kind="evening" />
+      <DailyReminderCard kind="floss" footnote={t('reminders.brushingFootnote')} />
       <SectionTitle>{t('reminders.careSection')}</SectionTitle>
       <CareReminderCard careKind="brush_replaced" />
       <CareReminderCard

@@ -11,11 +11,12 @@ export function BrushingTimesScreen() {
   const { t } = useTranslation();
   const brushingTimes = useAppStore((state) => state.plan.brushingTimes);
   const reminders = useAppStore((state) => state.reminders);
-  const { setBrushingTimes, showToast } = useActions();
+  const { requestNotificationPermission, setBrushingTimes, showToast } = useActions();
 
   function handleChange(nextTimes) {
     if (nextTimes.length > 0) setBrushingTimes(nextTimes);
     else showToast({ message: t('plan.brushingTimeRequired') });
+    if (nextTimes.length > brushingTimes.length) requestNotificationPermission();
   }
 
   return (

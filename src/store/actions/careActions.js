@@ -22,6 +22,13 @@ export function createCareActions({ store, services }) {
       }));
     },
 
+    /** Books the appointment on `dayIndex`, or removes it when `dayIndex` is null. */
+    setDentistAppointment(dayIndex) {
+      store.setState({
+        dentistAppointment: { date: dayIndex === null ? null : formatIsoDate(dayIndex) },
+      });
+    },
+
     deleteCareRecord(recordId) {
       store.setState(({ careRecords }) => ({
         careRecords: careRecords.filter((record) => record.id !== recordId),

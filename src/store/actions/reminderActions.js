@@ -24,9 +24,8 @@ export function createReminderActions({ store, services }) {
       if (enabled) await requestNotificationPermission({ store, services });
     },
 
-    /** While `isTimerRunning`, a brushing reminder that would interrupt the timer is skipped. */
-    setTimerRunning(isTimerRunning) {
-      store.setState({ isTimerRunning });
+    setDoneOccurrence(doneOccurrence) {
+      store.setState({ doneOccurrence });
     },
   };
 }

@@ -1,11 +1,8 @@
+import { getChangesOnUndoDelete, getHealthChangesOnDelete } from '../../domain/healthQueue';
 import { getPlannedStart } from '../../domain/manualEntry';
 import { createSession, editSessions } from '../../domain/sessions';
 import { commitHistoryChanges } from '../commitHistoryChanges';
-import {
-  getChangesOnUndoDelete,
-  getHealthChangesOnDelete,
-  getHealthChangesOnSave,
-} from '../healthChanges';
+import { selectIsPro } from '../selectors';
 
 function removeSession(sessions, sessionId) {
   return sessions.filter((session) => session.id !== sessionId);
@@ -24,7 +21,7 @@ export function createSessionActions({ store, services }) {
     });
     const result = commitHistoryChanges(
       store,
-      { sessions: [...state.sessions, session], ...getHealthChangesOnSave(state, session) },
+      { sessions: [...state.sessions, session] },
       ({ sessions }) => ({ sessions: removeSession(sessions, session.id) }),
     );
     return { ...result, session };
@@ -59,7 +56,10 @@ export function createSessionActions({ store, services }) {
         store,
         {
           sessions: removeSession(state.sessions, sessionId),
-          ...getHealthChangesOnDelete(state, session),
+          ...getHealthChangesOnDelete(state, session, {
+            isPro: selectIsPro(state),
+            now: new Date(),
+          }),
         },
         (laterState) => getChangesOnUndoDelete(laterState, session),
       );

@@ -1,6 +1,10 @@
 import { togglePinnedStat } from '../../domain/pinnedStats';
 import { adjustBrushingReminders } from '../../domain/plan';
 
+export function updateInstallation(store, changes) {
+  store.setState((state) => ({ installation: { ...state.installation, ...changes } }));
+}
+
 export function createSettingsActions({ store }) {
   return {
     updatePlan(changes) {
@@ -19,9 +23,7 @@ export function createSettingsActions({ store }) {
       store.setState((state) => ({ preferences: { ...state.preferences, ...changes } }));
     },
 
-    updateInstallation(changes) {
-      store.setState((state) => ({ installation: { ...state.installation, ...changes } }));
-    },
+    updateInstallation: (changes) => updateInstallation(store, changes),
 
     /** Returns false, and changes nothing, when the limit of pins is reached. */
     togglePin(statId) {

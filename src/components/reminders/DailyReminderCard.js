@@ -6,7 +6,7 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { parseIsoTime } from '../../domain/days';
 import { ReminderTimeRow } from '../plan/ReminderTimeRow';
 
-export function BrushingReminderCard({ kind, footnote }) {
+export function DailyReminderCard({ kind, footnote }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { updateReminder } = useActions();
@@ -14,7 +14,11 @@ export function BrushingReminderCard({ kind, footnote }) {
   const minuteOfDay = parseIsoTime(time);
 
   return (
-    <ReminderCard kind={kind} title={t(`timesOfDay.${kind}`)} footnote={footnote}>
+    <ReminderCard
+      kind={kind}
+      title={t(kind === 'floss' ? 'common.floss' : `timesOfDay.${kind}`)}
+      footnote={footnote}
+    >
       {enabled && (
         <ReminderTimeRow
           title={t('reminders.time')}

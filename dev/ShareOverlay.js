@@ -12,7 +12,12 @@ export function ShareOverlay({ services }) {
 
   return (
     <SystemOverlay role="dialog" colors={colors}>
-      <Image aria-label="Shared image" source={{ uri: share.imageUri }} style={styles.image} />
+      <Image
+        resizeMode="contain"
+        aria-label="Shared image"
+        source={{ uri: share.imageUri }}
+        style={styles.image}
+      />
       <View style={styles.texts}>
         <Text style={[styles.fileName, { color: colors.text }]}>{share.fileName}</Text>
         <Text style={{ color: colors.text }}>{share.message}</Text>

@@ -15,6 +15,7 @@ const sharedColors = {
   // Shading for 1, 2 and 3 or more sessions in a day. `onAccent` is legible on each.
   intensity: ['#FFE6BF', '#FCC979', '#F7A645'],
   confetti: ['#F7BA53', '#F4794B', '#9A8CF5', '#36B6C6', '#4CC583'],
+  wallpaperIcon: '#FFFFFF30',
   transparent: 'transparent',
 };
 
@@ -45,7 +46,7 @@ export const lightColors = {
   sceneHalo: '#FFCE8F59',
   rays: '#FFFFFF',
   badgeRays: '#FFC46B',
-  gridGradient: ['#FFCB7D', '#FFB366'],
+  wallpaper: ['#6F9FCB', '#4A6CA8', '#5B5A9E'],
   panel: '#FFF5E6',
   outline: '#C9B7A5',
   mutedBar: '#FAC583',
@@ -82,7 +83,7 @@ export const darkColors = {
   sceneHalo: '#FFFFFF14',
   rays: '#8A6A34',
   badgeRays: '#A67B33',
-  gridGradient: ['#7F5326', '#6E431D'],
+  wallpaper: ['#27476B', '#1D2B52', '#272149'],
   panel: '#38332F',
   outline: '#7D746C',
   mutedBar: '#F2C689',

@@ -96,3 +96,28 @@ defineScreenshot('reminders-care', async (fixtures) => {
   await openReminders(fixtures, { careRecords: [buildBrushRecord('2026-10-01')] });
   await fixtures.scrollBy(1000);
 });
+
+defineScreenshot('reminders-failed', async (fixtures) => {
+  await fixtures.page.addInitScript(() => (console.error = () => {}));
+  await openReminders(fixtures, {
+    reminders: buildReminders(['evening', 'floss']),
+    fakeNotifier: { permission: 'granted', failingMethods: ['schedule'] },
+  });
+});
+
+defineScreenshot('care-booked', (fixtures) =>
+  openCare(fixtures, {
+    careRecords: OVERDUE_RECORDS,
+    dentistAppointment: { date: '2027-01-25' },
+    plan: { brushType: 'electric' },
+  }),
+);
+
+defineScreenshot('care-appointment-past', (fixtures) =>
+  openCare(fixtures, { dentistAppointment: { date: '2027-01-20' } }),
+);
+
+defineScreenshot('care-appointment', async (fixtures) => {
+  await openCare(fixtures);
+  await fixtures.tapButton('care.appointment.book');
+});

@@ -10,8 +10,10 @@ import { SpringIn } from '../common/SpringIn';
 import { Text } from '../common/Text';
 
 const MAX_BADGE_SIZE = 272;
-const BADGE_HEIGHT_RATIO = 0.86;
-const RAYS_SIZE_RATIO = 1.75;
+const BADGE_HEIGHT_RATIO = 0.78;
+
+// The rays fade out at about the edge of the frame.
+const RAYS_HEIGHT_RATIO = 1.12;
 
 /** The badge of `achievement` above its texts, in the height that the screen leaves. `pill` is Pill props. */
 export function BadgeShowcase({ achievement, pill, title, description }) {
@@ -23,7 +25,7 @@ export function BadgeShowcase({ achievement, pill, title, description }) {
       <View onLayout={handleLayout} style={styles.frame}>
         {size > 0 && (
           <View style={styles.artwork}>
-            {achievement.isUnlocked && <Rays color="badgeRays" size={size * RAYS_SIZE_RATIO} />}
+            {achievement.isUnlocked && <Rays color="badgeRays" size={height * RAYS_HEIGHT_RATIO} />}
             <SpringIn key={achievement.id}>
               <AchievementBadge achievement={achievement} size={size} />
             </SpringIn>

@@ -56,12 +56,12 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 60,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 2 },
   value: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -8,15 +8,14 @@ import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
 
 /** Adds, edits or removes the draft's optional dentist visit. */
-export function DentistVisitGroup({ header }) {
+export function DentistVisitGroup({ title }) {
   const { t } = useTranslation();
   const { draft, setCareDayIndex } = useOnboardingDraft();
   const todayIndex = useAppStore(selectCalendarDayIndex);
   const hasVisit = draft.careDayIndexes.dentist_visit !== null;
 
   return (
-    <ListGroup>
-      {header}
+    <ListGroup title={title}>
       <SwitchRow
         icon="medkit"
         title={t('onboarding.care.addVisit')}

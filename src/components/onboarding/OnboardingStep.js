@@ -5,14 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { StepHeader } from './StepHeader';
 import { STEP_ROUTE_NAMES } from './steps';
 import { spacing } from '../../styles/layout';
+import { FlexibleScene } from '../artwork/scenes/FlexibleScene';
 import { Button } from '../common/Button';
 import { IntroText } from '../common/IntroText';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 
-/** The frame of a route in STEP_ROUTE_NAMES. `footer` replaces the Continue button. */
-export function OnboardingStep({ title, message, error, footer, children }) {
+/**
+ * The frame of a route in STEP_ROUTE_NAMES. `scene` holds the props of a MascotScene that shows the
+ * answer, and `footer` replaces the Continue button.
+ */
+export function OnboardingStep({ title, message, scene, error, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stepIndex = STEP_ROUTE_NAMES.indexOf(useRoute().name);
@@ -42,6 +46,7 @@ export function OnboardingStep({ title, message, error, footer, children }) {
         </Text>
         {message && <IntroText>{message}</IntroText>}
       </View>
+      {scene && <FlexibleScene {...scene} />}
       {children}
     </Screen>
   );

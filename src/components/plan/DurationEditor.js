@@ -10,14 +10,18 @@ import { ProgressRing } from '../common/ProgressRing';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-function DurationRing({ targetSec }) {
+function DurationRing({ targetSec, size }) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration } = useFormatters();
   const summary = t('plan.duration.summary', { duration: formatSpokenDuration(targetSec) });
   return (
     <View accessible aria-label={summary}>
-      <ProgressRing progress={targetSec / TARGET_SEC_RANGE.maximum} size={136} strokeWidth={12}>
-        <Text variant="figure" size={36}>
+      <ProgressRing
+        progress={targetSec / TARGET_SEC_RANGE.maximum}
+        size={size}
+        strokeWidth={size / 12}
+      >
+        <Text variant="figure" size={size / 3.8}>
           {formatDuration(targetSec)}
         </Text>
         <Text variant="caption" color="secondaryText" isCentered>
@@ -29,7 +33,7 @@ function DurationRing({ targetSec }) {
 }
 
 /** Edits `plan.targetSec`, and explains the recommendation. `onChange` receives the changed field. */
-export function DurationEditor({ plan, onChange }) {
+export function DurationEditor({ plan, ringSize = 136, onChange }) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration } = useFormatters();
   const recommendedSec = getRecommendedTargetSec(plan);
@@ -48,7 +52,7 @@ export function DurationEditor({ plan, onChange }) {
         onChange={handleChange}
         style={styles.stepper}
       >
-        <DurationRing targetSec={plan.targetSec} />
+        <DurationRing targetSec={plan.targetSec} size={ringSize} />
       </Stepper>
       <View style={styles.recommendation}>
         {plan.targetSec === recommendedSec ? (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { STAT_DETAILS } from './details/statDetails';
 import { StatCard } from './StatCard';
-import { STAT_DETAILS } from './statDetails';
 import { getPeriodPage } from '../../domain/periods';
 import { spacing } from '../../styles/layout';
 import { Text } from '../common/Text';

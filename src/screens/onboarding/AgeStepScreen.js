@@ -8,7 +8,11 @@ export function AgeStepScreen() {
   const { t } = useTranslation();
   const { draft, updatePlan } = useOnboardingDraft();
   return (
-    <OnboardingStep title={t('onboarding.age.title')} message={t('onboarding.age.message')}>
+    <OnboardingStep
+      title={t('onboarding.age.title')}
+      message={t('onboarding.age.message')}
+      scene={{ accessoryIds: [draft.plan.ageBand] }}
+    >
       <AgeBandChoice plan={draft.plan} onChange={updatePlan} />
     </OnboardingStep>
   );

@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { FrontTeeth } from '../../components/artwork/FrontTeeth';
 import { ChoiceCard } from '../../components/common/ChoiceCard';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
-import { spacing } from '../../styles/layout';
 
 const FLOSS_GOAL_OPTIONS = [
   { flossGoal: 'daily', icon: 'floss', tone: 'floss' },
   { flossGoal: 'none', icon: 'time', tone: 'accent' },
 ];
 
+const SCENES = {
+  daily: { accessoryIds: ['flossBox', 'flossThread'], mood: 'cheer' },
+  none: { accessoryIds: ['flossBox'], mood: 'smile' },
+};
+
 export function FlossStepScreen() {
   const { t } = useTranslation();
   const { draft, updatePlan } = useOnboardingDraft();
   return (
-    <OnboardingStep title={t('onboarding.floss.title')} message={t('onboarding.floss.message')}>
-      <View style={styles.artwork}>
-        <FrontTeeth detail="floss" size={160} />
-      </View>
+    <OnboardingStep
+      title={t('onboarding.floss.title')}
+      message={t('onboarding.floss.message')}
+      scene={SCENES[draft.plan.flossGoal]}
+    >
       {FLOSS_GOAL_OPTIONS.map(({ flossGoal, icon, tone }) => (
         <ChoiceCard
           key={flossGoal}
@@ -34,7 +37,3 @@ export function FlossStepScreen() {
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({
-  artwork: { alignItems: 'center', marginBottom: spacing.md },
-});

@@ -7,8 +7,12 @@ import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
 export function MouthStepScreen() {
   const { t } = useTranslation();
   const { draft, updatePlan } = useOnboardingDraft();
+  const { brushType, braces, sensitiveGums } = draft.plan;
+  const accessoryIds = [brushType, braces && 'braces', sensitiveGums && 'sensitiveGums'].filter(
+    Boolean,
+  );
   return (
-    <OnboardingStep title={t('onboarding.mouth.title')} message={t('onboarding.mouth.message')}>
+    <OnboardingStep title={t('onboarding.mouth.title')} scene={{ accessoryIds }}>
       <MouthQuestions plan={draft.plan} onChange={updatePlan} />
     </OnboardingStep>
   );

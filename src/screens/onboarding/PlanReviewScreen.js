@@ -37,7 +37,7 @@ export function PlanReviewScreen({ navigation }) {
         </>
       }
     >
-      <DurationEditor plan={plan} onChange={updatePlan} />
+      <DurationEditor plan={plan} ringSize={108} onChange={updatePlan} />
       <ListGroup>
         <PacingRow pacing={plan.pacing} onPress={() => navigation.navigate('DraftPacing')} />
         {plan.brushingTimes.map((timeOfDay) => (

@@ -13,6 +13,7 @@ export function TimesStepScreen() {
     <OnboardingStep
       title={t('onboarding.times.title')}
       message={t('onboarding.times.message')}
+      scene={{ accessoryIds: draft.plan.brushingTimes, mood: hasBrushingTime ? 'smile' : 'sleep' }}
       error={hasBrushingTime ? null : t('plan.brushingTimeRequired')}
     >
       <BrushingTimesChoice

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { TIME_OF_DAY_ICONS } from '../common/Icon';
-import { MeterRow } from '../common/MeterRow';
+import { TIME_OF_DAY_ICONS } from '../../common/Icon';
+import { MeterRow } from '../../common/MeterRow';
 
 /** A MeterRow with the icon, name and colour of `timeOfDay`. */
 export function TimeOfDayMeter({ timeOfDay, ...meterProps }) {

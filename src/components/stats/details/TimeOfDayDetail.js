@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { Headline } from './Headline';
+import { InsightCard } from './InsightCard';
+import { TimeOfDayMeter } from './TimeOfDayMeter';
 import { useFormatters } from '../../../context/LocaleContext';
 import { hasInsightData, listSessionsInRange } from '../../../domain/periods';
 import { getTimeOfDayPattern } from '../../../domain/timeOfDayPattern';
 import { BarChart } from '../../charts/BarChart';
 import { Text } from '../../common/Text';
 import { TitledCard } from '../../common/TitledCard';
-import { Headline } from '../Headline';
-import { InsightCard } from '../InsightCard';
-import { TimeOfDayMeter } from '../TimeOfDayMeter';
 
 const LABELLED_HOUR_STEP = 6;
 

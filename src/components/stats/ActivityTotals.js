@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../../context/LocaleContext';
-import { useAppStore } from '../../../context/RuntimeContext';
-import { getAverageSessionCount, getSessionCountChange } from '../../../domain/activity';
-import { containsDay } from '../../../domain/days';
-import { selectNow } from '../../../store/selectors';
-import { Pill } from '../../common/Pill';
-import { Quantity } from '../../common/Quantity';
-import { Text } from '../../common/Text';
+import { useFormatters } from '../../context/LocaleContext';
+import { useAppStore } from '../../context/RuntimeContext';
+import { getAverageSessionCount, getSessionCountChange } from '../../domain/activity';
+import { containsDay } from '../../domain/days';
+import { selectNow } from '../../store/selectors';
+import { Pill } from '../common/Pill';
+import { Quantity } from '../common/Quantity';
+import { Text } from '../common/Text';
 
 const CHANGE_PILLS = {
   1: { direction: 'up', icon: 'caret-up', tone: 'success' },

@@ -1,7 +1,7 @@
-import { ConsistencyChart, ConsistencyExtras } from './consistency/ConsistencyDetail';
-import { DurationChart, DurationExtras } from './duration/DurationDetail';
-import { FlossingChart, FlossingExtras } from './flossing/FlossingDetail';
-import { TimeOfDayChart, TimeOfDayExtras } from './timeOfDay/TimeOfDayDetail';
+import { ConsistencyChart, ConsistencyExtras } from './ConsistencyDetail';
+import { DurationChart, DurationExtras } from './DurationDetail';
+import { FlossingChart, FlossingExtras } from './FlossingDetail';
+import { TimeOfDayChart, TimeOfDayExtras } from './TimeOfDayDetail';
 
 /** The parts of each Pro statistic: its paged `Chart`, and the `Extras` below it on the detail screen. */
 export const STAT_DETAILS = {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../../context/LocaleContext';
-import { getConsistency } from '../../../domain/consistency';
-import { spacing } from '../../../styles/layout';
-import { FigureRow } from '../../common/Figure';
-import { ProgressRing } from '../../common/ProgressRing';
-import { Text } from '../../common/Text';
-import { StatCard } from '../StatCard';
+import { StatCard } from './StatCard';
+import { useFormatters } from '../../context/LocaleContext';
+import { getConsistency } from '../../domain/consistency';
+import { spacing } from '../../styles/layout';
+import { FigureRow } from '../common/Figure';
+import { ProgressRing } from '../common/ProgressRing';
+import { Text } from '../common/Text';
 
 function ConsistencyRing({
   title,

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles/layout';
-import { Pill } from '../common/Pill';
-import { Quantity } from '../common/Quantity';
+import { spacing } from '../../../styles/layout';
+import { Pill } from '../../common/Pill';
+import { Quantity } from '../../common/Quantity';
 
 /** A Quantity with an optional `pill`, the props of a Pill, at the end of its row. */
 export function Headline({ pill, ...quantityProps }) {

@@ -7,7 +7,7 @@ import { FigureRow } from '../../common/Figure';
 import { Text } from '../../common/Text';
 import { TitledCard } from '../../common/TitledCard';
 import { usePeriodLabels } from '../usePeriodLabels';
-import { YearGrid } from '../year/YearGrid';
+import { YearGrid } from '../YearGrid';
 
 export function FlossingChart({ statistics, view: { page, selection } }) {
   const { t } = useTranslation();

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { YearGrid } from './YearGrid';
-import { useTheme } from '../../../context/ThemeContext';
-import { spacing } from '../../../styles/layout';
-import { Text } from '../../common/Text';
-import { StatCard } from '../StatCard';
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../styles/layout';
+import { Text } from '../common/Text';
 
-function Legend() {
+/** Explains the shades of a MonthGrid of sessions. */
+export function ShadeLegend() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -24,16 +23,6 @@ function Legend() {
         </View>
       ))}
     </View>
-  );
-}
-
-export function YearCard({ statistics }) {
-  const { t } = useTranslation();
-  return (
-    <StatCard statId="heatmap">
-      <YearGrid statistics={statistics} kind="sessions" name={t('stats.heatmap.title')} />
-      <Legend />
-    </StatCard>
   );
 }
 

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../../context/LocaleContext';
-import { MONTHS_PER_YEAR } from '../../../domain/days';
-import { spacing } from '../../../styles/layout';
-import { MonthGrid } from '../../charts/MonthGrid';
-import { Text } from '../../common/Text';
-import { Touchable } from '../../common/Touchable';
-import { PagedContent } from '../PagedContent';
-import { usePeriodView } from '../usePeriodView';
+import { PagedContent } from './PagedContent';
+import { usePeriodView } from './usePeriodView';
+import { useFormatters } from '../../context/LocaleContext';
+import { MONTHS_PER_YEAR } from '../../domain/days';
+import { spacing } from '../../styles/layout';
+import { MonthGrid } from '../charts/MonthGrid';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 /** Twelve months, paged through the years. A tap opens a month's summary. `kind` is that of MonthGrid. */
 export function YearGrid({ statistics, kind, name }) {

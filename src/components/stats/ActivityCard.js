@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActivityTotals } from './ActivityTotals';
-import { useAppStore } from '../../../context/RuntimeContext';
-import { useTheme } from '../../../context/ThemeContext';
-import { GRANULARITIES } from '../../../domain/periods';
-import { shapes, spacing } from '../../../styles/layout';
-import { BarChart } from '../../charts/BarChart';
-import { CountFigure } from '../../common/CountFigure';
-import { FadeIn } from '../../common/FadeIn';
-import { FigureRow } from '../../common/Figure';
-import { SegmentedControl } from '../../common/SegmentedControl';
-import { Text } from '../../common/Text';
-import { PagedContent } from '../PagedContent';
-import { StatCard } from '../StatCard';
-import { usePeriodLabels } from '../usePeriodLabels';
-import { usePeriodView } from '../usePeriodView';
+import { PagedContent } from './PagedContent';
+import { StatCard } from './StatCard';
+import { usePeriodLabels } from './usePeriodLabels';
+import { usePeriodView } from './usePeriodView';
+import { useAppStore } from '../../context/RuntimeContext';
+import { useTheme } from '../../context/ThemeContext';
+import { GRANULARITIES } from '../../domain/periods';
+import { shapes, spacing } from '../../styles/layout';
+import { BarChart } from '../charts/BarChart';
+import { CountFigure } from '../common/CountFigure';
+import { FadeIn } from '../common/FadeIn';
+import { FigureRow } from '../common/Figure';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
 
 function ActivityChart({ view: { page, selection } }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Headline } from './Headline';
 import { useFormatters } from '../../../context/LocaleContext';
 import {
   countSkippedAreas,
@@ -14,7 +15,6 @@ import { SkipHeatMouth } from '../../artwork/mouth/SkipHeatMouth';
 import { BarChart } from '../../charts/BarChart';
 import { Text } from '../../common/Text';
 import { TitledCard } from '../../common/TitledCard';
-import { Headline } from '../Headline';
 import { usePeriodLabels } from '../usePeriodLabels';
 
 const LISTED_AREA_COUNT = 3;

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { DayStrip } from './DayStrip';
+import { Headline } from './Headline';
+import { InsightCard } from './InsightCard';
+import { TimeOfDayMeter } from './TimeOfDayMeter';
 import { useFormatters } from '../../../context/LocaleContext';
 import { useAppStore } from '../../../context/RuntimeContext';
 import { getConsistency, getPlanAdherence } from '../../../domain/consistency';
@@ -10,9 +13,6 @@ import { selectNow } from '../../../store/selectors';
 import { BarChart } from '../../charts/BarChart';
 import { Text } from '../../common/Text';
 import { TitledCard } from '../../common/TitledCard';
-import { Headline } from '../Headline';
-import { InsightCard } from '../InsightCard';
-import { TimeOfDayMeter } from '../TimeOfDayMeter';
 import { usePeriodLabels } from '../usePeriodLabels';
 
 export function ConsistencyChart({ statistics, view: { page, selection } }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../styles/layout';
-import { Mascot } from '../artwork/Mascot';
-import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { spacing } from '../../../styles/layout';
+import { Mascot } from '../../artwork/Mascot';
+import { Card } from '../../common/Card';
+import { ListRow } from '../../common/ListRow';
 
 /** The mascot beside an observation. Without `hasData`, it says that four weeks are needed. */
 export function InsightCard({ hasData, title, message }) {

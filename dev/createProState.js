@@ -6,5 +6,8 @@ import { PRODUCT_IDS } from '../src/domain/products';
 export function createProState(now) {
   const expiresAt = new Date(now.getTime() + 200 * DAY_MS).toISOString();
   const subscription = { productId: PRODUCT_IDS.yearly, expiresAt };
-  return { entitlement: createEntitlement(subscription, now), fakeBilling: { subscription } };
+  return {
+    entitlement: { ...createEntitlement(subscription, now), wasPro: true },
+    fakeBilling: { subscription },
+  };
 }

@@ -1,18 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { TAB_ROUTES } from './routes';
 import { TabBar } from './TabBar';
 import { useCelebrationLauncher } from './useCelebrationLauncher';
 import { useTimeZoneReload } from './useTimeZoneReload';
 
 const Tab = createBottomTabNavigator();
-
-const TAB_LOADERS = {
-  Home: () => require('../screens/home/HomeScreen').HomeScreen,
-  History: () => require('../screens/history/HistoryScreen').HistoryScreen,
-  Stats: () => require('../screens/stats/StatsScreen').StatsScreen,
-  Achievements: () => require('../screens/achievements/AchievementsScreen').AchievementsScreen,
-  Care: () => require('../screens/care/CareScreen').CareScreen,
-};
 
 export function TabNavigator() {
   useCelebrationLauncher();
@@ -20,8 +13,8 @@ export function TabNavigator() {
   // freezeOnBlur stays off: in react-native-screens 4.26 it can leave the wrong tab visible.
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {Object.entries(TAB_LOADERS).map(([name, getComponent]) => (
-        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      {TAB_ROUTES.map((route) => (
+        <Tab.Screen key={route.name} {...route} />
       ))}
     </Tab.Navigator>
   );

@@ -9,6 +9,17 @@ function defineRoutes(options, loadersByName) {
   }));
 }
 
+export const TAB_ROUTES = defineRoutes(
+  {},
+  {
+    Home: () => require('../screens/home/HomeScreen').HomeScreen,
+    History: () => require('../screens/history/HistoryScreen').HistoryScreen,
+    Stats: () => require('../screens/stats/StatsScreen').StatsScreen,
+    Achievements: () => require('../screens/achievements/AchievementsScreen').AchievementsScreen,
+    Care: () => require('../screens/care/CareScreen').CareScreen,
+  },
+);
+
 const MAIN_ROUTES = [
   ...defineRoutes(FULL_SCREEN_OPTIONS, {
     Tabs: () => require('./TabNavigator').TabNavigator,

@@ -7,10 +7,12 @@ const mockEvaluatedLibraries = [];
 
 jest.mock('papaparse', () => mockEvaluatedLibraries.push('papaparse'));
 jest.mock('react-native-calendars', () => mockEvaluatedLibraries.push('react-native-calendars'));
-jest.mock('victory-core/es', () => {
-  mockEvaluatedLibraries.push('victory-core');
-  return jest.requireActual('victory-core/es');
-});
+jest.mock('victory-native/lib/components/victory-bar', () =>
+  mockEvaluatedLibraries.push('victory-bar'),
+);
+jest.mock('victory-native/lib/components/victory-area', () =>
+  mockEvaluatedLibraries.push('victory-area'),
+);
 
 test('Home renders without evaluating the chart, calendar and CSV libraries', async () => {
   await renderApp(createScenario('pro', new Date()));

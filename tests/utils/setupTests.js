@@ -13,10 +13,10 @@ jest.mock('react-native-reanimated', () => {
     useSharedValue: (initialValue) => useState(reanimated.useSharedValue(initialValue))[0],
   };
 });
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaFrame: () => ({ x: 0, y: 0, width: 393, height: 852 }),
+}));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // Also applies to the dates that a test file creates at module level.

@@ -9,7 +9,7 @@ const OnboardingDraftContext = createContext(null);
 /** Holds the answers above the onboarding screens, so that going back keeps them. */
 export function OnboardingDraftProvider({ children }) {
   const todayIndex = useAppStore(selectCalendarDayIndex);
-  // Only edits are state, so the default date stays current while the app is left open.
+  // State holds only `edits`, so the default careDayIndexes follow todayIndex.
   const [edits, setEdits] = useState({});
   const draft = { ...createDraft(todayIndex), ...edits };
   const { plan, reminders, careDayIndexes } = draft;

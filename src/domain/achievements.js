@@ -35,7 +35,7 @@ export function evaluateAchievements(achievements, statistics, now) {
   return [...achievements, ...newAchievements];
 }
 
-// Progress is that of the current attempt, so a broken streak or a missed day resets it.
+// For the streak and perfectMonth families, `count` covers only the current run.
 function getBadgeProgress({ family, threshold }, statistics) {
   const { currentStreak, monthToDate, streakRuns, todayIndex } = statistics;
   if (family === 'streak') return { count: currentStreak, goal: threshold };

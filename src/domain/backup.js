@@ -7,7 +7,7 @@ import { listSessionRuns } from './statistics';
 
 const MAX_BRUSH_BACKUP_AGE_DAYS = 30;
 
-// Scheduled notifications belong to one install.
+// `scheduledIds` are valid only on the device that scheduled them.
 function clearScheduledIds(reminders) {
   return Object.fromEntries(
     Object.entries(reminders).map(([kind, reminder]) => [kind, { ...reminder, scheduledIds: [] }]),
@@ -34,7 +34,7 @@ export function buildBackup(collections, now) {
   };
 }
 
-// Repeating onboarding records the same date again, under a new id.
+// A second onboarding can store the same `kind` and `date` under a new `id`.
 function isSameCareEvent(first, second) {
   return first.kind === second.kind && first.date === second.date;
 }

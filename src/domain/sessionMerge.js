@@ -15,7 +15,7 @@ function pairDuplicates(localSessions, restoredSessions) {
 }
 
 function getEditTimeMs(session) {
-  // Health has no floss flag, so an import must not override the flag of an older copy.
+  // An unedited import has `flossed` false by default, which must not override an older copy.
   const isUneditedImport = isImported(session) && session.updatedAt === session.createdAt;
   return isUneditedImport ? -Infinity : Date.parse(session.updatedAt);
 }

@@ -21,7 +21,7 @@ function TabButton({ routeName, isSelected, onPress }) {
   const icon = TAB_ICONS[routeName];
 
   return (
-    // It keeps the button role, because iOS has no trait for the tab role.
+    // `role` stays 'button', because iOS has no accessibility trait for 'tab'.
     <Touchable
       label={title}
       aria-selected={isSelected}

@@ -37,7 +37,7 @@ function buildSessionRow(session, labels) {
     targetSec: session.targetSec,
     completed: session.completed ? labels.yes : labels.no,
     flossed: session.flossed ? labels.yes : labels.no,
-    // Only the timer counts areas, so the 0 of another source means unknown.
+    // `areasDone` is 0, meaning unknown, unless `source` is 'app'.
     areasDone: session.source === 'app' ? session.areasDone : null,
     source: labels.sources[session.source],
     countedDate: formatIsoDate(getSessionDayIndex(session)),

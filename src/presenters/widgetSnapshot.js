@@ -6,7 +6,7 @@ import { getDaySummary } from '../domain/statistics';
 import { findCurrentRun } from '../domain/streaks';
 import { memoizeByArguments } from '../utils/memoizeByArguments';
 
-// Travel can date a session up to two days after today. A later one comes from a wrong clock.
+// dayIndex can exceed todayIndex by at most 2 after utcOffsetMin decreases.
 const MAX_FUTURE_ENTRY_COUNT = DAYS_PER_WEEK + 2;
 
 function listChartDays(statistics, lastDayIndex) {

@@ -36,7 +36,7 @@ export function createNotifier() {
     deliverPendingPress();
   }
 
-  // The press that launches the app can arrive through either, before navigation is ready.
+  // The press that launches the app can reach either handler before navigation is ready.
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 

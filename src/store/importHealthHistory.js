@@ -6,7 +6,7 @@ import { applyTimeout } from '../utils/applyTimeout';
 
 const READ_TIMEOUT_MS = 20 * SECOND_MS;
 
-// Delete all data resets `onboarded`.
+// deleteAllData sets `onboarded` to false, which cancels a running import.
 function isImportAllowed(state) {
   return state.preferences.onboarded && selectIsPro(state);
 }

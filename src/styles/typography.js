@@ -24,7 +24,7 @@ const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 // Digits have neither accents nor descenders, so a margin takes back the space for them.
 const DIGIT_MARGIN_RATIO = -0.08;
 
-// Nunito has no glyphs for these.
+// Nunito has no Chinese or Devanagari glyphs.
 const SYSTEM_FONT_LANGUAGES = ['zh', 'hi'];
 
 export function getTextStyle({ variant, size, isBold, language }) {

@@ -40,7 +40,7 @@ async function applySchedule(runtime, state, schedule) {
     (expected) => !includesNotification(pendingNotifications, expected),
   );
 
-  // Cancelling comes first, because iOS drops notifications beyond its limit.
+  // cancel precedes schedule, because iOS keeps at most 64 pending notifications.
   if (obsoleteIds.length > 0) await notifier.cancel(obsoleteIds);
   if (missingNotifications.length === 0) return;
   await notifier.setDoneButtonTitle(t('notifications.alreadyDone'));

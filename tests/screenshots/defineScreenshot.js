@@ -1,6 +1,7 @@
 import { language, outputDirectory, phone } from './options';
 import { createI18n } from '../../src/i18n/createI18n';
 import { test } from '../e2e/fixtures';
+import { emulatePhone } from '../utils/browser';
 
 const ANIMATION_SETTLE_MS = 900;
 
@@ -12,8 +13,7 @@ export const t = createI18n().getFixedT(language);
  */
 export function defineScreenshot(name, prepareScreen) {
   test(name, async ({ page, context, openScenario, pressControl }) => {
-    const devTools = await context.newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+    await emulatePhone({ page, context }, phone);
 
     await prepareScreen({
       page,

@@ -25,3 +25,18 @@ export function collectPageErrors(page) {
   });
   return errors;
 }
+
+export const PHONES = {
+  // An iPhone SE with Display Zoom.
+  narrow: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  small: { viewport: { width: 375, height: 667 }, insets: { top: 20, bottom: 0 } },
+  medium: { viewport: { width: 393, height: 852 }, insets: { top: 59, bottom: 34 } },
+  large: { viewport: { width: 440, height: 956 }, insets: { top: 62, bottom: 34 } },
+};
+
+/** Applies the size and safe areas of an element of PHONES. */
+export async function emulatePhone({ page, context }, { viewport, insets }) {
+  await page.setViewportSize(viewport);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}

@@ -28,9 +28,9 @@ export function NoteField({ value, placeholder, onChange }) {
           maxLength={MAX_NOTE_LENGTH}
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
           multiline
-          // The field grows instead, so that the screen scrolls the caret above the keyboard.
+          // With scrollEnabled false, the parent ScrollView keeps the caret above the keyboard.
           scrollEnabled={false}
-          // The keyboard covers Save, so its return key closes it.
+          // The return key dismisses the keyboard, which covers the Save button.
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={onChange}

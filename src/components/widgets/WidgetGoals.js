@@ -4,7 +4,7 @@ import { spacing } from '../../styles/layout';
 import { DayDot } from '../common/DayDot';
 import { Text } from '../common/Text';
 
-// A longer row would leave the streak no room.
+// More goals in one row would overlap WidgetStreak.
 const MAX_ROW_GOAL_COUNT = 3;
 
 function Goal({ goal: { kind, isDone, title, spokenLabel }, isCompact }) {

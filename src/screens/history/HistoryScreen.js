@@ -15,7 +15,7 @@ import { getMonthStartIndex } from '../../domain/days';
 import { selectStatistics } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
-// With no month chosen, the calendar follows today.
+// A null monthStartIndex shows the month of selectedDayIndex, or else of todayIndex.
 const INITIAL_VIEW = { monthStartIndex: null, selectedDayIndex: null };
 
 /** Returns the selected day alone, or else every day with a record up to the shown month, latest first. */

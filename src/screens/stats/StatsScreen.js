@@ -30,7 +30,7 @@ const ROWS = [
 function StatRow({ statId, Content, statistics }) {
   const isPro = useAppStore(selectIsPro);
   if (isItemLocked('stat', statId, isPro)) return <LockedStatCard statId={statId} />;
-  // A card's page and selection are relative to today, so a new day resets them.
+  // pageIndex and selectedIndex are relative to todayIndex, so the key resets them.
   return <Content key={statistics.todayIndex} statId={statId} statistics={statistics} />;
 }
 

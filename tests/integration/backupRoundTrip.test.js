@@ -7,6 +7,9 @@ import { completeSession } from '../utils/timer';
 
 const RESTORED_COLLECTION_NAMES = [
   'sessions',
+  'flossDates',
+  'milestones',
+  'dentistAppointment',
   'plan',
   'reminders',
   'careRecords',
@@ -32,10 +35,12 @@ async function restoreSharedFile({ files }) {
   await advanceSeconds(1);
 }
 
-test('a backup brings everything back after Delete all data', async () => {
+test('restores every collection after deleteAllData', async () => {
   const services = await renderApp({
     ...createScenario('free', new Date()),
-    plan: { targetSec: 150, braces: true },
+    flossDates: ['2027-01-10'],
+    dentistAppointment: { date: '2027-03-01' },
+    plan: { targetSec: 150, braces: true, brushType: 'electric', startQuadrantId: 'lowerLeft' },
     pinnedStats: [{ statId: 'heatmap', position: 0 }],
     preferences: { theme: 'dark', soundId: 'marimba', dayStartHour: 4 },
   });

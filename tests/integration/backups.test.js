@@ -14,7 +14,7 @@ async function openBackups(services = createTestServices({ sessions })) {
   return services;
 }
 
-test('the screen counts the sessions that a backup will hold', async () => {
+test('the screen shows the session count', async () => {
   await openBackups();
 
   expect(screen.getByLabelText('2 sessions')).toBeOnTheScreen();
@@ -40,14 +40,14 @@ test('Export a spreadsheet shares the sessions as a CSV file', async () => {
   expect(text).toContain('\r\n2027-01-21,08:00,Morning,120,120,Yes,No,12,Guided timer');
 });
 
-test('the spreadsheet is unavailable before the first session', async () => {
+test('the spreadsheet row is disabled when there are no sessions', async () => {
   await openBackups(createTestServices());
 
   expect(screen.getByRole('button', { name: /Ready after your first session/ })).toBeDisabled();
 });
 
 describe.each(EXPORT_BUTTON_NAMES)('the button %s', (buttonName) => {
-  test('shows progress before the file is built', async () => {
+  test('is busy before the file is shared', async () => {
     const services = await openBackups();
 
     fireEvent.press(screen.getByRole('button', { name: buttonName }));
@@ -65,7 +65,7 @@ describe.each(EXPORT_BUTTON_NAMES)('the button %s', (buttonName) => {
   });
 });
 
-describe('when the file cannot be written', () => {
+describe('when shareFile rejects', () => {
   async function failFirstExport() {
     const services = await openBackups();
     services.crashReporter.reportError = jest.fn();
@@ -73,7 +73,7 @@ describe('when the file cannot be written', () => {
     await pressButton('Back up now');
   }
 
-  test('the screen says what to check', async () => {
+  test('the screen shows the export failure message', async () => {
     await failFirstExport();
 
     expect(screen.getByText(/Check that your iPhone has free storage/)).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { readStoredCollection } from '../utils/store';
 import { completeSession } from '../utils/timer';
 
 describe('storage', () => {
-  test('a failed write is shown', async () => {
+  test('a failed write shows the save failure alert', async () => {
     const services = await renderApp();
     services.storage.faults.shouldFailWrite = () => true;
 
@@ -15,7 +15,7 @@ describe('storage', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/aren’t saved yet/);
   });
 
-  test('Try again stores the session once storage works', async () => {
+  test('Try again stores the session and removes the alert once writes succeed', async () => {
     const services = await renderApp();
     services.storage.faults.shouldFailWrite = () => true;
     await completeSession(services);
@@ -40,7 +40,7 @@ describe('a render error', () => {
     return services;
   }
 
-  test('is reported', async () => {
+  test('is passed to crashReporter.reportError', async () => {
     const services = await crashSessionComplete();
 
     expect(services.crashReporter.reportError).toHaveBeenCalledWith(
@@ -48,7 +48,7 @@ describe('a render error', () => {
     );
   });
 
-  test('leads back to Home with the data intact', async () => {
+  test('is cleared by Try again, which opens Home with the saved session', async () => {
     await crashSessionComplete();
 
     await pressButton('Try again');

@@ -1,12 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildHealthSamples, createHealthServices } from '../utils/health';
-import { advanceSeconds, doubleTapButton, pressButton, toggleSwitch } from '../utils/interactions';
+import { buildHealthSamples, buildOwnHealthSample, createHealthServices } from '../utils/health';
+import {
+  advanceSeconds,
+  doubleTapButton,
+  pressButton,
+  returnToForeground,
+  toggleSwitch,
+} from '../utils/interactions';
 import { launchApp, relaunchApp, renderApp } from '../utils/renderApp';
 import { buildSession } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
-import { completeSession } from '../utils/timer';
 
+const SYNC_ON = { preferences: { healthSyncEnabled: true } };
 const SAMPLES = buildHealthSamples('2027-01-10T08:00', '2027-01-12T08:00', '2027-01-14T08:00');
 
 async function openHealthSettings() {
@@ -26,18 +32,19 @@ async function renderHealthSettings(fakeHealth, scenario) {
 }
 
 describe('access to the screen', () => {
-  test('without Pro, the row opens the Paywall', async () => {
+  test('without Pro, the row opens the Paywall on the Health example', async () => {
     await renderApp();
 
     await openHealthSettings();
 
-    expect(screen.getByText('See more with Glint Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Sync with Apple Health')).toBeOnTheScreen();
   });
 
-  test('losing Pro locks the open screen', async () => {
+  test('a refund replaces the open screen with its locked state', async () => {
     const { billing } = await renderHealthSettings();
 
     await act(async () => billing.refundPurchase());
+    await advanceSeconds(0);
 
     expect(screen.getByRole('button', { name: 'See Glint Pro' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Import history' })).not.toBeOnTheScreen();
@@ -45,7 +52,7 @@ describe('access to the screen', () => {
 });
 
 describe('the sync switch', () => {
-  test('turns on when access is granted', async () => {
+  test('stores healthSyncEnabled true when access is granted', async () => {
     const services = await renderHealthSettings();
 
     await toggleSwitch('Sync sessions');
@@ -54,8 +61,8 @@ describe('the sync switch', () => {
     expect(readStoredCollection(services, 'preferences').healthSyncEnabled).toBe(true);
   });
 
-  test('turns off', async () => {
-    const services = await renderHealthSettings({}, { preferences: { healthSyncEnabled: true } });
+  test('stores healthSyncEnabled false when turned off', async () => {
+    const services = await renderHealthSettings({}, SYNC_ON);
 
     await toggleSwitch('Sync sessions');
 
@@ -63,10 +70,10 @@ describe('the sync switch', () => {
   });
 
   test.each([
-    ['is denied', { isWriteAllowed: false }, /isn’t allowed to write to Health/],
-    ['fails', { failingMethods: ['requestAccess'] }, /isn’t available right now/],
+    ['resolves to false', { isWriteAllowed: false }, /isn’t allowed to write to Health/],
+    ['rejects', { failingMethods: ['requestAccess'] }, /isn’t available right now/],
   ])(
-    'reverts with a message when the request %s',
+    'reverts with a message when requestAccess %s',
     async (_description, fakeHealth, expectedText) => {
       await renderHealthSettings(fakeHealth);
 
@@ -95,25 +102,34 @@ describe('the sync switch', () => {
   });
 });
 
-describe('a timer session', () => {
-  test('becomes a sample', async () => {
-    const services = createHealthServices();
-    await launchApp(services);
+test('a session whose writeBrushing rejects is shown as waiting', async () => {
+  await renderHealthSettings(
+    { failingMethods: ['writeBrushing'] },
+    { ...SYNC_ON, sessions: [buildSession('2027-01-22T08:00')] },
+  );
 
-    await completeSession(services);
+  expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
+});
 
-    expect(services.healthStore.state.samples).toHaveLength(1);
+describe('revoked write access', () => {
+  test('shows sync as off on return to the foreground, with no session to write', async () => {
+    const services = await renderHealthSettings({}, SYNC_ON);
+    services.healthStore.state.isWriteAllowed = false;
+
+    await returnToForeground(services);
+
+    expect(screen.getByText('Sync is off')).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t allowed to write to Health/)).toBeOnTheScreen();
   });
 
-  test('whose write failed is shown as waiting', async () => {
-    const services = createHealthServices({ fakeHealth: { failingMethods: ['writeBrushing'] } });
+  test('shows a toast on Home when it is detected before navigation is ready', async () => {
+    const services = createHealthServices({ fakeHealth: { isWriteAllowed: false } });
+    services.device.consumeLaunchUrl = () => new Promise((resolve) => setTimeout(resolve, 50));
+
     await launchApp(services);
-    await completeSession(services);
-    await pressButton('Done');
+    await advanceSeconds(1);
 
-    await openHealthSettings();
-
-    expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/Glint no longer has access/);
   });
 });
 
@@ -134,7 +150,7 @@ test('acceptance: Health import adds the 2 of 3 events that match no session', a
 });
 
 describe('an import', () => {
-  test('shows its date', async () => {
+  test('shows the date and time of lastHealthImportAt', async () => {
     await renderHealthSettings();
 
     await pressButton('Import history');
@@ -163,7 +179,7 @@ describe('an import', () => {
     expect(readStoredCollection(services, 'sessions')).toHaveLength(3);
   });
 
-  test('shows progress while reads are slow', async () => {
+  test('shows the sample count and disables the button while reads are pending', async () => {
     const samples = buildHealthSamples('2025-02-01T08:00', '2027-01-10T08:00');
     await renderHealthSettings({ samples, delaysMs: { readBrushing: 1000 } });
     await pressButton('Import history');
@@ -174,7 +190,7 @@ describe('an import', () => {
     expect(screen.getByRole('button', { name: 'Importing…' })).toBeDisabled();
   });
 
-  test('fails when a read times out', async () => {
+  test('shows the failure message when a read exceeds the 20 s timeout', async () => {
     await renderHealthSettings({ delaysMs: { readBrushing: 60_000 } });
     await pressButton('Import history');
 
@@ -183,7 +199,7 @@ describe('an import', () => {
     expect(screen.getByText(/nothing was imported/)).toBeOnTheScreen();
   });
 
-  test('succeeds on a retry', async () => {
+  test('adds the samples on Try again after a read has rejected', async () => {
     const { healthStore } = await renderHealthSettings({ failingMethods: ['readBrushing'] });
     await pressButton('Import history');
     await advanceSeconds(1);
@@ -194,8 +210,11 @@ describe('an import', () => {
     expect(screen.getByText('3 added, 0 already here')).toBeOnTheScreen();
   });
 
-  test('that finds nothing explains how to check read access', async () => {
-    await renderHealthSettings({ isReadAllowed: false });
+  test.each([
+    ['no sample', []],
+    ['an earlier sample', [buildOwnHealthSample('2026-06-01T08:00')]],
+  ])('without read access and with %s of this app shows the access hint', async (_, ownSamples) => {
+    await renderHealthSettings({ isReadAllowed: false, samples: [...SAMPLES, ...ownSamples] });
 
     await pressButton('Import history');
 

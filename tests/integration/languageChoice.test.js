@@ -5,7 +5,7 @@ import { renderApp } from '../utils/renderApp';
 import { openSettingsPage } from '../utils/settings';
 import { readStoredCollection } from '../utils/store';
 
-test('a first launch follows the first supported device language', async () => {
+test('a first launch uses the first supported device language', async () => {
   await renderApp({
     preferences: { onboarded: false },
     fakeDevice: { languageCodes: ['it', 'fr', 'en'] },
@@ -14,7 +14,7 @@ test('a first launch follows the first supported device language', async () => {
   expect(screen.getByText('Français')).toBeOnTheScreen();
 });
 
-test('the welcome screen opens the language choice', async () => {
+test('the language button on Welcome opens the Language screen', async () => {
   await renderApp({ preferences: { onboarded: false } });
 
   await pressButton('Language, English');
@@ -28,14 +28,17 @@ test.each([
   ['Español', 'es'],
   ['简体中文', 'zh'],
   ['हिन्दी', 'hi'],
-])('choosing %s stores %s and keeps the screen', async (nativeName, expectedLanguage) => {
-  const services = await openSettingsPage(/^Language/);
+])(
+  'choosing %s stores language %s and keeps the screen open',
+  async (nativeName, expectedLanguage) => {
+    const services = await openSettingsPage(/^Language/);
 
-  await pressControl('radio', nativeName);
+    await pressControl('radio', nativeName);
 
-  expect(readStoredCollection(services, 'preferences').language).toBe(expectedLanguage);
-  expect(screen.getByRole('radio', { name: nativeName })).toBeChecked();
-});
+    expect(readStoredCollection(services, 'preferences').language).toBe(expectedLanguage);
+    expect(screen.getByRole('radio', { name: nativeName })).toBeChecked();
+  },
+);
 
 test('"Same as iPhone" clears the stored language', async () => {
   const services = await openSettingsPage(/^Language/, { preferences: { language: 'en' } });

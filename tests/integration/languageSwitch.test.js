@@ -36,13 +36,13 @@ test('acceptance: Language switch to Hindi updates every tab and the widgets wit
 });
 
 describe('after a switch to Hindi', () => {
-  test('the streak is unchanged', async () => {
+  test('Home labels the streak of 3 in Hindi', async () => {
     await switchToHindi();
 
     expect(screen.getByLabelText('3 दिन की स्ट्रीक')).toBeOnTheScreen();
   });
 
-  test('the calendar keeps its marks', async () => {
+  test('the calendar labels the 3 days with a session in Hindi', async () => {
     await switchToHindi();
 
     await openTab(hi.tabs.History);

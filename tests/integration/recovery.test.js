@@ -1,11 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBackupText } from '../utils/backups';
 import { pressButton } from '../utils/interactions';
 import { createTestServices, launchApp, relaunchApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
 import { corruptCollection, failNextRead, readStoredCollection } from '../utils/store';
 
 const sessions = buildDailySessions('2027-01-21', 5);
+
+async function launchWithSessionsText(text) {
+  const services = createTestServices();
+  corruptCollection(services, 'sessions', text);
+  await launchApp(services);
+  return services;
+}
 
 describe('with unreadable sessions', () => {
   async function launchWithFailedRead() {
@@ -53,21 +61,14 @@ describe('with unreadable sessions', () => {
 describe('with sessions that lack the final bracket', () => {
   const damagedText = JSON.stringify(sessions).slice(0, -1);
 
-  async function launchWithDamagedText() {
-    const services = createTestServices();
-    corruptCollection(services, 'sessions', damagedText);
-    await launchApp(services);
-    return services;
-  }
-
   test('the notice states how many records were kept', async () => {
-    await launchWithDamagedText();
+    await launchWithSessionsText(damagedText);
 
     expect(screen.getByText('5 entries were kept. Others may be missing.')).toBeOnTheScreen();
   });
 
-  test('the export shares the damaged text unchanged, also after a relaunch', async () => {
-    const services = await launchWithDamagedText();
+  test('the export shares the damaged text unchanged after a relaunch', async () => {
+    const services = await launchWithSessionsText(damagedText);
     await relaunchApp(services);
 
     await pressButton(/^Export the damaged data/);
@@ -77,16 +78,8 @@ describe('with sessions that lack the final bracket', () => {
     ]);
   });
 
-  test('Restore a backup opens the restore screen', async () => {
-    await launchWithDamagedText();
-
-    await pressButton('Restore a backup');
-
-    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
-  });
-
   test('the notice does not return after Continue and a relaunch', async () => {
-    const services = await launchWithDamagedText();
+    const services = await launchWithSessionsText(damagedText);
 
     await pressButton('Continue');
     await relaunchApp(services);
@@ -95,7 +88,27 @@ describe('with sessions that lack the final bracket', () => {
   });
 });
 
-test('corrupt preferences with a stored 180 s plan lead to Home with that plan', async () => {
+test.each([
+  ['one invalid record', 'Kept 5 of 6 entries.', JSON.stringify([...sessions, {}])],
+  ['no valid record', 'None of the entries could be read.', '\0\0\0'],
+])('the notice for sessions with %s reads "%s"', async (_, expectedText, text) => {
+  await launchWithSessionsText(text);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('restoring a backup from the notice opens Home with the restored streak', async () => {
+  const { files } = await launchWithSessionsText('\0\0\0');
+  files.state.fileToPick = { name: 'backup.json', text: buildBackupText({ sessions }) };
+  await pressButton('Restore a backup');
+  await pressButton('Choose a file');
+
+  await pressButton('Restore this backup');
+
+  expect(screen.getByLabelText('5 day streak')).toBeOnTheScreen();
+});
+
+test('corrupt preferences with a stored 180 s plan open Home with that plan', async () => {
   const services = createTestServices({ plan: { targetSec: 180 } });
   corruptCollection(services, 'preferences', '\0\0\0');
   await launchApp(services);

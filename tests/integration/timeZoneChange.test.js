@@ -10,7 +10,7 @@ const scenario = {
   fakeNotifier: { permission: 'granted' },
 };
 
-/** Changes the native zone only, as after a flight: `Date` keeps the zone that Hermes cached. */
+/** Changes only the native `timeZone`. `Date` keeps the previous zone, as it does in Hermes. */
 async function changeNativeZone(services) {
   services.device.state.timeZone = NEW_YORK;
   await returnToForeground(services);
@@ -72,12 +72,12 @@ test('a session saved before the reload gets the UTC offset of the new zone', as
 
 test('no notification is rescheduled before the reload', async () => {
   const services = await renderApp({ ...scenario, reminders: buildReminders(['evening']) });
-  const { pendingNotifications } = services.notifier.state;
+  const expectedNotifications = [...services.notifier.state.pendingNotifications];
 
   await changeNativeZone(services);
   await completeSession(services);
 
-  expect(services.notifier.state.pendingNotifications).toEqual(pendingNotifications);
+  expect(services.notifier.state.pendingNotifications).toEqual(expectedNotifications);
 });
 
 test('the reload rebuilds the 07:30 trigger with the offset of the new zone', async () => {

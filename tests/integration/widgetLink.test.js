@@ -10,8 +10,8 @@ async function openLink(services, url) {
   await advanceSeconds(0);
 }
 
-describe('a tap on a widget', () => {
-  test('opens the Timer from a cold start', async () => {
+describe('the link glint://timer', () => {
+  test('opens the Timer when it is the launch URL', async () => {
     await renderApp({ fakeDevice: { launchUrl: TIMER_URL } });
 
     expect(screen.getByRole('button', { name: 'Tap to start now' })).toBeOnTheScreen();

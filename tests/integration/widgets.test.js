@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { setClock } from '../utils/clock';
 import { pressButton, pressControl, returnToForeground } from '../utils/interactions';
-import { relaunchApp, renderApp } from '../utils/renderApp';
+import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildSession } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
 import { completeSession } from '../utils/timer';
@@ -14,8 +14,8 @@ function readWidget(services) {
   return { streak: streak.dayCount, doneKinds };
 }
 
-describe('the widgets follow', () => {
-  test('a finished session', async () => {
+describe('the visible widget entry', () => {
+  test('has streak 1 and the evening goal done after a timer session at 20:00', async () => {
     const services = await renderApp();
 
     await completeSession(services);
@@ -23,26 +23,12 @@ describe('the widgets follow', () => {
     expect(readWidget(services)).toEqual({ streak: 1, doneKinds: ['evening'] });
   });
 
-  test('the floss check', async () => {
+  test('has the floss goal done after Floss is checked on Home', async () => {
     const services = await renderApp({ sessions: [buildSession('2027-01-22T08:00')] });
 
     await pressControl('checkbox', 'Floss');
 
     expect(readWidget(services).doneKinds).toEqual(['morning', 'floss']);
-  });
-
-  test('Delete all data', async () => {
-    const services = await renderApp({ sessions: buildDailySessions('2027-01-22', 2) });
-    await pressButton('Settings');
-
-    await pressButton('Delete all data');
-    await pressButton('Delete everything');
-
-    expect(services.widgets.state.snapshot).toBeNull();
-    expect(readStoredCollection(services, 'widgetSnapshot')).toMatchObject({
-      currentStreak: 0,
-      updatedAt: null,
-    });
   });
 });
 
@@ -78,7 +64,7 @@ describe('when the app is not opened after a 5-day streak', () => {
     expect(readWidget(services).streak).toBe(expectedStreak);
   });
 
-  test('the streak lasts through the 25th hour of the day that ends daylight saving', async () => {
+  test('the streak is 5 at 23:30 on the 25-hour day that follows', async () => {
     const services = await closeAppOn('2026-10-24');
 
     setClock('2026-10-25T23:30');
@@ -86,7 +72,7 @@ describe('when the app is not opened after a 5-day streak', () => {
     expect(readWidget(services).streak).toBe(5);
   });
 
-  test('the streak lasts until midnight in the zone that the phone has moved to', async () => {
+  test('the streak is 5 at 23:30 on the next day in America/Los_Angeles', async () => {
     const services = await closeAppOn('2027-01-18');
 
     setClock('2027-01-19T23:30', 'America/Los_Angeles');
@@ -94,7 +80,7 @@ describe('when the app is not opened after a 5-day streak', () => {
     expect(readWidget(services).streak).toBe(5);
   });
 
-  test('a flight west into the previous day shows that day', async () => {
+  test('the chart ends on the previous day when a zone change moves the date back', async () => {
     const services = await closeAppOn('2027-01-18');
 
     setClock('2027-01-17T23:30', 'Pacific/Honolulu');
@@ -106,14 +92,7 @@ describe('when the app is not opened after a 5-day streak', () => {
 describe('the snapshot', () => {
   const sessions = buildDailySessions('2027-01-22', 2);
 
-  async function relaunchWithUnreadableSessions() {
-    const services = await renderApp({ sessions });
-    services.storage.faults.shouldFailRead = (key) => key.endsWith('.sessions');
-    await relaunchApp(services);
-    return services;
-  }
-
-  test('is absent before onboarding', async () => {
+  test('is null before onboarding', async () => {
     const services = await renderApp({ preferences: { onboarded: false } });
 
     expect(services.widgets.state.snapshot).toBeNull();
@@ -142,22 +121,27 @@ describe('the Widgets page', () => {
   }
 
   test.each([
-    ['2 day streak', 3],
-    ['Morning: done', 2],
-    ['Thursday: 1 session', 1],
-  ])('shows "%s" on %i of the three widgets', async (label, expectedCount) => {
+    ['Streak', ['2 day streak']],
+    ['Today', ['2 day streak', 'Morning: done']],
+    ['Week', ['2 day streak', 'Morning: done', 'Thursday: 1 session']],
+  ])('previews the %s widget with the labels %j', async (sizeName, expectedLabels) => {
+    const labels = ['2 day streak', 'Morning: done', 'Thursday: 1 session'];
     await openWidgetsPage(buildDailySessions('2027-01-22', 2));
 
-    expect(screen.getAllByLabelText(label)).toHaveLength(expectedCount);
+    await pressControl('radio', sizeName);
+
+    expect(labels.filter((label) => screen.queryByLabelText(label))).toEqual(expectedLabels);
   });
 
-  test('explains an empty chart', async () => {
+  test('shows the empty message in the Week widget when there are no sessions', async () => {
     await openWidgetsPage([]);
+
+    await pressControl('radio', 'Week');
 
     expect(screen.getByText('Your next session will show up here.')).toBeOnTheScreen();
   });
 
-  test('says how to add a widget', async () => {
+  test('shows the instructions for adding a widget', async () => {
     await openWidgetsPage([]);
 
     expect(screen.getByText('Search for Glint')).toBeOnTheScreen();

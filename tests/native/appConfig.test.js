@@ -8,11 +8,11 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test('a build without Sentry credentials has no upload step', () => {
+test('plugins omits Sentry when SENTRY_AUTH_TOKEN is unset', () => {
   expect(loadAppConfig({}).plugins.flat()).not.toContain('@sentry/react-native/expo');
 });
 
-test('a build with Sentry credentials uploads, and keeps the token out of the config', () => {
+test('the Sentry plugin receives organization and project, but not SENTRY_AUTH_TOKEN', () => {
   const { plugins } = loadAppConfig({
     SENTRY_AUTH_TOKEN: 'test-token',
     SENTRY_ORG: 'glint',

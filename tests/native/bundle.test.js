@@ -8,12 +8,12 @@ const bundlePath = readExportedJson('metadata.json').fileMetadata.ios.bundle;
 const { sources } = readExportedJson(`${bundlePath}.map`);
 
 describe('the production bundle', () => {
-  test('holds the native services', () => {
+  test('includes createServices.js', () => {
     expect(sources).toContain('/src/services/createServices.js');
   });
 
   test.each(['/dev/', '/tests/', '/node_modules/react-native-web/'])(
-    'holds nothing from %s',
+    'includes no module from %s',
     (directoryPath) => {
       expect(sources.filter((source) => source.startsWith(directoryPath))).toEqual([]);
     },

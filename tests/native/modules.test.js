@@ -11,7 +11,7 @@ describe.each([
 ])('the local module %s', (packageName, moduleName) => {
   const className = `${moduleName}Module`;
 
-  test('is linked', () => {
+  test('is autolinked with its pod and class', () => {
     expect(
       linkedPackages.find((linkedPackage) => linkedPackage.packageName === packageName),
     ).toMatchObject({
@@ -21,7 +21,7 @@ describe.each([
   });
 
   // Autolinking does not check that the class exists.
-  test('defines the linked class under its JavaScript name', () => {
+  test('defines the autolinked class and its Name in Swift', () => {
     const swiftSource = readFileSync(`modules/${packageName}/ios/${className}.swift`, 'utf8');
 
     expect(swiftSource).toContain(`class ${className}: Module`);
@@ -30,7 +30,7 @@ describe.each([
 });
 
 // Without its native module, @bacons/apple-targets discards the snapshot and reports no error.
-test('the module that writes to the App Group is linked', () => {
+test('the ExtensionStorage pod is autolinked', () => {
   const podNames = linkedPackages.flatMap(({ pods }) => pods.map((pod) => pod.podName));
 
   expect(podNames).toContain('ExtensionStorage');

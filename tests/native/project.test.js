@@ -15,16 +15,16 @@ function readAsset(assetName) {
   return JSON.parse(readProjectFile(`Glint/Images.xcassets/${assetName}/Contents.json`));
 }
 
-describe('the app', () => {
-  test('is for iPhone only', () => {
+describe('the app target', () => {
+  test('has TARGETED_DEVICE_FAMILY 1 (iPhone)', () => {
     expect(app.buildSettings.TARGETED_DEVICE_FAMILY).toBe(1);
   });
 
-  test('supports light and dark appearance', () => {
+  test('has UIUserInterfaceStyle Automatic', () => {
     expect(app.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
 
-  test('opens glint links', () => {
+  test('registers the URL scheme glint', () => {
     expect(app.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('glint');
   });
 
@@ -32,11 +32,11 @@ describe('the app', () => {
     expect(app.infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
 
-  test('has no microphone permission', () => {
+  test('has no NSMicrophoneUsageDescription', () => {
     expect(app.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
   });
 
-  test('has HealthKit without background delivery', () => {
+  test('has the HealthKit entitlement without background delivery', () => {
     const healthEntitlements = Object.entries(app.entitlements).filter(([key]) =>
       key.includes('healthkit'),
     );
@@ -44,11 +44,11 @@ describe('the app', () => {
     expect(healthEntitlements).toEqual([['com.apple.developer.healthkit', true]]);
   });
 
-  test('uses the scene life cycle', () => {
+  test('has a UIApplicationSceneManifest', () => {
     expect(app.infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
 
-  test('includes its storage in device backups', () => {
+  test('does not exclude AsyncStorage from device backups', () => {
     expect(app.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
@@ -57,7 +57,7 @@ describe('the app', () => {
     expect(app.filePaths).toContain(`../assets/fonts/${fontName}.ttf`);
   });
 
-  test('has a splash screen in the background colour of each theme', () => {
+  test('uses backgroundTop of each theme as the splash screen color', () => {
     const formatByte = (fraction) =>
       Math.round(fraction * 255)
         .toString(16)
@@ -75,13 +75,13 @@ describe('the app', () => {
 describe('the alternate icons', () => {
   const iconNames = app.buildSettings.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES;
 
-  test('are all icons except the default', () => {
+  test('are ICON_IDS without the default iconId', () => {
     const alternateIconIds = iconNames.map((iconName) => iconName.toLowerCase());
 
     expect([DEFAULT_PREFERENCES.iconId, ...alternateIconIds]).toEqual(ICON_IDS);
   });
 
-  test.each(iconNames)('include an image for %s', (iconName) => {
+  test.each(iconNames)('include a 1024x1024 image for %s', (iconName) => {
     expect(readAsset(`${iconName}.appiconset`).images).toMatchObject([{ size: '1024x1024' }]);
   });
 
@@ -97,7 +97,7 @@ describe('the alternate icons', () => {
 describe('the localizations', () => {
   const locales = app.infoPlist.CFBundleLocalizations;
 
-  test('are the languages of the app', () => {
+  test('equal LANGUAGES', () => {
     expect(locales.map((locale) => new Intl.Locale(locale).language)).toEqual(LANGUAGES);
   });
 
@@ -137,7 +137,7 @@ describe('the widget target', () => {
     expect(app.filePaths).toContain('GlintWidgets.appex');
   });
 
-  test('has a bundle identifier below that of the app', () => {
+  test('has a bundle identifier prefixed with that of the app', () => {
     expect(app.buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe('app.glint.brushing');
     expect(widget.buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe('app.glint.brushing.widgets');
   });
@@ -151,10 +151,10 @@ describe('the widget target', () => {
 });
 
 describe.each([
-  ['the app', app, 'Glint'],
+  ['the app target', app, 'Glint'],
   ['the widget target', widget, '../targets/widget'],
 ])('%s', (_, target, directoryPath) => {
-  test('is in the App Group that holds the snapshot', () => {
+  test('is entitled to the App Group that Snapshot.swift reads', () => {
     const [, appGroup] = readProjectFile('../targets/widget/Snapshot.swift').match(
       /suiteName: "(.+)"/,
     );

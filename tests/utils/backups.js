@@ -7,7 +7,7 @@ export function buildCollections(overrides) {
   return { ...getDefaultValues(COLLECTION_NAMES), ...overrides };
 }
 
-/** Builds the backup that an install with the collections in `overrides` exports now. */
+/** Builds the backup that an installation with the collections in `overrides` exports now. */
 export function buildTestBackup(overrides) {
   return buildBackup(buildCollections(overrides), new Date());
 }

@@ -1,112 +1,154 @@
 import * as fc from 'fast-check';
 
-import { classifySamples, createImportedSession } from '../../../src/domain/healthImport';
+import { SECOND_MS } from '../../../src/domain/days';
+import { convertSamples } from '../../../src/domain/healthImport';
 import { buildSession } from '../../utils/sessions';
 
-const BASE_TIME = '2026-07-10T08:00';
+const BASE_TIME = '2026-07-10T07:30';
 
+/** Builds a sample that starts `offsetSec` after BASE_TIME. */
 function buildSample(offsetSec, durationSec = 120) {
-  const startMs = Date.parse(BASE_TIME) + offsetSec * 1000;
+  const startMs = Date.parse(BASE_TIME) + offsetSec * SECOND_MS;
   return {
     id: `sample-${offsetSec}`,
     startDate: new Date(startMs),
-    endDate: new Date(startMs + durationSec * 1000),
+    endDate: new Date(startMs + durationSec * SECOND_MS),
   };
 }
 
-function importSample(sample) {
-  return createImportedSession(sample, { id: sample.id, targetSec: 120, now: new Date() });
+function importSamples(samples, options) {
+  return convertSamples(samples, {
+    sessions: [],
+    deletedStarts: [],
+    createId: () => 'imported',
+    dayStartHour: 0,
+    targetSec: 120,
+    now: new Date(),
+    ...options,
+  });
 }
 
-function findNewSamples(samples, { sessions = [], deletedStarts = [] } = {}) {
-  return classifySamples(samples, { sessions, deletedStarts }).newSamples;
+function listImportedDurations(samples) {
+  return importSamples(samples).newSessions.map(({ durationSec }) => durationSec);
 }
 
-describe('classifySamples', () => {
-  test.each([
-    [-61, 1],
-    [-60, 0],
-    [60, 0],
-    [61, 1],
-  ])('a start %i s from a session yields %i new samples', (offsetSec, expectedCount) => {
-    const sessions = [buildSession(BASE_TIME)];
+describe('samples at 07:30:00 (80 s), 07:31:25 (10 s) and 07:31:40 (30 s)', () => {
+  const samples = [buildSample(0, 80), buildSample(85, 10), buildSample(100, 30)];
 
-    expect(findNewSamples([buildSample(offsetSec)], { sessions })).toHaveLength(expectedCount);
+  test('become one session of 120 s at 07:30:00', () => {
+    expect(importSamples(samples).newSessions).toMatchObject([
+      { startedAt: '2026-07-10T05:30:00.000Z', durationSec: 120 },
+    ]);
   });
 
-  test('a known sample id is a duplicate at any start', () => {
-    const sample = buildSample(3600);
-    const sessions = [buildSession(BASE_TIME, { healthSampleId: sample.id })];
+  test('count as one duplicate in a second import', () => {
+    const sessions = importSamples(samples).newSessions;
 
-    expect(findNewSamples([sample], { sessions })).toEqual([]);
-  });
-
-  test('within one import, only a new sample makes a later one a duplicate', () => {
-    const samples = [buildSample(100), buildSample(0), buildSample(50)];
-
-    expect(findNewSamples(samples)).toEqual([buildSample(0), buildSample(100)]);
-  });
-
-  describe('for any samples and sessions', () => {
-    const samplesArbitrary = fc
-      .uniqueArray(fc.integer({ min: 0, max: 1500 }))
-      .map((offsetsSec) => offsetsSec.map((offsetSec) => buildSample(offsetSec)));
-    const sessionsArbitrary = samplesArbitrary.map((samples) =>
-      samples.map((sample) => buildSession(sample.startDate.toISOString())),
-    );
-
-    function assertProperty(checkProperty) {
-      fc.assert(fc.property(samplesArbitrary, sessionsArbitrary, checkProperty), { seed: 6 });
-    }
-
-    function applyImport(samples, sessions) {
-      return [...sessions, ...findNewSamples(samples, { sessions }).map(importSample)];
-    }
-
-    test('no other session starts within 60 s of an imported one', () => {
-      assertProperty((samples, sessions) => {
-        const startsMs = applyImport(samples, sessions).map(({ startedAt }) =>
-          Date.parse(startedAt),
-        );
-
-        for (const { startDate } of findNewSamples(samples, { sessions })) {
-          expect(
-            startsMs.filter((startMs) => Math.abs(startMs - startDate) <= 60_000),
-          ).toHaveLength(1);
-        }
-      });
-    });
-
-    test('a second import adds nothing', () => {
-      assertProperty((samples, sessions) => {
-        expect(findNewSamples(samples, { sessions: applyImport(samples, sessions) })).toEqual([]);
-      });
-    });
-
-    test('an import after deleting every session adds nothing', () => {
-      assertProperty((samples, sessions) => {
-        const deletedStarts = applyImport(samples, sessions).map((session) => session.startedAt);
-
-        expect(findNewSamples(samples, { deletedStarts })).toEqual([]);
-      });
+    expect(importSamples(samples, { sessions })).toEqual({
+      newSessions: [],
+      duplicateCount: 1,
+      deletedCount: 0,
     });
   });
 });
 
-describe('createImportedSession', () => {
-  test('completes a session that is shorter than the target', () => {
-    expect(importSample(buildSample(0, 30))).toMatchObject({ durationSec: 30, completed: true });
+test.each([
+  ['a gap of 60 s', [50], [buildSample(0, 30), buildSample(90, 20)]],
+  ['a gap of 61 s', [30, 20], [buildSample(0, 30), buildSample(91, 20)]],
+  ['an overlap of 10 s', [40], [buildSample(0, 30), buildSample(20, 20)]],
+  ['one inside the other', [30], [buildSample(0, 30), buildSample(5, 20)]],
+  ['descending starts', [50], [buildSample(90, 20), buildSample(0, 30)]],
+])('samples of 30 s and 20 s with %s give the durations %j', (_, expectedDurations, samples) => {
+  expect(listImportedDurations(samples)).toEqual(expectedDurations);
+});
+
+describe('duplicates', () => {
+  test.each([
+    [-61, 0],
+    [-60, 1],
+    [180, 1],
+    [181, 0],
+  ])(
+    'a start %i s after that of a 120 s session gives duplicateCount %i',
+    (offsetSec, expected) => {
+      const sessions = [buildSession(BASE_TIME)];
+
+      expect(importSamples([buildSample(offsetSec)], { sessions }).duplicateCount).toBe(expected);
+    },
+  );
+
+  test('a sample at 08:00:30 is a duplicate of a session at 07:59:00', () => {
+    const sessions = [buildSession('2026-07-10T07:59')];
+
+    expect(importSamples([buildSample(1830)], { sessions }).duplicateCount).toBe(1);
   });
 
-  test('uses the UTC offset at the start of the sample', () => {
-    expect(importSample(buildSample(0)).utcOffsetMin).toBe(120);
+  test('joined samples are a duplicate at any start when a session has the id of one', () => {
+    const samples = [buildSample(7200, 30), buildSample(7240, 30)];
+    const sessions = [buildSession(BASE_TIME, { healthSampleId: samples[1].id })];
+
+    expect(importSamples(samples, { sessions }).newSessions).toEqual([]);
+  });
+});
+
+describe('deletedStarts', () => {
+  const deletedStarts = [buildSession(BASE_TIME).startedAt];
+
+  test.each([
+    [-61, 0],
+    [-60, 1],
+    [90, 1],
+    [900, 0],
+  ])(
+    'a start %i s after that of a deleted 120 s session gives deletedCount %i',
+    (offsetSec, expected) => {
+      expect(importSamples([buildSample(offsetSec)], { deletedStarts }).deletedCount).toBe(
+        expected,
+      );
+    },
+  );
+});
+
+describe('for any samples', () => {
+  const samplesArbitrary = fc
+    .uniqueArray(fc.tuple(fc.nat(3000), fc.nat(150)), { selector: ([offsetSec]) => offsetSec })
+    .map((entries) => entries.map((entry) => buildSample(...entry)));
+
+  function assertForAllSamples(assertProperty) {
+    fc.assert(fc.property(samplesArbitrary, assertProperty), { seed: 6 });
+  }
+
+  test('a second import adds no session', () => {
+    assertForAllSamples((samples) => {
+      const sessions = importSamples(samples).newSessions;
+
+      expect(importSamples(samples, { sessions }).newSessions).toEqual([]);
+    });
+  });
+
+  test('an import after the deletion of every imported session adds no session', () => {
+    assertForAllSamples((samples) => {
+      const deletedStarts = importSamples(samples).newSessions.map(({ startedAt }) => startedAt);
+
+      expect(importSamples(samples, { deletedStarts }).newSessions).toEqual([]);
+    });
+  });
+});
+
+describe('an imported session', () => {
+  test('is completed with durationSec 30 and targetSec 120', () => {
+    expect(importSamples([buildSample(0, 30)]).newSessions).toMatchObject([{ completed: true }]);
+  });
+
+  test('has utcOffsetMin 120 for a July sample that is imported in January', () => {
+    expect(importSamples([buildSample(0)]).newSessions).toMatchObject([{ utcOffsetMin: 120 }]);
   });
 
   test.each([
     [0, 0],
-    [119.6, 120],
-    [7200, 600],
-  ])('stores a duration of %d s as %i s', (durationSec, expectedDurationSec) => {
-    expect(importSample(buildSample(0, durationSec)).durationSec).toBe(expectedDurationSec);
+    [120, 119.6],
+    [600, 7200],
+  ])('has durationSec %i for a sample of %d s', (expectedDurationSec, durationSec) => {
+    expect(listImportedDurations([buildSample(0, durationSec)])).toEqual([expectedDurationSec]);
   });
 });

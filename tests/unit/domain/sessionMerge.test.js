@@ -19,67 +19,67 @@ function buildImportedSession(id, wallClockTime = '2027-01-20T08:00') {
   });
 }
 
-test('sessions that only one side has are all kept', () => {
+test('keeps every session that is in only one of the lists', () => {
   const newerSession = buildSession('2027-01-21T08:00');
 
   expect(mergeSessions([newerSession], [session])).toEqual([newerSession, session]);
 });
 
-describe('copies with the same id', () => {
-  test('keep a later local edit', () => {
+describe('for copies with the same id', () => {
+  test('keeps the local copy when its updatedAt is later', () => {
     expect(mergeSessions([editedSession], [session])).toEqual([editedSession]);
   });
 
-  test('take a later restored edit', () => {
+  test('keeps the restored copy when its updatedAt is later', () => {
     expect(mergeSessions([session], [editedSession])).toEqual([editedSession]);
   });
 
-  test('keep the Health sample that only the older copy refers to', () => {
+  test('keeps a healthSampleId that only the older copy has', () => {
     const [merged] = mergeSessions([{ ...session, healthSampleId: 'sample' }], [editedSession]);
 
     expect(merged.healthSampleId).toBe('sample');
   });
 
-  test('are added once when the backup repeats them', () => {
+  test('adds one session when restoredSessions has both copies', () => {
     expect(mergeSessions([], [session, session])).toEqual([session]);
   });
 });
 
-describe('copies with different ids', () => {
-  test('a sample imported on two installs stays one session', () => {
+describe('for copies with different ids', () => {
+  test('keeps the local session when both are imports of one sample', () => {
     const local = buildImportedSession('local');
 
     expect(mergeSessions([local], [buildImportedSession('restored')])).toEqual([local]);
   });
 
-  test('a restored timer session replaces its later import, floss flag included', () => {
+  test('replaces an unedited local import with the restored timer session', () => {
     const original = { ...session, flossed: true };
 
     expect(mergeSessions([buildImportedSession('local')], [original])).toEqual([original]);
   });
 
-  test('a floss edit of the import moves to the timer session', () => {
+  test('copies flossed from an edited import to the timer session', () => {
     const local = { ...buildImportedSession('local'), flossed: true, updatedAt: EDITED_AT };
 
     expect(mergeSessions([local], [session])).toEqual([editedSession]);
   });
 
-  test('a timer session does not take the sample of another app', () => {
+  test('does not copy the healthSampleId of an import to the timer session', () => {
     expect(mergeSessions([session], [buildImportedSession('restored')])).toEqual([session]);
   });
 
   test.each([
     ['07:58:59', 2],
     ['07:59:00', 1],
-    ['08:01:00', 1],
-    ['08:01:01', 2],
-  ])('a session at 08:00:00 and an import at %s merge into %i', (time, expectedCount) => {
+    ['08:03:00', 1],
+    ['08:03:01', 2],
+  ])('merges a 120 s session at 08:00:00 and an import at %s into %i', (time, expectedCount) => {
     const restored = buildImportedSession('restored', `2027-01-20T${time}`);
 
     expect(mergeSessions([session], [restored])).toHaveLength(expectedCount);
   });
 
-  test('sessions with the same start stay separate when neither is imported', () => {
+  test('keeps two sessions with equal startedAt when neither is imported', () => {
     expect(mergeSessions([session], [{ ...session, id: 'other' }])).toHaveLength(2);
   });
 });

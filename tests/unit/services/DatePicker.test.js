@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { DatePicker } from '../../../src/services/DatePicker';
 
-test('a change of the system picker is reported as a Date', () => {
+test('calls onChange with a Date for a native change event', () => {
   const onChange = jest.fn();
   const pickedDate = new Date('2027-01-05T07:30');
   render(

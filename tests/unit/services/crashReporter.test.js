@@ -14,13 +14,13 @@ function getInitOptions() {
   return Sentry.init.mock.calls[0][0];
 }
 
-test('Sentry stays off without a DSN', () => {
+test('Sentry is not initialized when dsn is undefined', () => {
   createCrashReporter(undefined);
 
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
-test('Sentry collects no personal data, launches or native breadcrumbs', () => {
+test('Sentry is initialized without PII, session tracking and native breadcrumbs', () => {
   createCrashReporter(DSN);
 
   expect(getInitOptions()).toMatchObject({
@@ -32,13 +32,13 @@ test('Sentry collects no personal data, launches or native breadcrumbs', () => {
   });
 });
 
-test.each(['console', 'xhr', 'touch'])('a %s breadcrumb is dropped', (category) => {
+test.each(['console', 'xhr', 'touch'])('beforeBreadcrumb drops the category %s', (category) => {
   createCrashReporter(DSN);
 
   expect(getInitOptions().beforeBreadcrumb({ category, message: '12 day streak' })).toBeNull();
 });
 
-test('a route name is kept as a breadcrumb', () => {
+test('beforeBreadcrumb keeps the breadcrumb of recordRoute', () => {
   createCrashReporter(DSN).recordRoute('Stats');
 
   const [breadcrumb] = Sentry.addBreadcrumb.mock.calls[0];
@@ -48,7 +48,7 @@ test('a route name is kept as a breadcrumb', () => {
   });
 });
 
-test('an error is captured with no extra context', () => {
+test('reportError passes only the error to captureException', () => {
   const error = new Error('Render failed');
 
   createCrashReporter(DSN).reportError(error);
@@ -56,8 +56,8 @@ test('an error is captured with no extra context', () => {
   expect(Sentry.captureException).toHaveBeenCalledWith(error);
 });
 
-test.each(['Timer', 'SessionComplete', 'Celebration'])(
-  'the route %s leaves no breadcrumb',
+test.each(['Timer', 'SessionComplete', 'Guest', 'GuestComplete', 'Celebration'])(
+  'recordRoute adds no breadcrumb for %s',
   (routeName) => {
     createCrashReporter(DSN).recordRoute(routeName);
 

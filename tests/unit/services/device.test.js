@@ -9,14 +9,15 @@ jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
 }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ firstWeekday: 1, uses24hourClock: true }],
+  getCalendars: () => [{ firstWeekday: 1, uses24hourClock: true, timeZone: 'Asia/Tokyo' }],
   getLocales: () => [{ languageCode: 'sv' }, { languageCode: 'de' }],
 }));
 
-test('the settings number Sunday as weekday 0', () => {
+test('getSettings converts the native calendar, where firstWeekday 1 (Sunday) becomes 0', () => {
   expect(createDevice().getSettings()).toEqual({
     firstWeekday: 0,
     uses24HourClock: true,
+    timeZone: 'Asia/Tokyo',
     languageCodes: ['sv', 'de'],
   });
 });
@@ -24,7 +25,7 @@ test('the settings number Sunday as weekday 0', () => {
 test.each([
   ['system', 'unspecified'],
   ['dark', 'dark'],
-])('theme %s sets the colour scheme %s', (theme, expectedScheme) => {
+])('setTheme(%j) sets the color scheme %s', (theme, expectedScheme) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
 
   createDevice().setTheme(theme);
@@ -73,7 +74,7 @@ describe('consumeLaunchUrl', () => {
   });
 });
 
-test('an announcement waits for VoiceOver to finish speaking', () => {
+test('queueAnnouncement sets the queue option, so that VoiceOver is not interrupted', () => {
   createDevice().queueAnnouncement('Session added');
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(

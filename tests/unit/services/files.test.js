@@ -28,7 +28,7 @@ beforeEach(() => {
   File.pickFileAsync.mockResolvedValue({ canceled: false, result: file });
 });
 
-describe('sharing', () => {
+describe('shareFile', () => {
   test('writes the file into the cache directory', async () => {
     await createFiles().shareFile({ name: 'backup.json', text: '{}' });
 
@@ -38,13 +38,13 @@ describe('sharing', () => {
     expect(file.write).toHaveBeenCalledWith('{}');
   });
 
-  test('opens the share sheet with the file', async () => {
+  test('passes the URI of the file to shareAsync', async () => {
     await createFiles().shareFile({ name: 'backup.json', text: '{}' });
 
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/files/backup.json');
   });
 
-  test('does not share a file whose write failed', async () => {
+  test('rejects without a shareAsync call when the write throws', async () => {
     file.write.mockImplementation(() => {
       throw new Error('No space left');
     });
@@ -56,8 +56,8 @@ describe('sharing', () => {
   });
 });
 
-describe('picking', () => {
-  test('offers JSON and text files', async () => {
+describe('pickFile', () => {
+  test('accepts the MIME types application/json and text/plain', async () => {
     await createFiles().pickFile();
 
     expect(File.pickFileAsync).toHaveBeenCalledWith({
@@ -65,14 +65,14 @@ describe('picking', () => {
     });
   });
 
-  test('returns the name and size without reading the file', async () => {
+  test('resolves to name and sizeBytes without reading the file', async () => {
     const pickedFile = await createFiles().pickFile();
 
     expect(pickedFile).toMatchObject({ name: 'backup.json', sizeBytes: 2 });
     expect(file.text).not.toHaveBeenCalled();
   });
 
-  test('reads the text on request', async () => {
+  test('resolves to a readText function that reads the picked file', async () => {
     const pickedFile = await createFiles().pickFile();
 
     await expect(pickedFile.readText()).resolves.toBe('{}');
@@ -92,7 +92,7 @@ describe('picking', () => {
   });
 });
 
-describe('deleting the copies', () => {
+describe('deleteCopies', () => {
   test('deletes the cache directory', async () => {
     await createFiles().deleteCopies();
 

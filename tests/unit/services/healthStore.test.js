@@ -11,6 +11,7 @@ import { createHealthStore } from '../../../src/services/healthStore';
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationStatus: { sharingAuthorized: 2 },
   authorizationStatusFor: jest.fn(),
+  currentAppSource: () => ({ bundleIdentifier: 'app.glint.brushing' }),
   deleteObjects: jest.fn(),
   queryCategorySamples: jest.fn(async () => []),
   requestAuthorization: jest.fn(async () => true),
@@ -22,7 +23,12 @@ const startDate = new Date('2027-01-22T08:00');
 const endDate = new Date('2027-01-22T08:02');
 const healthStore = createHealthStore();
 
-test('requestAccess asks for toothbrushing only', async () => {
+function buildLibrarySample(bundleIdentifier, metadata = {}) {
+  const sourceRevision = { source: { bundleIdentifier } };
+  return { uuid: 'sample-uuid', value: 0, startDate, endDate, metadata, sourceRevision };
+}
+
+test('requestAccess requests read and write access to toothbrushing events only', async () => {
   await healthStore.requestAccess();
 
   expect(requestAuthorization).toHaveBeenCalledWith({
@@ -42,6 +48,12 @@ test.each([
   expect(authorizationStatusFor).toHaveBeenCalledWith(SAMPLE_TYPE);
 });
 
+test('hasWriteAccess does not call requestAuthorization', async () => {
+  await healthStore.hasWriteAccess();
+
+  expect(requestAuthorization).not.toHaveBeenCalled();
+});
+
 test('writeBrushing saves a sample with a sync identifier and resolves to its id', async () => {
   const sampleId = await healthStore.writeBrushing(startDate, endDate, 'session-1');
 
@@ -52,7 +64,7 @@ test('writeBrushing saves a sample with a sync identifier and resolves to its id
   expect(sampleId).toBe('sample-uuid');
 });
 
-test('writeBrushing rejects when nothing was saved', async () => {
+test('writeBrushing rejects when saveCategorySample resolves to undefined', async () => {
   saveCategorySample.mockResolvedValueOnce(undefined);
 
   await expect(healthStore.writeBrushing(startDate, endDate, 'session-1')).rejects.toThrow(
@@ -76,13 +88,17 @@ test('readBrushing queries the date range with no limit', async () => {
   });
 });
 
-test('readBrushing resolves to the ids and dates of each sample', async () => {
+test('readBrushing converts a sample of this app, with its syncId and isOwn true', async () => {
   const metadata = { HKMetadataKeySyncIdentifier: 'session-1' };
-  queryCategorySamples.mockResolvedValueOnce([
-    { uuid: 'sample-uuid', value: 0, startDate, endDate, metadata },
-  ]);
+  queryCategorySamples.mockResolvedValueOnce([buildLibrarySample('app.glint.brushing', metadata)]);
 
   expect(await healthStore.readBrushing(startDate)).toEqual([
-    { id: 'sample-uuid', syncId: 'session-1', startDate, endDate },
+    { id: 'sample-uuid', syncId: 'session-1', isOwn: true, startDate, endDate },
   ]);
+});
+
+test('readBrushing sets isOwn to false for another bundleIdentifier', async () => {
+  queryCategorySamples.mockResolvedValueOnce([buildLibrarySample('com.example.brush')]);
+
+  expect(await healthStore.readBrushing(startDate)).toMatchObject([{ isOwn: false }]);
 });

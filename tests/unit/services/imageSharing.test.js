@@ -19,13 +19,13 @@ jest.mock('expo-file-system', () => {
 
 const viewRef = { current: {} };
 
-test('a view is captured as a PNG file', async () => {
+test('captureView requests a temporary PNG file', async () => {
   await createImageSharing().captureView(viewRef, 'Badge.png');
 
   expect(captureRef).toHaveBeenCalledWith(viewRef, { format: 'png', result: 'tmpfile' });
 });
 
-test('a capture gets its file name in the directory that Delete all data clears', async () => {
+test('captureView moves the capture to fileName in the cache directory', async () => {
   const imageUri = await createImageSharing().captureView(viewRef, 'Badge.png');
 
   expect(imageUri).toBe('file:///cache/files/Badge.png');
@@ -34,7 +34,7 @@ test('a capture gets its file name in the directory that Delete all data clears'
   });
 });
 
-test('the share sheet receives the image and the text', async () => {
+test('shareImage passes imageUri as url, together with message', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
   await createImageSharing().shareImage({ imageUri: 'file:///Badge.png', message: 'I earned it' });

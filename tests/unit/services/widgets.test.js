@@ -32,7 +32,7 @@ test('clearSnapshot removes the key and then reloads the widgets', () => {
   expect(mockCalls).toEqual([['remove', 'widgetSnapshot'], ['reloadWidget']]);
 });
 
-test('the widget reads the App Group and the key that the app writes', () => {
+test('Snapshot.swift reads the App Group and the key that writeSnapshot writes', () => {
   const swiftSource = readFileSync('targets/widget/Snapshot.swift', 'utf8');
 
   createWidgets().writeSnapshot({});

@@ -30,18 +30,18 @@ test.each([
     'with reordered keys',
     (json) => JSON.stringify(Object.fromEntries(Object.entries(json).reverse())),
   ],
-])('a backup parses to the exported data %s', (_, formatJson) => {
+])('parseBackup returns the exported data for a file %s', (_, formatJson) => {
   expect(parseBackup(formatJson(buildJson()))).toEqual({ backup: buildTestBackup(collections) });
 });
 
-test.each(['entitlement', 'healthQueue', 'healthAccess'])(
-  '%s is not exported',
+test.each(['entitlement', 'healthQueue', 'healthAccess', 'installation', 'damageReports'])(
+  'a backup omits the collection %s',
   (collectionName) => {
     expect(buildJson()).not.toHaveProperty(collectionName);
   },
 );
 
-test('an entitlement and Health settings added to a file are dropped', () => {
+test('parseBackup drops an entitlement and healthSyncEnabled that were added to the file', () => {
   const { entitlement } = createProState(new Date());
   const preferences = { ...buildJson().preferences, healthSyncEnabled: true };
 
@@ -51,18 +51,18 @@ test('an entitlement and Health settings added to a file are dropped', () => {
 });
 
 describe('failures', () => {
-  test.each(['', ' \r\n', '\uFEFF'])('%j is empty', (text) => {
+  test.each(['', ' \r\n', '\uFEFF'])('the text %j gives failure empty', (text) => {
     expect(parseBackup(text)).toEqual({ failure: 'empty' });
   });
 
   test.each(['null', '42', '[]', '{"version":1}', '{"format":"other"}', 'Date,Time', '%PDF-1.7'])(
-    '%j is foreign',
+    'the text %j gives failure foreign',
     (text) => {
       expect(parseBackup(text)).toEqual({ failure: 'foreign' });
     },
   );
 
-  test('a file that ends anywhere after the format name is truncated', () => {
+  test('every prefix that includes the format name gives failure truncated', () => {
     const text = buildBackupText(collections);
     const failures = new Set();
 
@@ -73,22 +73,29 @@ describe('failures', () => {
     expect([...failures]).toEqual(['truncated']);
   });
 
-  test('a later version is newer, whatever its structure', () => {
+  test('version 3 gives failure newer, even with an unknown structure', () => {
     expect(parseChangedBackup({ version: 3, sessions: {} })).toEqual({ failure: 'newer' });
   });
 
   test.each([
-    ['version', { version: undefined }],
-    ['sessions', { sessions: undefined }],
-    ['sessions.1.startedAt', { sessions: [session, { ...session, startedAt: '2027-02-30' }] }],
-    ['plan.targetSec', { plan: { ...DEFAULT_PLAN, targetSec: 9000 } }],
-    ['careRecords', { careRecords: [careRecord, careRecord] }],
-    ['pinnedStats', { pinnedStats: [0, 1].map((position) => ({ statId: 'activity', position })) }],
-  ])('an invalid value is located at %s', (invalidPath, changes) => {
+    [['version'], { version: undefined }],
+    [['sessions'], { sessions: undefined }],
+    [
+      ['sessions', 1, 'startedAt'],
+      { sessions: [session, { ...session, startedAt: '2027-02-30' }] },
+    ],
+    [['plan', 'targetSec'], { plan: { ...DEFAULT_PLAN, targetSec: 9000 } }],
+    [['flossDates', 0], { flossDates: ['2027-02-30'] }],
+    [['careRecords'], { careRecords: [careRecord, careRecord] }],
+    [
+      ['pinnedStats'],
+      { pinnedStats: [0, 1].map((position) => ({ statId: 'activity', position })) },
+    ],
+  ])('an invalid value gives failure invalid with invalidPath %j', (invalidPath, changes) => {
     expect(parseChangedBackup(changes)).toEqual({ failure: 'invalid', invalidPath });
   });
 
-  test('a file over 20 MB is rejected without being read', async () => {
+  test('a file over 20 MB gives failure tooLarge without a readText call', async () => {
     const file = { sizeBytes: 20_000_001, readText: jest.fn() };
 
     await expect(readBackupFile(file)).resolves.toEqual({ failure: 'tooLarge' });
@@ -101,7 +108,7 @@ describe('failures', () => {
     await expect(readBackupFile(file)).resolves.toEqual({ backup: buildTestBackup() });
   });
 
-  test('a file whose read fails is unreadable', async () => {
+  test('a readText that rejects gives failure unreadable', async () => {
     const file = { sizeBytes: 100, readText: () => Promise.reject(new Error('Invalid encoding')) };
 
     await expect(readBackupFile(file)).resolves.toEqual({ failure: 'unreadable' });

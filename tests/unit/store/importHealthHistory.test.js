@@ -1,70 +1,95 @@
-import { MINUTE_MS } from '../../../src/domain/days';
-import { buildHealthSamples, createHealthServices } from '../../utils/health';
+import { MINUTE_MS, SECOND_MS } from '../../../src/domain/days';
+import { flushSyncs } from '../../utils/clock';
+import { buildHealthSamples, buildOwnHealthSample, launchHealthRuntime } from '../../utils/health';
 import { launchRuntime } from '../../utils/launchRuntime';
 import { createTestServices } from '../../utils/renderApp';
 import { buildSession } from '../../utils/sessions';
 
 const START_TIME = '2027-01-10T08:00';
 
-async function launchWithSamples(wallClockTimes, { sessions = [], ...fakeHealth } = {}) {
+function launchWithSamples(wallClockTimes, { fakeHealth, ...scenario } = {}) {
   const samples = buildHealthSamples(...wallClockTimes);
-  const app = await launchRuntime(
-    createHealthServices({ sessions, fakeHealth: { samples, ...fakeHealth } }),
-  );
-  return {
-    ...app,
-    health: app.services.healthStore.state,
-    runImport: () => app.actions.importHealthHistory(jest.fn()),
-  };
+  return launchHealthRuntime({ ...scenario, fakeHealth: { samples, ...fakeHealth } });
 }
 
-test('imports the past two years only', async () => {
-  const { runImport, store } = await launchWithSamples([
+function runImport(actions) {
+  return actions.importHealthHistory(() => {});
+}
+
+test('imports only the samples of the past two years', async () => {
+  const { actions, store } = await launchWithSamples([
     '2025-01-22T19:00',
     '2025-01-22T21:00',
     '2027-01-22T21:00',
   ]);
 
-  await runImport();
+  await runImport(actions);
 
   expect(store.getState().sessions).toMatchObject([{ startedAt: '2025-01-22T20:00:00.000Z' }]);
 });
 
-test('counts a sample that overlaps two read ranges once', async () => {
-  const { runImport } = await launchWithSamples(['2026-01-22T19:59']);
+test('joins samples across the boundary of two read ranges, one year ago', async () => {
+  const { actions, store } = await launchWithSamples(['2026-01-22T19:59', '2026-01-22T20:01:30']);
 
-  expect(await runImport()).toMatchObject({ addedCount: 1, duplicateCount: 0 });
+  await runImport(actions);
+
+  expect(store.getState().sessions).toMatchObject([{ durationSec: 240 }]);
 });
 
-test('needs no write access', async () => {
-  const { runImport } = await launchWithSamples([START_TIME], { isWriteAllowed: false });
+test('gives an imported session the current dayStartHour and targetSec', async () => {
+  const { actions, store } = await launchWithSamples([START_TIME], {
+    preferences: { dayStartHour: 4 },
+    plan: { targetSec: 150 },
+  });
 
-  expect(await runImport()).toMatchObject({ addedCount: 1 });
+  await runImport(actions);
+
+  expect(store.getState().sessions).toMatchObject([{ dayStartHour: 4, targetSec: 150 }]);
 });
 
-test('is empty when only the samples of timer sessions are readable', async () => {
-  const { actions, runImport } = await launchWithSamples([START_TIME], { isReadAllowed: false });
-  actions.saveTimerSession({ startDate: new Date(), durationSec: 120, targetSec: 120 });
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+test('imports without write access', async () => {
+  const { actions } = await launchWithSamples([START_TIME], {
+    fakeHealth: { isWriteAllowed: false },
+  });
 
-  expect(await runImport()).toEqual({ status: 'empty' });
+  expect(await runImport(actions)).toMatchObject({ status: 'imported', addedCount: 1 });
 });
 
-test('publishes a crossed streak milestone', async () => {
-  const { runImport, store } = await launchWithSamples([
+describe('without read access', () => {
+  test('resolves to status empty when each sample of this app has a session', async () => {
+    const { actions } = await launchWithSamples([START_TIME], {
+      sessions: [buildSession('2027-01-21T08:00')],
+      fakeHealth: { isReadAllowed: false },
+    });
+
+    expect(await runImport(actions)).toEqual({ status: 'empty' });
+  });
+
+  test('resolves to status ownOnly when an earlier installation wrote a sample', async () => {
+    const samples = [...buildHealthSamples(START_TIME), buildOwnHealthSample('2026-06-01T08:00')];
+    const { actions } = await launchHealthRuntime({
+      fakeHealth: { samples, isReadAllowed: false },
+    });
+
+    expect(await runImport(actions)).toMatchObject({ status: 'ownOnly', addedCount: 1 });
+  });
+});
+
+test('stores an unseen milestone when the imported sessions make a streak of 3', async () => {
+  const { actions, store } = await launchWithSamples([
     '2027-01-20T08:00',
     '2027-01-21T08:00',
     '2027-01-22T08:00',
   ]);
 
-  await runImport();
+  await runImport(actions);
 
-  expect(store.getState().pendingMilestone).toBe(3);
+  expect(store.getState().milestones).toEqual([{ dayCount: 3, date: '2027-01-22', seen: false }]);
 });
 
-test('compares with a session that is saved during the reads', async () => {
-  const { actions, runImport } = await launchWithSamples([START_TIME]);
-  const result = runImport();
+test('counts a sample as a duplicate of a session that is saved during the reads', async () => {
+  const { actions } = await launchWithSamples([START_TIME]);
+  const result = runImport(actions);
 
   actions.saveManualSession({ startDate: new Date(START_TIME), durationSec: 120 });
 
@@ -72,11 +97,11 @@ test('compares with a session that is saved during the reads', async () => {
 });
 
 test('imported sessions remain after Pro has lapsed', async () => {
-  const { runImport, services, store } = await launchWithSamples([START_TIME]);
-  await runImport();
+  const { actions, services, store } = await launchWithSamples([START_TIME]);
+  await runImport(actions);
 
   services.billing.refundPurchase();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushSyncs();
 
   expect(store.getState()).toMatchObject({
     entitlement: { pro: false },
@@ -84,48 +109,62 @@ test('imported sessions remain after Pro has lapsed', async () => {
   });
 });
 
-describe('a deleted session', () => {
-  test('that was imported is not imported again after a relaunch', async () => {
-    const { actions, runImport, services, store } = await launchWithSamples([START_TIME]);
-    await runImport();
-    actions.deleteSession(store.getState().sessions[0].id);
-    await actions.saveCollections();
-    const relaunchedApp = await launchRuntime(services);
+describe('deleting an imported session', () => {
+  async function importAndDeleteSession() {
+    const runtime = await launchWithSamples([START_TIME]);
+    await runImport(runtime.actions);
+    runtime.health.calls = [];
+    const [session] = runtime.store.getState().sessions;
+    const { undoChanges } = runtime.actions.deleteSession(session.id);
+    await flushSyncs();
+    return { ...runtime, session, undoChanges };
+  }
 
-    const result = await relaunchedApp.actions.importHealthHistory(jest.fn());
+  test('excludes its sample from an import after a relaunch', async () => {
+    const { services, stopRuntime } = await importAndDeleteSession();
+    stopRuntime();
+    const { actions } = await launchRuntime(services);
 
-    expect(result).toMatchObject({ addedCount: 0, deletedCount: 1 });
+    expect(await runImport(actions)).toMatchObject({ addedCount: 0, deletedCount: 1 });
   });
 
-  test('that was imported causes no Health call', async () => {
-    const { actions, health, runImport, store } = await launchWithSamples([START_TIME]);
-    await runImport();
-    health.calls = [];
-
-    actions.deleteSession(store.getState().sessions[0].id);
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  test('reads and deletes no sample', async () => {
+    const { health } = await importAndDeleteSession();
 
     expect(health.calls).toEqual([]);
   });
 
-  test.each(['app', 'manual'])('with source %s still excludes its duplicate', async (source) => {
-    const session = buildSession('2027-01-10T08:00:40', { source });
-    const { actions, runImport } = await launchWithSamples([START_TIME], { sessions: [session] });
-    actions.deleteSession(session.id);
+  test('is undone with healthSampleId unchanged', async () => {
+    const { session, store, undoChanges } = await importAndDeleteSession();
 
-    expect(await runImport()).toMatchObject({ addedCount: 0, deletedCount: 1 });
+    undoChanges();
+
+    expect(store.getState().sessions).toEqual([session]);
   });
+});
 
-  test('leaves no record when it is older than the import period', async () => {
+describe('deleting a session', () => {
+  test.each(['app', 'manual'])(
+    'with source %s excludes a sample 40 s before it',
+    async (source) => {
+      const session = buildSession('2027-01-10T08:00:40', { source });
+      const { actions } = await launchWithSamples([START_TIME], { sessions: [session] });
+      actions.deleteSession(session.id);
+
+      expect(await runImport(actions)).toMatchObject({ addedCount: 0, deletedCount: 1 });
+    },
+  );
+
+  test('older than two years adds no healthDeletedStarts entry', async () => {
     const session = buildSession('2024-06-01T08:00');
-    const { actions, store } = await launchWithSamples([], { sessions: [session] });
+    const { actions, store } = await launchHealthRuntime({ sessions: [session] });
 
     actions.deleteSession(session.id);
 
     expect(store.getState().healthDeletedStarts).toEqual([]);
   });
 
-  test('leaves no record on the free tier when Health was never used', async () => {
+  test('adds no Health entry without Pro when Health was never used', async () => {
     const session = buildSession(START_TIME);
     const { actions, store } = await launchRuntime(createTestServices({ sessions: [session] }));
 
@@ -135,25 +174,24 @@ describe('a deleted session', () => {
   });
 });
 
-test('does not run without Pro', async () => {
+test('resolves to status cancelled without Pro, and makes no Health call', async () => {
   const { actions, services } = await launchRuntime(createTestServices());
 
-  expect(await actions.importHealthHistory(jest.fn())).toEqual({ status: 'cancelled' });
+  expect(await runImport(actions)).toEqual({ status: 'cancelled' });
   expect(services.healthStore.state.calls).toEqual([]);
 });
 
-test('is cancelled by erasing all data, even when onboarding is finished again', async () => {
-  const { actions, health, runImport, store } = await launchWithSamples([START_TIME], {
-    delaysMs: { readBrushing: 1000 },
+test('is cancelled by deleteAllData, even when onboarded becomes true again', async () => {
+  const { actions, store } = await launchWithSamples([START_TIME], {
+    fakeHealth: { delaysMs: { readBrushing: SECOND_MS } },
   });
-  runImport();
-  await jest.advanceTimersByTimeAsync(0);
-  health.calls = [];
+  const result = runImport(actions);
+  await flushSyncs();
 
   await actions.deleteAllData();
   actions.updatePreferences({ onboarded: true });
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
-  expect(health.calls).toEqual([]);
+  expect(await result).toEqual({ status: 'cancelled' });
   expect(store.getState().sessions).toEqual([]);
 });

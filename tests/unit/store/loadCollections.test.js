@@ -1,8 +1,10 @@
 import { createFakeServices } from '../../../dev/createFakeServices';
-import { MINUTE_MS } from '../../../src/domain/days';
+import { getDayIndex, MINUTE_MS } from '../../../src/domain/days';
+import { createDraft } from '../../../src/domain/onboarding';
 import { DEFAULT_PLAN } from '../../../src/domain/plan';
 import { getStorageKey } from '../../../src/store/collectionStorage';
 import { buildReminders } from '../../utils/care';
+import { flushSyncs } from '../../utils/clock';
 import { launchRuntime } from '../../utils/launchRuntime';
 import { createTestServices } from '../../utils/renderApp';
 import { buildDailySessions } from '../../utils/sessions';
@@ -35,7 +37,7 @@ describe('a failed read', () => {
     expect(store.getState().sessions).toHaveLength(100);
   });
 
-  test('prevents every write, also an explicit one', async () => {
+  test('prevents every write, including that of saveCollections', async () => {
     const { services, actions, initialItems } = await launchWithFailedRead('sessions');
 
     actions.updatePlan({ targetSec: 180 });
@@ -50,6 +52,15 @@ describe('a failed read', () => {
     expect(services.widgets.state.snapshot).toBeNull();
     expect(services.notifier.state.pendingNotifications).toEqual([]);
     expect(services.billing.state.calls).toEqual([]);
+  });
+
+  test('starts the syncs after discardUnreadableCollections', async () => {
+    const { services, actions } = await launchWithFailedRead('careRecords');
+
+    actions.discardUnreadableCollections();
+    await flushSyncs();
+
+    expect(services.widgets.state.snapshot.currentStreak).toBe(100);
   });
 
   test('is reported with the collection name only', async () => {
@@ -127,6 +138,18 @@ describe('a corrupt value', () => {
     const { store } = await launchWithText('preferences', 'corrupt');
 
     expect(store.getState().preferences.onboarded).toBe(false);
+  });
+
+  test('of preferences leaves onboarded true after onboarding with the default answers', async () => {
+    const { services, actions, stopRuntime } = await launchRuntime(createFakeServices());
+    actions.completeOnboarding(createDraft(getDayIndex(new Date())));
+    await flushSyncs();
+    stopRuntime();
+    corruptCollection(services, 'preferences', 'corrupt');
+
+    const { store } = await launchRuntime(services);
+
+    expect(store.getState().preferences.onboarded).toBe(true);
   });
 
   test('does not overwrite the backup key of an earlier corrupt value', async () => {

@@ -4,7 +4,7 @@ import { loadAppStore, readStoredCollection } from '../../utils/store';
 const manualEntry = { startDate: new Date('2027-01-21T08:00'), durationSec: 120, flossed: false };
 
 describe('writes', () => {
-  test('a failed write is retried', async () => {
+  test('a write that rejects is retried within 6 s', async () => {
     const services = createFakeServices();
     const { actions } = await loadAppStore(services);
     services.storage.faults.shouldFailWrite = jest.fn(() => false).mockReturnValueOnce(true);
@@ -15,7 +15,7 @@ describe('writes', () => {
     expect(readStoredCollection(services, 'sessions')).toHaveLength(1);
   });
 
-  test('a slow write cannot overwrite a later one', async () => {
+  test('a write that takes 1 s does not overwrite a later change', async () => {
     const services = createFakeServices();
     const { actions } = await loadAppStore(services);
     const { setItem } = services.storage;

@@ -99,19 +99,19 @@ test('repeating an interrupted restore gives the result of an uninterrupted one'
   }
 });
 
-test('an interrupted restore on a fresh install does not end onboarding', async () => {
+test('an interrupted restore on a new installation leaves onboarded false', async () => {
   for (const services of await interruptAtEachWrite(restoreBackup, createFakeServices)) {
     expect((await loadCollections(services)).preferences.onboarded).toBe(false);
   }
 });
 
-test('an interrupted Delete all data does not start onboarding', async () => {
+test('an interrupted deleteAllData leaves onboarded true', async () => {
   for (const services of await interruptAtEachWrite(deleteAllData)) {
     expect((await loadCollections(services)).preferences.onboarded).toBe(true);
   }
 });
 
-test('repeating an interrupted Delete all data leaves only the entitlement', async () => {
+test('repeating an interrupted deleteAllData leaves only the entitlement', async () => {
   for (const services of await interruptAtEachWrite(deleteAllData)) {
     await runAndTerminate(services, deleteAllData);
 
@@ -121,7 +121,7 @@ test('repeating an interrupted Delete all data leaves only the entitlement', asy
   }
 });
 
-test('an interrupted Delete all data erases no collection while a backup key remains', async () => {
+test('an interrupted deleteAllData resets no collection while a backup key remains', async () => {
   function createServicesWithBackupKey() {
     const services = createFakeServices(savedScenario);
     services.storage.items.set('glint.backup.sessions.1', 'corrupt');
@@ -136,7 +136,7 @@ test('an interrupted Delete all data erases no collection while a backup key rem
   ]);
 });
 
-test('an interrupted upgrade and change of dayStartHour leave each version 1 session on its day', async () => {
+test('an interrupted upgrade and change of dayStartHour keep dayStartHour 4 on each version 1 session', async () => {
   const createVersion1Services = () => ({
     ...createFakeServices(),
     storage: createFakeStorage(Object.entries(storageVersion1)),

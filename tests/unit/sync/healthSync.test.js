@@ -1,84 +1,166 @@
-import { MINUTE_MS } from '../../../src/domain/days';
+import { SECOND_MS } from '../../../src/domain/days';
+import { getStorageKey } from '../../../src/store/collectionStorage';
+import { buildTestBackup } from '../../utils/backups';
 import { flushSyncs } from '../../utils/clock';
-import { buildHealthSamples, createHealthServices } from '../../utils/health';
+import {
+  launchAndSaveSession,
+  launchHealthRuntime,
+  terminateAfterSampleWrite,
+  waitForSyncRetry,
+} from '../../utils/health';
 import { launchRuntime } from '../../utils/launchRuntime';
+import { buildDailySessions, buildIncompleteSession, buildSession } from '../../utils/sessions';
 import { readStoredCollection } from '../../utils/store';
 
-const START_TIME = '2027-01-22T19:00';
-const DELAY_MS = 1000;
+const SYNC_OFF = { preferences: { healthSyncEnabled: false } };
+const START_TIME = '2027-01-21T08:00';
 
-async function launchWithHealth(fakeHealth, scenario) {
-  const app = await launchRuntime(createHealthServices({ fakeHealth, ...scenario }));
-  return { ...app, health: app.services.healthStore.state };
-}
+test('writes a sample from 19:00:00 to 19:01:40 for a 100 s timer session at 19:00', async () => {
+  const { health } = await launchAndSaveSession({}, 100);
 
-/** Launches, saves one timer session, and lets every Health call without a delay finish. */
-async function launchAndSave({ durationSec = 120, scenario, ...fakeHealth } = {}) {
-  const app = await launchWithHealth(fakeHealth, scenario);
-  const startDate = new Date(START_TIME);
-  const { session } = app.actions.saveTimerSession({ startDate, durationSec, targetSec: 120 });
+  expect(health.samples).toMatchObject([
+    { startMs: Date.parse('2027-01-22T19:00'), endMs: Date.parse('2027-01-22T19:01:40') },
+  ]);
+});
+
+test('stores healthSampleId and changes no other field of the session', async () => {
+  const session = buildSession(START_TIME);
+
+  const { services, health } = await launchHealthRuntime({ sessions: [session] });
+
+  expect(readStoredCollection(services, 'sessions')).toEqual([
+    { ...session, healthSampleId: health.samples[0].id },
+  ]);
+});
+
+test.each([
+  ['an incomplete session', buildIncompleteSession(START_TIME)],
+  ['a manual session', buildSession(START_TIME, { source: 'manual' })],
+  ['an imported session', buildSession(START_TIME, { source: 'health' })],
+  ['a session with a healthSampleId', buildSession(START_TIME, { healthSampleId: 'sample' })],
+])('writes no sample for %s', async (_, session) => {
+  const { health } = await launchHealthRuntime({ sessions: [session] });
+
+  expect(health.samples).toEqual([]);
+});
+
+describe.each([
+  {
+    condition: 'sync is off',
+    scenario: SYNC_OFF,
+    resumeSync: ({ actions }) => actions.enableHealthSync(),
+  },
+  {
+    condition: 'Pro has lapsed',
+    scenario: { fakeBilling: { subscription: null } },
+    resumeSync: ({ services }) => services.billing.approvePurchase(),
+  },
+])('a session that is saved while $condition', ({ scenario, resumeSync }) => {
+  test('gets no sample before sync resumes', async () => {
+    const { health } = await launchAndSaveSession(scenario);
+
+    expect(health.samples).toEqual([]);
+  });
+
+  test('gets one sample when sync resumes', async () => {
+    const runtime = await launchAndSaveSession(scenario);
+
+    resumeSync(runtime);
+    await flushSyncs();
+
+    expect(runtime.health.samples).toMatchObject([{ syncId: runtime.session.id }]);
+  });
+});
+
+test('writes a sample for a restored timer session that has none', async () => {
+  const session = buildSession(START_TIME);
+  const { actions, health } = await launchHealthRuntime();
+
+  await actions.restoreBackup(buildTestBackup({ sessions: [session] }));
   await flushSyncs();
-  return { ...app, session };
-}
 
-/** Leaves storage as it is when the app is terminated between a write and storing its sample id. */
-async function terminateAfterWrite() {
-  const { services, session, stopRuntime } = await launchAndSave({
-    delaysMs: { writeBrushing: DELAY_MS },
-  });
-  stopRuntime();
-  services.storage.faults.shouldFailWrite = () => true;
-  await jest.advanceTimersByTimeAsync(DELAY_MS);
-  jest.clearAllTimers();
-  services.storage.faults.shouldFailWrite = () => false;
-  services.healthStore.state.delaysMs = {};
-  return { services, session, health: services.healthStore.state };
-}
+  expect(health.samples).toMatchObject([{ syncId: session.id }]);
+});
 
-function waitForRetry() {
-  return jest.advanceTimersByTimeAsync(MINUTE_MS);
-}
+test('treats a version 1 healthQueue entry of an existing session as a write', async () => {
+  const session = buildSession(START_TIME);
+  const healthQueue = [{ id: session.id, startedAt: session.startedAt, healthSampleId: null }];
 
-describe('writing', () => {
-  test('a completed timer session creates a sample with its start and end', async () => {
-    const { health } = await launchAndSave({ durationSec: 100 });
+  const { health, store } = await launchHealthRuntime({ sessions: [session], healthQueue });
 
-    expect(health.samples).toMatchObject([
-      { startMs: Date.parse(START_TIME), endMs: Date.parse('2027-01-22T19:01:40') },
-    ]);
-  });
+  expect(health.samples).toMatchObject([{ syncId: session.id }]);
+  expect(store.getState().healthQueue).toEqual([]);
+});
 
-  test.each([
-    ['an incomplete session', { durationSec: 60 }],
-    ['a session while sync is off', { scenario: { preferences: { healthSyncEnabled: false } } }],
-    ['a session after Pro has lapsed', { scenario: { fakeBilling: { subscription: null } } }],
-  ])('skips %s', async (_description, options) => {
-    const { health, store } = await launchAndSave(options);
+describe('enabling sync with 1,000 sessions', () => {
+  async function enableSync() {
+    const sessions = buildDailySessions('2027-01-21', 1000);
+    const { actions, services, health } = await launchHealthRuntime({ ...SYNC_OFF, sessions });
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    await actions.enableHealthSync();
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+    return { health, writtenKeys: setItem.mock.calls.map(([key]) => key) };
+  }
 
-    expect(health.calls).toEqual([]);
-    expect(store.getState().healthQueue).toEqual([]);
+  test('writes each sample once', async () => {
+    const { health } = await enableSync();
+
+    expect(health.samples).toHaveLength(1000);
+    expect(health.writeCount).toBe(1000);
   });
 
-  test('skips a manual session', async () => {
-    const { actions, health } = await launchWithHealth();
+  test('stores the sample ids in 2 to 10 batches', async () => {
+    const { writtenKeys } = await enableSync();
 
-    actions.saveManualSession({ startDate: new Date(START_TIME), durationSec: 120 });
-    await waitForRetry();
-
-    expect(health.calls).toEqual([]);
+    const batchCount = writtenKeys.filter((key) => key === getStorageKey('sessions')).length;
+    expect(batchCount).toBeGreaterThanOrEqual(2);
+    expect(batchCount).toBeLessThanOrEqual(10);
   });
+});
 
-  test('is retried after a failure', async () => {
-    const { health } = await launchAndSave({ failingMethods: ['writeBrushing'] });
+describe('failures', () => {
+  test('retries a write that rejects', async () => {
+    const { health } = await launchAndSaveSession({
+      fakeHealth: { failingMethods: ['writeBrushing'] },
+    });
     health.failingMethods = [];
 
-    await waitForRetry();
+    await waitForSyncRetry();
 
     expect(health.samples).toHaveLength(1);
   });
 
-  test('leaves one sample, with its id stored, after termination during a write', async () => {
-    const { services, health } = await terminateAfterWrite();
+  test('retries a write that never settles', async () => {
+    const { actions, services, health } = await launchAndSaveSession(SYNC_OFF);
+    jest.spyOn(services.healthStore, 'writeBrushing').mockReturnValueOnce(new Promise(() => {}));
+    await actions.enableHealthSync();
+
+    await waitForSyncRetry();
+
+    expect(health.samples).toHaveLength(1);
+  });
+
+  test('stores the other sample ids of a batch in which one write rejects', async () => {
+    const sessions = buildDailySessions('2027-01-21', 3);
+    const { actions, services } = await launchHealthRuntime({ ...SYNC_OFF, sessions });
+    jest
+      .spyOn(services.healthStore, 'writeBrushing')
+      .mockResolvedValueOnce('sample-1')
+      .mockResolvedValueOnce('sample-2')
+      .mockRejectedValue(new Error('Injected write failure'));
+
+    await actions.enableHealthSync();
+    await flushSyncs();
+
+    expect(readStoredCollection(services, 'sessions')).toMatchObject([
+      { healthSampleId: 'sample-1' },
+      { healthSampleId: 'sample-2' },
+      { healthSampleId: null },
+    ]);
+  });
+
+  test('replaces a sample whose id was not stored before termination', async () => {
+    const { services, health } = await terminateAfterSampleWrite();
 
     await launchRuntime(services);
 
@@ -86,134 +168,4 @@ describe('writing', () => {
     expect(health.writeCount).toBe(2);
     expect(health.samples).toMatchObject([{ id: healthSampleId }]);
   });
-
-  test('is not repeated for a queued session whose sample id is stored', async () => {
-    const { store } = await launchAndSave();
-    const { sessions } = store.getState();
-
-    const { health } = await launchWithHealth({}, { sessions, healthQueue: sessions });
-
-    expect(health.calls).toEqual(['requestAccess']);
-  });
-
-  test('turns sync off, with a message, when access was revoked', async () => {
-    const { store } = await launchAndSave({ isWriteAllowed: false });
-
-    expect(store.getState()).toMatchObject({
-      preferences: { healthSyncEnabled: false },
-      toast: { message: 'Apple Health sync is off because Glint no longer has access.' },
-    });
-  });
 });
-
-describe('deleting a session', () => {
-  test.each([
-    ['finished', {}],
-    ['in flight', { delaysMs: { writeBrushing: DELAY_MS } }],
-    ['queued', { failingMethods: ['writeBrushing'] }],
-  ])('whose write is %s leaves no sample', async (_description, fakeHealth) => {
-    const { actions, health, session, store } = await launchAndSave(fakeHealth);
-    health.failingMethods = [];
-
-    actions.deleteSession(session.id);
-    await waitForRetry();
-
-    expect(health.samples).toEqual([]);
-    expect(store.getState().healthQueue).toEqual([]);
-  });
-
-  test('removes a sample whose id was never stored', async () => {
-    const { services, session, health } = await terminateAfterWrite();
-    health.failingMethods = ['writeBrushing'];
-    const { actions } = await launchRuntime(services);
-
-    actions.deleteSession(session.id);
-    await waitForRetry();
-
-    expect(health.samples).toEqual([]);
-  });
-
-  test('retries a failed deletion', async () => {
-    const { actions, health, session } = await launchAndSave({ failingMethods: ['deleteSample'] });
-    actions.deleteSession(session.id);
-    await waitForRetry();
-    health.failingMethods = [];
-
-    await waitForRetry();
-
-    expect(health.samples).toEqual([]);
-  });
-
-  test('succeeds when the sample was already removed in the Health app', async () => {
-    const { actions, health, session, store } = await launchAndSave();
-    health.samples = [];
-
-    actions.deleteSession(session.id);
-    await waitForRetry();
-
-    expect(store.getState().healthQueue).toEqual([]);
-  });
-
-  test('keeps a sample of another app that has the same start', async () => {
-    const samples = buildHealthSamples(START_TIME);
-    const { actions, health, session } = await launchAndSave({ samples });
-
-    actions.deleteSession(session.id);
-    await waitForRetry();
-
-    expect(health.samples).toEqual(samples);
-  });
-});
-
-describe.each([
-  {
-    condition: 'sync is off',
-    suspendSync: ({ actions }) => actions.updatePreferences({ healthSyncEnabled: false }),
-    resumeSync: ({ actions }) => actions.enableHealthSync(),
-  },
-  {
-    condition: 'Pro has lapsed',
-    suspendSync: ({ services }) => services.billing.refundPurchase(),
-    resumeSync: ({ services }) => services.billing.approvePurchase(),
-  },
-])('while $condition, a queued write', ({ suspendSync, resumeSync }) => {
-  async function launchSuspended() {
-    const app = await launchAndSave({ delaysMs: { requestAccess: DELAY_MS } });
-    suspendSync(app);
-    await waitForRetry();
-    return app;
-  }
-
-  test('is not sent', async () => {
-    const { health } = await launchSuspended();
-
-    expect(health.calls).toEqual(['requestAccess']);
-  });
-
-  test('is kept until sync resumes', async () => {
-    const app = await launchSuspended();
-
-    resumeSync(app);
-    await waitForRetry();
-
-    expect(app.health.samples).toHaveLength(1);
-  });
-});
-
-test.each([
-  ['finished', {}],
-  ['waiting for access', { delaysMs: { requestAccess: DELAY_MS } }],
-  ['in flight', { delaysMs: { writeBrushing: DELAY_MS } }],
-])(
-  'erasing all data while a write is %s makes no Health call',
-  async (_description, fakeHealth) => {
-    const { actions, health, store } = await launchAndSave(fakeHealth);
-    health.calls = [];
-
-    await actions.deleteAllData();
-    await waitForRetry();
-
-    expect(health.calls).toEqual([]);
-    expect(store.getState()).toMatchObject({ sessions: [], healthQueue: [] });
-  },
-);

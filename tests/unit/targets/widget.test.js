@@ -88,12 +88,12 @@ describe('the string catalog', () => {
   });
 });
 
-test('a widget opens the link that starts the timer', () => {
+test('the only widgetURL is TIMER_URL', () => {
   expect(listMatches(/widgetURL\(URL\(string: "(.+)"\)\)/g)).toEqual([[TIMER_URL]]);
 });
 
 test.each(listMatches(/let (\w+) = Color\(light: 0x(\w+), dark: 0x(\w+)\)/g))(
-  'the colour %s equals that of the app',
+  'the color %s equals its values in lightColors and darkColors',
   (colorName, lightRgba, darkRgba) => {
     expect(`#${lightRgba}`).toBe(lightColors[colorName].padEnd(9, 'F'));
     expect(`#${darkRgba}`).toBe(darkColors[colorName].padEnd(9, 'F'));
@@ -105,7 +105,7 @@ describe.each([...new Set(listMatches(/Font\.custom\("(.+?)"/g).flat())])(
   (fontName) => {
     const fileName = `${fontName}.ttf`;
 
-    test('is a copy of the font of the app', () => {
+    test('equals the file in assets/fonts', () => {
       const widgetFont = readFileSync(`${TARGET_DIRECTORY}/${fileName}`);
 
       expect(widgetFont.equals(readFileSync(`assets/fonts/${fileName}`))).toBe(true);

@@ -1,21 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildAchievement } from '../utils/achievements';
-import { setClock } from '../utils/clock';
-import { openTab, pressButton, returnToForeground, toggleSwitch } from '../utils/interactions';
-import { renderApp } from '../utils/renderApp';
-import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
-import { readStoredCollection } from '../utils/store';
+import { renderHistory } from '../utils/history';
+import { pressButton, returnToForeground } from '../utils/interactions';
+import { buildIncompleteSession, buildSession } from '../utils/sessions';
 
-async function openHistory(sessions, scenario) {
-  const services = await renderApp({ sessions, ...scenario });
-  await openTab('History');
-  return services;
-}
-
-test('an empty History leads to the Timer', async () => {
-  await openHistory([]);
+test('with no session, "Start your first session" has a button that opens the Timer', async () => {
+  await renderHistory();
   expect(screen.getByText('Start your first session')).toBeOnTheScreen();
 
   await pressButton('Start brushing');
@@ -24,21 +15,24 @@ test('an empty History leads to the Timer', async () => {
 });
 
 describe('the calendar', () => {
+  const sessions = [buildSession('2027-01-20T08:15'), buildSession('2027-01-21T09:45')];
+
   test.each([
     [
+      'two completed sessions, one flossed,',
       '2 sessions, Flossed',
-      [buildSession('2027-01-20T08:00'), buildSession('2027-01-20T21:00', { flossed: true })],
+      [buildSession('2027-01-19T08:00'), buildSession('2027-01-19T21:00', { flossed: true })],
     ],
-    ['Incomplete', [buildIncompleteSession('2027-01-20T08:00')]],
-    ['0 sessions', [buildSession('2027-01-19T08:00')]],
-  ])('describes a day as "%s"', async (expectedText, sessions) => {
-    await openHistory(sessions);
+    ['only an incomplete session', 'Incomplete', [buildIncompleteSession('2027-01-19T08:00')]],
+    ['no session', '0 sessions', []],
+  ])('labels a day with %s as "%s"', async (_, expectedText, daySessions) => {
+    await renderHistory({ sessions: [...daySessions, ...sessions] });
 
-    expect(screen.getByLabelText(`Wednesday, January 20, 2027, ${expectedText}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Tuesday, January 19, 2027, ${expectedText}`)).toBeOnTheScreen();
   });
 
-  test('lists only the sessions of a tapped day', async () => {
-    await openHistory([buildSession('2027-01-20T08:15'), buildSession('2027-01-21T09:45')]);
+  test('filters the list to the selected day', async () => {
+    await renderHistory({ sessions });
 
     await pressButton(/January 20, 2027/);
 
@@ -46,8 +40,23 @@ describe('the calendar', () => {
     expect(screen.queryByText('9:45 AM')).toBeNull();
   });
 
+  test('clears the selection on "Show all days"', async () => {
+    await renderHistory({ sessions });
+    await pressButton(/January 20, 2027/);
+
+    await pressButton('Show all days');
+
+    expect(screen.getByText('9:45 AM')).toBeOnTheScreen();
+  });
+
+  test('disables a day after today that has no session', async () => {
+    await renderHistory({ sessions });
+
+    expect(screen.getByLabelText(/January 23, 2027/)).toBeDisabled();
+  });
+
   test('shows the previous month after a swipe to the right', async () => {
-    await openHistory([buildSession('2027-01-20T08:15')]);
+    await renderHistory({ sessions });
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('calendar-swipe'), [{ translationX: 80 }]),
@@ -56,8 +65,8 @@ describe('the calendar', () => {
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
   });
 
-  test('stays on the month of the selected day when a new month begins', async () => {
-    const services = await openHistory([buildSession('2027-01-20T08:15')]);
+  test('stays on the month of the selected day when the current month changes', async () => {
+    const services = await renderHistory({ sessions });
     await pressButton(/January 20, 2027/);
 
     await returnToForeground(services, '2027-02-01T00:01');
@@ -65,94 +74,32 @@ describe('the calendar', () => {
     expect(screen.getByText('January 2027')).toBeOnTheScreen();
   });
 
-  test('returns to the current month with Jump to today', async () => {
-    await openHistory([buildSession('2027-01-20T08:15')]);
+  test('returns to the current month on "Jump to today"', async () => {
+    await renderHistory({ sessions });
     await pressButton('Previous month');
 
     await pressButton('Jump to today');
 
     expect(screen.getByText('January 2027')).toBeOnTheScreen();
   });
-
-  test.each([
-    [0, '0 sessions', 'Evening: 1 day'],
-    [4, '1 session', 'Evening: 2 days'],
-  ])(
-    'agrees with the grid on Home about a 00:30 session with dayStartHour %i',
-    async (dayStartHour, calendarText, gridText) => {
-      setClock('2027-01-20T12:00');
-      await renderApp({
-        sessions: [buildSession('2027-01-18T22:00'), buildSession('2027-01-20T00:30')],
-        preferences: { dayStartHour },
-      });
-      expect(screen.getByLabelText(new RegExp(gridText))).toBeOnTheScreen();
-
-      await openTab('History');
-
-      expect(screen.getByLabelText(`Tuesday, January 19, 2027, ${calendarText}`)).toBeOnTheScreen();
-    },
-  );
 });
 
 describe('the list', () => {
   test.each([
-    ['2 minutes, All 12 areas', {}],
-    ['2 minutes, Added by hand, Flossed', { source: 'manual', flossed: true }],
-    ['2 minutes, Apple Health', { source: 'health' }],
-    ['50 seconds, 5 of 12 areas, Incomplete', { completed: false, durationSec: 50, areasDone: 5 }],
-  ])('describes a session as "%s"', async (expectedText, overrides) => {
-    await openHistory([buildSession('2027-01-22T08:00', overrides)]);
+    [{ source: 'app' }, '2 minutes, All 12 areas'],
+    [{ source: 'manual', flossed: true }, '2 minutes, Added by hand, Flossed'],
+    [{ source: 'health' }, '2 minutes, Apple Health'],
+    [{ completed: false, durationSec: 50, areasDone: 5 }, '50 seconds, 5 of 12 areas, Incomplete'],
+  ])('labels a session with %j as "%s"', async (overrides, expectedText) => {
+    await renderHistory({ sessions: [buildSession('2027-01-22T08:00', overrides)] });
 
     expect(screen.getByLabelText(`8:00 AM, ${expectedText}`)).toBeOnTheScreen();
   });
 
-  test('includes a session dated after today', async () => {
-    const sessions = [buildSession('2027-02-01T07:30')];
-    setClock('2027-01-31T23:00', 'America/Los_Angeles');
+  test('on 22 January includes a session dated 1 March', async () => {
+    await renderHistory({ sessions: [buildSession('2027-03-01T07:30')] });
 
-    await openHistory(sessions);
-
-    expect(screen.getByText('7:30 AM')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Mar 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^7:30 AM/ })).toBeOnTheScreen();
   });
-});
-
-describe('the session detail', () => {
-  test('sets the floss flag on every screen', async () => {
-    await openHistory([buildSession('2027-01-22T08:00')]);
-    await pressButton(/^8:00 AM/);
-
-    await toggleSwitch('Flossed');
-    await pressButton('Close');
-
-    expect(screen.getByLabelText(/January 22, 2027, 1 session, Flossed/)).toBeOnTheScreen();
-    await openTab('Home');
-    expect(screen.getByRole('checkbox', { name: 'Floss' })).toBeChecked();
-  });
-
-  test('keeps the session when the deletion is cancelled', async () => {
-    const services = await openHistory([buildSession('2027-01-22T08:00')]);
-    await pressButton(/^8:00 AM/);
-    await pressButton('Delete session');
-
-    await pressButton('Cancel');
-
-    expect(readStoredCollection(services, 'sessions')).toHaveLength(1);
-  });
-});
-
-test('acceptance: Delete session recomputes a 30-day streak and keeps its badge', async () => {
-  const services = await openHistory(buildDailySessions('2027-01-22', 30), {
-    achievements: [buildAchievement('streak30')],
-  });
-  await pressButton(/January 12, 2027/);
-  await pressButton(/^8:00 AM/);
-
-  await pressButton('Delete session');
-  await pressButton('Delete');
-
-  await openTab('Home');
-  expect(screen.getByLabelText('10 day streak')).toBeOnTheScreen();
-  expect(readStoredCollection(services, 'achievements')).toContainEqual(
-    buildAchievement('streak30'),
-  );
 });

@@ -1,60 +1,160 @@
 import { screen } from '@testing-library/react-native';
 
 import { setClock } from '../utils/clock';
-import { advanceSeconds, pressControl, returnToForeground } from '../utils/interactions';
-import { renderApp } from '../utils/renderApp';
-import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
-import { readStoredCollection } from '../utils/store';
+import { advanceSeconds, pressButton, returnToForeground } from '../utils/interactions';
+import { relaunchApp, renderApp } from '../utils/renderApp';
+import { buildDailySessions, buildSession } from '../utils/sessions';
 
-function listFlossFlags(services) {
-  return readStoredCollection(services, 'sessions').map((session) => session.flossed);
-}
+describe('the streak header', () => {
+  const plannedSessions = [buildSession('2027-01-22T08:00'), buildSession('2027-01-22T19:00')];
 
-describe('states', () => {
   test.each([
-    ['Your first session starts your streak', []],
-    ['Brush today to start a new streak', buildDailySessions('2027-01-19', 2)],
-    ['Brush tonight to keep your 2-day streak.', buildDailySessions('2027-01-21', 2)],
-    ['2 more days to reach 7', buildDailySessions('2027-01-22', 5)],
+    ['there is no session', 'Let’s get started', {}],
     [
-      'All brushed for today!',
-      [buildSession('2027-01-22T08:00'), buildSession('2027-01-22T19:00')],
+      'it is evening and today is not active',
+      'Brush tonight to keep your 2-day streak.',
+      { sessions: buildDailySessions('2027-01-21', 2) },
     ],
-    ['1 extra session today', [buildSession('2027-01-22T13:00')]],
-  ])('Home can say "%s"', async (expectedText, sessions) => {
-    await renderApp({ sessions });
+    [
+      'the streak is 5',
+      '2 days to a 7-day streak',
+      { sessions: buildDailySessions('2027-01-22', 5) },
+    ],
+    [
+      'every dot is filled and floss is not',
+      'All brushed. Only floss is left!',
+      { sessions: plannedSessions },
+    ],
+    [
+      'every dot and floss are filled',
+      'All brushed for today!',
+      { sessions: plannedSessions, flossDates: ['2027-01-22'] },
+    ],
+    [
+      'every dot is filled and flossGoal is none',
+      'All brushed for today!',
+      { sessions: plannedSessions, plan: { flossGoal: 'none' } },
+    ],
+  ])('when %s, shows "%s"', async (_, expectedText, scenario) => {
+    await renderApp(scenario);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('the grid has a row per planned time and one for floss', async () => {
-    await renderApp({ sessions: buildDailySessions('2027-01-21', 3, { flossed: true }) });
-
-    expect(
-      screen.getByLabelText('Last 7 days. Morning: 3 days. Evening: 0 days. Floss: 3 days'),
-    ).toBeOnTheScreen();
-  });
-
-  test('times follow the 24 hour setting of the device', async () => {
+  test('after 3 missed days, shows activeDayCount and longestStreak instead of streak 0', async () => {
     await renderApp({
-      sessions: [buildSession('2027-01-22T19:05')],
-      fakeDevice: { uses24HourClock: true },
+      sessions: [...buildDailySessions('2027-01-10', 5), ...buildDailySessions('2027-01-18', 3)],
     });
 
-    expect(screen.getByText('Done at 19:05')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
+    expect(screen.getByText(/on 8 days, and your best streak is 5 days/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('0 day streak')).toBeNull();
+  });
+
+  test('on 20 January, shows streak 10 despite a session dated 1 March', async () => {
+    setClock('2027-01-20T12:00');
+
+    await renderApp({
+      sessions: [...buildDailySessions('2027-01-20', 10), buildSession('2027-03-01T08:00')],
+    });
+
+    expect(screen.getByLabelText('10 day streak')).toBeOnTheScreen();
   });
 });
 
-describe('a new day empties the dots and keeps the streak', () => {
+describe('the gap card, on Friday after a 4-day streak that ended on Tuesday,', () => {
+  const sessions = buildDailySessions('2027-01-19', 4);
+
+  test('has a button for each missed day', async () => {
+    await renderApp({ sessions });
+
+    expect(screen.getByText('Your 4-day streak has a gap')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add Wednesday' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add Thursday' })).toBeOnTheScreen();
+  });
+
+  test('logs a missed day at the first of brushingTimes', async () => {
+    await renderApp({ sessions, plan: { brushingTimes: ['afternoon', 'evening'] } });
+
+    await pressButton('Add Wednesday');
+
+    expect(screen.getByLabelText('Wednesday, Afternoon, done')).toBeOnTheScreen();
+  });
+
+  test('is replaced by a restored streak of 6 once both days are added', async () => {
+    await renderApp({ sessions });
+    await pressButton('Add Thursday');
+
+    await pressButton('Add Wednesday');
+
+    expect(screen.queryByText(/has a gap/)).toBeNull();
+    expect(screen.getByLabelText('6 day streak')).toBeOnTheScreen();
+    expect(screen.getByText('Streak restored: 6 days')).toBeOnTheScreen();
+  });
+
+  test('stays dismissed after a relaunch', async () => {
+    const services = await renderApp({ sessions });
+    await pressButton('I didn’t');
+
+    await relaunchApp(services);
+
+    expect(screen.queryByText(/has a gap/)).toBeNull();
+  });
+
+  test('is shown when dismissedGapDate belongs to an earlier gap', async () => {
+    await renderApp({ sessions, installation: { dismissedGapDate: '2027-01-15' } });
+
+    expect(screen.getByText(/has a gap/)).toBeOnTheScreen();
+  });
+});
+
+describe('the 7-day grid', () => {
+  function listLabels(pattern) {
+    return screen.getAllByLabelText(pattern).map((cell) => cell.props.accessibilityLabel);
+  }
+
+  test('has a cell per element of brushingTimes, and one for floss', async () => {
+    await renderApp({ sessions: [buildSession('2027-01-20T08:00', { flossed: true })] });
+
+    expect(listLabels(/^Wednesday,/)).toEqual([
+      'Wednesday, Morning, done',
+      'Wednesday, Evening, missed',
+      'Wednesday, Floss, done',
+    ]);
+  });
+
+  test('has an Extra cell for a session outside brushingTimes', async () => {
+    await renderApp({ sessions: [buildSession('2027-01-22T13:00')] });
+
+    expect(listLabels(/, Extra,/)).toEqual(['Friday, Extra, done']);
+  });
+
+  test('marks no cell before the first session as missed', async () => {
+    await renderApp({ sessions: [buildSession('2027-01-21T21:00')] });
+
+    expect(listLabels(/, missed$/)).toEqual(['Thursday, Floss, missed', 'Friday, Morning, missed']);
+  });
+});
+
+test('a filled dot shows a 24-hour time when uses24HourClock is true', async () => {
+  await renderApp({
+    sessions: [buildSession('2027-01-22T19:05')],
+    fakeDevice: { uses24HourClock: true },
+  });
+
+  expect(screen.getByText('Done at 19:05')).toBeOnTheScreen();
+});
+
+describe('a change of date empties the dots and keeps the streak', () => {
   const sessions = [buildSession('2027-01-18T08:00')];
 
-  test('while the app stays open', async () => {
+  test('while the app is in the foreground', async () => {
     setClock('2027-01-18T23:59:58');
     await renderApp({ sessions });
 
     await advanceSeconds(2);
 
-    expect(screen.getByLabelText('Morning, Up next')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Morning, Later, 7:30 AM')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
   });
 
@@ -64,52 +164,7 @@ describe('a new day empties the dots and keeps the streak', () => {
 
     await returnToForeground(services, '2027-01-19T07:00');
 
-    expect(screen.getByLabelText('Morning, Up next')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Morning, Tap if done')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
-  });
-});
-
-describe('the floss check', () => {
-  test('marks the latest completed session of today', async () => {
-    const services = await renderApp({
-      sessions: [
-        buildSession('2027-01-22T13:00'),
-        buildSession('2027-01-22T08:00'),
-        buildIncompleteSession('2027-01-22T19:00'),
-      ],
-    });
-
-    await pressControl('checkbox', 'Floss');
-
-    expect(listFlossFlags(services)).toEqual([true, false, false]);
-  });
-
-  test('clears every session of today and no other', async () => {
-    const startTimes = ['2027-01-21T21:00', '2027-01-22T08:00', '2027-01-22T13:00'];
-    const services = await renderApp({
-      sessions: startTimes.map((time) => buildSession(time, { flossed: true })),
-    });
-
-    await pressControl('checkbox', 'Floss');
-
-    expect(listFlossFlags(services)).toEqual([true, false, false]);
-  });
-
-  test('offers to create a session when today has none', async () => {
-    await renderApp();
-
-    await pressControl('checkbox', 'Floss');
-
-    expect(screen.getByText('No session today yet')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Add past session' })).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['daily', 1],
-    ['none', 0],
-  ])('with flossGoal %s has %i prompts', async (flossGoal, expectedCount) => {
-    await renderApp({ plan: { flossGoal } });
-
-    expect(screen.queryAllByText('Your goal: floss once today')).toHaveLength(expectedCount);
   });
 });

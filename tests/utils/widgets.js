@@ -7,14 +7,14 @@ import { buildWidgetSnapshot } from '../../src/presenters/widgetSnapshot';
 const t = createI18n().getFixedT('en');
 const formatters = createFormatters({ t, language: 'en', uses24HourClock: false });
 
-/** Builds the English widget snapshot of `sessions` at the test clock's time. */
+/** Builds the English widget snapshot of `sessions`. Further options go to buildStatistics. */
 export function buildSnapshot(
   sessions,
-  { brushingTimes = DEFAULT_PLAN.brushingTimes, dayStartHour = 0 } = {},
+  { brushingTimes = DEFAULT_PLAN.brushingTimes, ...statisticsOptions } = {},
 ) {
-  const statistics = buildStatistics(sessions, { dayStartHour });
+  const statistics = buildStatistics(sessions, statisticsOptions);
   return buildWidgetSnapshot({ statistics, brushingTimes, t, formatters }, new Date());
 }
 
-/** The link that the widgets open. */
+/** The URL that a tap on a widget opens. */
 export const TIMER_URL = 'glint://timer';

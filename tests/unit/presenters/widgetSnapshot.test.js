@@ -22,7 +22,7 @@ function listDoneKinds(entry) {
   return entry.goals.filter((goal) => goal.isDone).map((goal) => goal.kind);
 }
 
-test('the figures describe today and the last 7 days', () => {
+test("the snapshot has the streak, today's count and floss, and the counts of the last 7 days", () => {
   const sessions = [
     ...buildDailySessions('2027-01-22', 3),
     buildSession('2027-01-22T19:00', { flossed: true }),
@@ -37,8 +37,36 @@ test('the figures describe today and the last 7 days', () => {
   });
 });
 
+test('todayFlossed is true when today is in flossDates and has no session', () => {
+  expect(buildSnapshot([], { flossDates: ['2027-01-22'] })).toMatchObject({
+    todayFlossed: true,
+    todayCount: 0,
+    currentStreak: 0,
+  });
+});
+
+describe('on 20 January, with sessions from 11 to 20 January and one dated 1 March,', () => {
+  const sessions = [...buildDailySessions('2027-01-20', 10), buildSession('2027-03-01T08:00')];
+  beforeEach(() => setClock('2027-01-20T12:00'));
+
+  test('currentStreak is 10', () => {
+    expect(buildSnapshot(sessions).currentStreak).toBe(10);
+  });
+
+  test('the entries have streak 10 through 21 January, and 0 on 22 January', () => {
+    const entries = buildSnapshot(sessions).entries.slice(0, 4);
+
+    expect(entries.map(({ start, streak }) => [start.day, streak.dayCount])).toEqual([
+      [19, 10],
+      [20, 10],
+      [21, 10],
+      [22, 0],
+    ]);
+  });
+});
+
 describe('an entry', () => {
-  test('has a goal per planned time and one for floss', () => {
+  test('has one goal per element of brushingTimes, and one for floss', () => {
     const entry = buildTodayEntry([buildSession('2027-01-22T13:00')], {
       brushingTimes: TIMES_OF_DAY,
     });
@@ -51,14 +79,14 @@ describe('an entry', () => {
     ]);
   });
 
-  test('shows a session that fills no dot as extra', () => {
+  test('counts a 00:30 session with dayStartHour 0 in extraLabel, and in no goal', () => {
     const entry = buildTodayEntry([buildSession('2027-01-22T00:30')]);
 
     expect(listDoneKinds(entry)).toEqual([]);
     expect(entry).toMatchObject({ statusLabel: 'Brushed today', extraLabel: '+1 extra' });
   });
 
-  test('takes only the floss flag from an incomplete session', () => {
+  test('marks only the floss goal as done for a flossed incomplete session', () => {
     const entry = buildTodayEntry([buildIncompleteSession('2027-01-22T08:00', { flossed: true })]);
 
     expect(listDoneKinds(entry)).toEqual(['floss']);
@@ -77,7 +105,7 @@ describe('an entry', () => {
 });
 
 describe('the chart', () => {
-  test('ends on the day of its entry', () => {
+  test('has the day of its entry as the last bar, with isToday true', () => {
     const { entries } = buildSnapshot([buildSession('2027-01-22T08:00')]);
 
     const { bars } = entries.find((entry) => entry.start.day === 23).chart;
@@ -89,9 +117,13 @@ describe('the chart', () => {
   });
 
   test.each([
-    ['the plan', ['08:00'], [0.5, 0.5]],
-    ['a day that exceeds the plan', ['07:00', '10:00', '13:00', '19:00'], [0.25, 1]],
-  ])('is scaled to %s', (_, todayTimes, expectedFractions) => {
+    ['the length of brushingTimes', ['08:00'], [0.5, 0.5]],
+    [
+      'the highest count when that exceeds the plan',
+      ['07:00', '10:00', '13:00', '19:00'],
+      [0.25, 1],
+    ],
+  ])('has heightFraction relative to %s', (_, todayTimes, expectedFractions) => {
     const todaySessions = todayTimes.map((time) => buildSession(`2027-01-22T${time}`));
 
     const { bars } = buildTodayEntry([buildSession('2027-01-21T08:00'), ...todaySessions]).chart;
@@ -114,7 +146,7 @@ describe('the entries', () => {
 
   test.each([
     ['no sessions', []],
-    ['only old sessions', [buildSession('2026-10-01T08:00')]],
+    ['no session in the last 7 days', [buildSession('2026-10-01T08:00')]],
   ])('end today with %s', (_, sessions) => {
     expect(listEntryDays(sessions)).toEqual([21, 22]);
   });
@@ -127,11 +159,11 @@ describe('the entries', () => {
     ]);
   });
 
-  test('are limited when a session is dated years ahead', () => {
+  test('are limited to 11 when a session is dated 10 years ahead', () => {
     expect(listEntryDays([buildSession('2037-01-22T08:00')])).toHaveLength(11);
   });
 
-  test('each hold the streak that the app would show on their day', () => {
+  test('each have the currentStreak that computeStatistics returns at their start', () => {
     const startTimes = fc
       .tuple(fc.integer({ min: 10, max: 24 }), fc.constantFrom('00:30', '08:00', '23:30'))
       .map(([day, time]) => `2027-01-${day}T${time}`);

@@ -1,17 +1,37 @@
-import { createFakeServices } from '../../../dev/createFakeServices';
-import { MINUTE_MS } from '../../../src/domain/days';
+import { getDefaultValues } from '../../../src/store/collections';
 import { selectStatistics } from '../../../src/store/selectors';
-import { buildDailySessions } from '../../utils/sessions';
-import { loadAppStore } from '../../utils/store';
+import { buildSession } from '../../utils/sessions';
 
-test('statistics are not computed again while the sessions and the day are unchanged', async () => {
-  const { store, actions } = await loadAppStore(
-    createFakeServices({ sessions: buildDailySessions('2027-01-22', 3) }),
-  );
-  const statistics = selectStatistics(store.getState());
+describe('selectStatistics', () => {
+  const session = buildSession('2027-01-21T08:00');
+  const state = {
+    ...getDefaultValues(['flossDates', 'preferences']),
+    sessions: [session],
+    nowMs: new Date('2027-01-22T20:00').getTime(),
+    deviceSettings: { firstWeekday: 1 },
+  };
 
-  actions.updatePreferences({ theme: 'dark' });
-  store.setState({ nowMs: Date.now() + MINUTE_MS });
+  // The widget and reminder syncs run again whenever this selector returns a new object.
+  test.each([
+    ['preferences.theme', { preferences: { ...state.preferences, theme: 'dark' } }],
+    ['nowMs within the same day', { nowMs: new Date('2027-01-22T23:59').getTime() }],
+    ["a session's healthSampleId", { sessions: [{ ...session, healthSampleId: 'sample-1' }] }],
+  ])('returns the memoized result after a change of %s', (_, changes) => {
+    const statistics = selectStatistics(state);
 
-  expect(selectStatistics(store.getState())).toBe(statistics);
+    expect(selectStatistics({ ...state, ...changes })).toBe(statistics);
+  });
+
+  test.each([
+    ["a session's flossed", { sessions: [{ ...session, flossed: true }] }, { flossDayCount: 1 }],
+    ['the session count', { sessions: [] }, { activeDayCount: 0 }],
+    ['flossDates', { flossDates: ['2027-01-22'] }, { flossDayCount: 1 }],
+    ['the day of nowMs', { nowMs: new Date('2027-01-23T00:00').getTime() }, { currentStreak: 0 }],
+    ['firstWeekday', { deviceSettings: { firstWeekday: 0 } }, { firstWeekday: 0 }],
+    ['dayStartHour', { preferences: { dayStartHour: 4 } }, { dayStartHour: 4 }],
+  ])('recomputes after a change of %s', (_, changes, expectedFields) => {
+    selectStatistics(state);
+
+    expect(selectStatistics({ ...state, ...changes })).toMatchObject(expectedFields);
+  });
 });

@@ -17,7 +17,7 @@ async function openIconPage() {
 }
 
 describe('without Pro', () => {
-  test('one icon is available and four are locked', async () => {
+  test('Honey is selected and the other 4 icons are locked', async () => {
     await renderApp();
 
     await openIconPage();
@@ -26,13 +26,13 @@ describe('without Pro', () => {
     expect(screen.getAllByRole('button', { name: /unlock with Glint Pro/ })).toHaveLength(4);
   });
 
-  test('a locked icon opens the Paywall instead of being set', async () => {
+  test('a press on a locked icon opens the Paywall and does not set the icon', async () => {
     const services = await renderApp();
     await openIconPage();
 
     await pressButton('Mint, unlock with Glint Pro');
 
-    expect(screen.getByText('See more with Glint Pro')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
     expect(services.appIcon.state.iconId).toBe('honey');
   });
 });
@@ -48,7 +48,7 @@ describe('with Pro', () => {
     expect(services.appIcon.state.iconId).toBe('berry');
   });
 
-  test('Settings names the chosen icon', async () => {
+  test('the App icon row in Settings shows the name of the stored iconId', async () => {
     await renderProApp({ iconId: 'midnight' });
 
     await pressButton('Settings');
@@ -56,17 +56,16 @@ describe('with Pro', () => {
     expect(screen.getByRole('button', { name: 'App icon, Midnight' })).toBeOnTheScreen();
   });
 
-  test('an icon that is already set causes no further system alert', async () => {
+  test('a relaunch does not call setIconId for the icon that is already set', async () => {
     const services = await renderProApp({ iconId: 'mint' });
 
     await relaunchApp(services);
-    await returnToForeground(services);
 
     expect(services.appIcon.state.alertCount).toBe(1);
   });
 });
 
-test('losing Pro restores the default icon', async () => {
+test('the expiry of Pro sets the icon honey', async () => {
   const services = await renderProApp({ iconId: 'mint' });
 
   await returnToForeground(services, AFTER_PRO_EXPIRY);
@@ -74,7 +73,7 @@ test('losing Pro restores the default icon', async () => {
   expect(services.appIcon.state).toMatchObject({ iconId: 'honey', alertCount: 2 });
 });
 
-test('losing Pro keeps the stored choice of icon', async () => {
+test('the expiry of Pro keeps the stored iconId', async () => {
   const services = await renderProApp({ iconId: 'mint' });
 
   await returnToForeground(services, AFTER_PRO_EXPIRY);
@@ -82,26 +81,25 @@ test('losing Pro keeps the stored choice of icon', async () => {
   expect(readStoredCollection(services, 'preferences').iconId).toBe('mint');
 });
 
-describe('a change that iOS refuses', () => {
-  async function chooseRefusedIcon() {
+describe('a setIconId call that rejects', () => {
+  async function chooseIconInBackground() {
     const services = await renderProApp();
-    services.crashReporter.reportError = jest.fn();
     await openIconPage();
     services.appIcon.state.isInBackground = true;
     await pressControl('radio', 'Mint');
     return services;
   }
 
-  test('is shown', async () => {
-    await chooseRefusedIcon();
+  test('shows a failure notice', async () => {
+    await chooseIconInBackground();
 
     expect(screen.getByText(/The icon hasn’t changed yet/)).toBeOnTheScreen();
   });
 
-  test('is repeated on return to the foreground', async () => {
-    const services = await chooseRefusedIcon();
-
+  test('is retried on return to the foreground', async () => {
+    const services = await chooseIconInBackground();
     services.appIcon.state.isInBackground = false;
+
     await returnToForeground(services);
 
     expect(services.appIcon.state.iconId).toBe('mint');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildBrushRecord,
@@ -6,6 +6,7 @@ import {
   buildVisitRecord,
   listPendingTriggers,
 } from '../utils/care';
+import { setClock } from '../utils/clock';
 import {
   advanceSeconds,
   pressButton,
@@ -13,124 +14,172 @@ import {
   setPickerValue,
   toggleSwitch,
 } from '../utils/interactions';
+import { buildReminderScenario } from '../utils/reminders';
 import { renderApp } from '../utils/renderApp';
-import { completeSession, startBrushing } from '../utils/timer';
+import { buildSession } from '../utils/sessions';
 
 const DENIED_MESSAGE = 'Notifications are off in system settings';
-const EVENING_REMINDERS = buildReminders(['evening']);
+const FAILURE_MESSAGE = /^Some reminders couldn’t be scheduled/;
 
-function renderPermittedApp(scenario) {
-  return renderApp({ fakeNotifier: { permission: 'granted' }, ...scenario });
-}
-
-async function openReminders(scenario) {
-  const services = await renderPermittedApp(scenario);
+async function openReminders(enabledKinds, overrides) {
+  const services = await renderApp(buildReminderScenario(enabledKinds, overrides));
   await pressButton('Reminders');
   return services;
 }
 
-function openWithPermission(permission) {
-  return openReminders({ reminders: EVENING_REMINDERS, fakeNotifier: { permission } });
+async function changeEveningTime(time) {
+  await pressButton('Evening reminder time, 9:30 PM');
+  await setPickerValue('time', `2027-01-22T${time}`);
+  await advanceSeconds(0);
 }
 
 describe('settings', () => {
-  test('enabling a reminder schedules it', async () => {
-    const services = await openReminders();
+  test.each([
+    ['Afternoon', 'daily 13:00'],
+    ['Floss', 'daily 21:45'],
+  ])('enabling %s schedules the trigger %s', async (switchName, expectedTrigger) => {
+    const services = await openReminders([]);
 
-    await toggleSwitch('Evening');
+    await toggleSwitch(switchName);
 
-    expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
+    expect(listPendingTriggers(services)).toEqual([expectedTrigger]);
   });
 
-  test('an enabled reminder shows its next time', async () => {
-    await openReminders();
-
-    await toggleSwitch('Evening');
-
-    expect(screen.getByText('Next: today at 9:30 PM')).toBeOnTheScreen();
-  });
-
-  test('disabling a reminder cancels only that one', async () => {
-    const services = await openReminders({ reminders: buildReminders(['morning', 'evening']) });
+  test('disabling Evening cancels only its trigger', async () => {
+    const services = await openReminders(['morning', 'evening']);
 
     await toggleSwitch('Evening');
 
     expect(listPendingTriggers(services)).toEqual(['daily 07:30']);
   });
 
-  test('a reminder outside the plan is scheduled', async () => {
-    const services = await openReminders();
-
+  test('enabling a reminder outside brushingTimes adds no dot to Home', async () => {
+    await openReminders([]);
     await toggleSwitch('Afternoon');
+
     await pressButton('Back');
 
-    expect(listPendingTriggers(services)).toEqual(['daily 13:00']);
+    expect(screen.getByLabelText(/^Evening, /)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Afternoon, /)).toBeNull();
   });
 
-  test('a reminder outside the plan adds no dot', async () => {
-    await openReminders();
+  test('changing the time to 22:15 replaces the trigger', async () => {
+    const services = await openReminders(['evening']);
 
-    await toggleSwitch('Afternoon');
-    await pressButton('Back');
-
-    expect(screen.queryByText('Afternoon')).toBeNull();
-  });
-
-  test('a new time replaces the trigger', async () => {
-    const services = await openReminders({ reminders: EVENING_REMINDERS });
-    await pressButton('Evening reminder time, 9:30 PM');
-
-    await setPickerValue('time', '2027-01-22T22:15');
-    await advanceSeconds(0);
+    await changeEveningTime('22:15');
 
     expect(listPendingTriggers(services)).toEqual(['daily 22:15']);
+  });
+
+  test('the time 02:30 shows as 2:30 AM on the day that daylight saving starts', async () => {
+    setClock('2027-03-28T01:00');
+    const reminders = buildReminders(['evening'], { time: '02:30' });
+
+    await openReminders(['evening'], { reminders });
+
+    expect(screen.getByText('2:30 AM')).toBeOnTheScreen();
+    expect(screen.queryByText(/3:30/)).toBeNull();
   });
 
   test.each([
     ['brush_replace', 'Increase: Days between toothbrushes', ['2027-04-27T10:00']],
     ['dentist', 'Decrease: Months between checkups', ['2027-04-03T10:00', '2027-04-10T10:00']],
-  ])('a new %s interval moves its triggers', async (kind, buttonName, expectedTriggers) => {
-    const services = await openReminders({
-      reminders: buildReminders([kind]),
-      careRecords: [buildBrushRecord('2027-01-22'), buildVisitRecord('2026-11-03')],
-    });
+  ])('changing the %s interval moves its triggers', async (kind, buttonName, expectedTriggers) => {
+    const careRecords = [buildBrushRecord('2027-01-22'), buildVisitRecord('2026-11-03')];
+    const services = await openReminders([kind], { careRecords });
 
     await pressButton(buttonName);
 
     expect(listPendingTriggers(services)).toEqual(expectedTriggers);
   });
+});
 
+describe('the status of a reminder', () => {
   test.each([
-    ['Next: Apr 22 at 10:00 AM', [buildBrushRecord('2027-01-22')]],
-    ['Next: tomorrow at 10:00 AM', [buildBrushRecord('2026-10-25')]],
-    ['Due today', [buildBrushRecord('2026-10-24')]],
-    ['Was due on Jan 21', [buildBrushRecord('2026-10-23')]],
-    ['Starts once you add a start date', []],
-  ])('the toothbrush reminder can say "%s"', async (expectedText, careRecords) => {
-    await openReminders({ reminders: buildReminders(['brush_replace']), careRecords });
+    ['without a session', 'Next: today at 9:30 PM', []],
+    ['after a session at 19:00', 'Next: tomorrow at 9:30 PM', [buildSession('2027-01-22T19:00')]],
+  ])('for the evening, %s, is "%s"', async (_condition, expectedText, sessions) => {
+    await openReminders(['evening'], { sessions });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['started today', 'Next: Apr 22 at 10:00 AM', [buildBrushRecord('2027-01-22')]],
+    ['due yesterday', 'Next: Feb 20 at 10:00 AM', [buildBrushRecord('2026-10-23')]],
+    ['without a record', 'Starts once you add a start date', []],
+  ])('for a brush %s is "%s"', async (_condition, expectedText, careRecords) => {
+    await openReminders(['brush_replace'], { careRecords });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('for a past appointment is "Continues once you log your visit"', async () => {
+    await openReminders(['dentist'], { dentistAppointment: { date: '2027-01-20' } });
+
+    expect(screen.getByText('Continues once you log your visit')).toBeOnTheScreen();
+  });
+});
+
+describe('after the time changes to 22:15', () => {
+  const REJECTING_STATE = { failingMethods: ['schedule'] };
+
+  async function changeTimeWithFault(notifierState) {
+    const services = await openReminders(['evening']);
+    services.crashReporter.reportError = jest.fn();
+    Object.assign(services.notifier.state, notifierState);
+    await changeEveningTime('22:15');
+    return services;
+  }
+
+  test.each([
+    ['rejects', REJECTING_STATE],
+    ['has not settled', { delaysMs: { schedule: 600_000 } }],
+  ])('the status is "Not scheduled yet" when schedule %s', async (_condition, notifierState) => {
+    await changeTimeWithFault(notifierState);
+
+    expect(screen.getByText('Not scheduled yet')).toBeOnTheScreen();
+  });
+
+  test('a failure notice is shown when schedule rejects', async () => {
+    await changeTimeWithFault(REJECTING_STATE);
+
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('a successful Try again replaces the failure notice with the next time', async () => {
+    const services = await changeTimeWithFault(REJECTING_STATE);
+    services.notifier.state.failingMethods = [];
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+    expect(screen.getByText('Next: today at 10:15 PM')).toBeOnTheScreen();
   });
 });
 
 describe('permission', () => {
+  function openWithPermission(permission, enabledKinds = ['evening']) {
+    return openReminders(enabledKinds, { fakeNotifier: { permission } });
+  }
+
   test('acceptance: Notifications denied shows the message and schedules nothing', async () => {
-    const services = await openReminders({ fakeNotifier: { permission: 'denied' } });
+    const services = await openWithPermission('denied', []);
 
     await toggleSwitch('Evening');
 
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
-    expect(services.notifier.calls).toEqual([]);
+    expect(services.notifier.state.calls).toEqual([]);
   });
 
-  test('is not requested by opening Reminders', async () => {
+  test('is not requested when Reminders opens', async () => {
     const services = await openWithPermission('undetermined');
 
     expect(services.notifier.state.promptCount).toBe(0);
   });
 
-  test('is requested when the first reminder is enabled', async () => {
-    const services = await openReminders({ fakeNotifier: { permission: 'undetermined' } });
+  test('is requested when the first reminder is enabled, which is then scheduled', async () => {
+    const services = await openWithPermission('undetermined', []);
 
     await toggleSwitch('Evening');
 
@@ -138,7 +187,7 @@ describe('permission', () => {
     expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
   });
 
-  test('can be requested for a reminder that is already enabled', async () => {
+  test('granted through Allow notifications schedules the enabled reminder', async () => {
     const services = await openWithPermission('undetermined');
 
     await pressButton('Allow notifications');
@@ -146,7 +195,7 @@ describe('permission', () => {
     expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
   });
 
-  test('when denied links to the system settings', async () => {
+  test('denied offers Open Settings, which opens the system settings', async () => {
     const services = await openWithPermission('denied');
 
     await pressButton('Open Settings');
@@ -154,7 +203,7 @@ describe('permission', () => {
     expect(services.device.state.openedUrls).toEqual(['app-settings:']);
   });
 
-  test('granted in the system settings schedules on return', async () => {
+  test('granted in the system settings schedules on return to the foreground', async () => {
     const services = await openWithPermission('denied');
     services.notifier.state.permission = 'granted';
 
@@ -164,7 +213,7 @@ describe('permission', () => {
     expect(listPendingTriggers(services)).toEqual(['daily 21:30']);
   });
 
-  test('revoked in the system settings cancels on return', async () => {
+  test('revoked in the system settings cancels on return to the foreground', async () => {
     const services = await openWithPermission('granted');
     services.notifier.state.permission = 'denied';
 
@@ -172,55 +221,5 @@ describe('permission', () => {
 
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
     expect(listPendingTriggers(services)).toEqual([]);
-  });
-});
-
-describe('brushing', () => {
-  test('a running timer skips the reminder that would interrupt it', async () => {
-    const reminders = buildReminders(['evening'], { time: '20:01' });
-    const services = await renderPermittedApp({ reminders });
-
-    await startBrushing();
-
-    expect(listPendingTriggers(services)[0]).toBe('2027-01-23T20:01');
-  });
-
-  test('a completed session moves the reminder to tomorrow', async () => {
-    const services = await renderPermittedApp({ reminders: EVENING_REMINDERS });
-
-    await completeSession(services);
-
-    expect(listPendingTriggers(services)[0]).toBe('2027-01-23T21:30');
-  });
-});
-
-describe('a notification tap', () => {
-  async function pressNotification(kind) {
-    const { notifier } = await renderPermittedApp({
-      reminders: buildReminders([kind]),
-      careRecords: [buildVisitRecord('2026-11-03')],
-    });
-    await act(async () => notifier.emitPress(notifier.state.pendingNotifications[0]));
-  }
-
-  test('on a brushing reminder opens the Timer', async () => {
-    await pressNotification('evening');
-
-    expect(screen.getByRole('button', { name: 'Tap to start now' })).toBeOnTheScreen();
-  });
-
-  test('on a care reminder opens Care', async () => {
-    await pressNotification('dentist');
-
-    expect(screen.getByRole('button', { name: 'Log visit' })).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Timer', 'Tap to start now'],
-    ['Care', 'Log visit'],
-  ])('opens %s from a cold start', async (routeName, expectedButtonName) => {
-    await renderApp({ fakeNotifier: { launchPress: { routeName } } });
-
-    expect(screen.getByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
   });
 });

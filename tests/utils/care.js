@@ -19,11 +19,25 @@ export function buildReminders(kinds, overrides) {
   return { ...DEFAULT_REMINDERS, ...Object.fromEntries(entries) };
 }
 
-/** Formats what iOS keeps of each trigger: `daily HH:mm`, or a wall-clock date and time. */
+// The date components that iOS keeps of a trigger's `timestampMs`.
+function getTriggerFormat({ repeatsDaily, repeatsWeekly }) {
+  if (repeatsDaily) return '[daily] HH:mm';
+  return repeatsWeekly ? '[weekly] ddd HH:mm' : 'YYYY-MM-DDTHH:mm';
+}
+
+/** Formats each trigger as `daily 21:30`, `weekly Sat 21:30` or `2027-01-29T21:30`. */
 export function formatTriggers(notifications) {
-  return notifications.map(({ timestampMs, repeatsDaily }) =>
-    moment(timestampMs).format(repeatsDaily ? '[daily] HH:mm' : 'YYYY-MM-DDTHH:mm'),
+  return notifications.map((notification) =>
+    moment(notification.timestampMs).format(getTriggerFormat(notification)),
   );
+}
+
+/** Returns the `notifications` whose trigger fires at `wallClockTime`. */
+export function listNotificationsAt(notifications, wallClockTime) {
+  return notifications.filter((notification) => {
+    const format = getTriggerFormat(notification);
+    return moment(notification.timestampMs).format(format) === moment(wallClockTime).format(format);
+  });
 }
 
 export function listPendingTriggers(services) {

@@ -3,13 +3,9 @@ import { formatIsoDate, parseIsoDate } from '../../../src/domain/days';
 import { DEFAULT_REMINDERS } from '../../../src/domain/reminders';
 import { buildBrushRecord, buildReminders, buildVisitRecord } from '../../utils/care';
 
-function summarizeBrush(careRecords, isoDate) {
-  const todayIndex = parseIsoDate(isoDate);
-  return getCareSummary('brush_replaced', {
-    careRecords,
-    reminders: DEFAULT_REMINDERS,
-    todayIndex,
-  });
+function summarizeCare(kind, todayDate, inputs) {
+  const todayIndex = parseIsoDate(todayDate);
+  return getCareSummary(kind, { reminders: DEFAULT_REMINDERS, todayIndex, ...inputs });
 }
 
 test.each([
@@ -18,12 +14,12 @@ test.each([
   ['2027-08-31', 6, '2028-02-29'],
   ['2027-03-31', 1, '2027-04-30'],
   ['2028-02-29', 12, '2029-02-28'],
-])('a visit on %s plus %i months is due on %s', (visitDate, intervalMonths, expectedDate) => {
+])('a visit on %s with intervalMonths %i is next due on %s', (date, intervalMonths, dueDate) => {
   const reminders = buildReminders(['dentist'], { intervalMonths });
 
-  const dueDayIndex = getCareDueDayIndex('dentist_visit', parseIsoDate(visitDate), reminders);
+  const dueDayIndex = getCareDueDayIndex('dentist_visit', parseIsoDate(date), reminders);
 
-  expect(formatIsoDate(dueDayIndex)).toBe(expectedDate);
+  expect(formatIsoDate(dueDayIndex)).toBe(dueDate);
 });
 
 describe('a brush that is due on 2027-01-29', () => {
@@ -35,54 +31,98 @@ describe('a brush that is due on 2027-01-29', () => {
     ['2027-01-28', 'soon', true],
     ['2027-01-29', 'dueToday', true],
     ['2027-01-30', 'overdue', true],
-  ])('on %s has the status %s', (isoDate, status, needsAttention) => {
-    expect(summarizeBrush(careRecords, isoDate)).toMatchObject({ status, needsAttention });
+  ])('on %s has status %s and needsAttention %s', (todayDate, status, needsAttention) => {
+    const summary = summarizeCare('brush_replaced', todayDate, { careRecords });
+
+    expect(summary).toMatchObject({ status, needsAttention });
   });
 
   test.each([
-    ['2026-10-30', 1],
+    ['2026-10-31', 1],
     ['2026-12-15', 0.5],
     ['2027-03-01', 0],
-  ])('on %s has the remaining fraction %d', (isoDate, expectedFraction) => {
-    expect(summarizeBrush(careRecords, isoDate).remainingFraction).toBe(expectedFraction);
+  ])('on %s has remainingFraction %d', (todayDate, expectedFraction) => {
+    const summary = summarizeCare('brush_replaced', todayDate, { careRecords });
+
+    expect(summary.remainingFraction).toBe(expectedFraction);
   });
 });
 
-test('the record with the latest date sets the due date, in any order', () => {
-  const careRecords = ['2026-06-01', '2026-10-31', '2026-08-01'].map((date) =>
-    buildBrushRecord(date),
-  );
+describe('dueDayIndex', () => {
+  test.each([
+    ['follows the latest of unsorted records', ['2026-06-01', '2026-10-31', '2026-08-01']],
+    ['ignores a record dated after today', ['2026-10-31', '2027-01-23']],
+  ])('%s', (_description, dates) => {
+    const careRecords = dates.map((date) => buildBrushRecord(date));
 
-  expect(formatIsoDate(summarizeBrush(careRecords, '2027-01-22').dueDayIndex)).toBe('2027-01-29');
+    const { dueDayIndex } = summarizeCare('brush_replaced', '2027-01-22', { careRecords });
+
+    expect(formatIsoDate(dueDayIndex)).toBe('2027-01-29');
+  });
 });
 
-test('a kind without a record has no date', () => {
-  expect(summarizeBrush([buildVisitRecord('2026-11-03')], '2027-01-22').status).toBe('noDate');
+test.each([
+  ['of another kind', buildVisitRecord('2026-11-03')],
+  ['dated after today', buildBrushRecord('2027-01-23')],
+])('status is noDate when the only record is %s', (_description, record) => {
+  const summary = summarizeCare('brush_replaced', '2027-01-22', { careRecords: [record] });
+
+  expect(summary.status).toBe('noDate');
 });
 
-describe('a new visit', () => {
-  const visit = buildVisitRecord('2026-11-03');
-  const otherRecords = [visit, buildBrushRecord('2026-12-20')];
+describe('an appointment on 2027-01-23', () => {
+  const overdueVisit = buildVisitRecord('2026-07-10');
+
+  function summarizeDentist(todayDate, careRecords) {
+    const dentistAppointment = { date: '2027-01-23' };
+    return summarizeCare('dentist_visit', todayDate, { careRecords, dentistAppointment });
+  }
 
   test.each([
-    [
-      'before the latest visit is superseded',
-      '2026-11-02',
-      { isDuplicate: false, newerRecord: visit },
-    ],
-    [
-      'on the day of a visit is a duplicate',
-      '2026-11-03',
-      { isDuplicate: true, newerRecord: null },
-    ],
-    [
-      'on the day of a new brush has no conflict',
-      '2026-12-20',
-      { isDuplicate: false, newerRecord: null },
-    ],
-  ])('%s', (_, isoDate, expectedConflicts) => {
-    expect(findCareConflicts('dentist_visit', parseIsoDate(isoDate), otherRecords)).toEqual(
-      expectedConflicts,
-    );
+    ['2027-01-22', 'booked', false],
+    ['2027-01-23', 'booked', false],
+    ['2027-01-24', 'unconfirmed', true],
+  ])('on %s gives an overdue checkup status %s', (todayDate, status, needsAttention) => {
+    expect(summarizeDentist(todayDate, [overdueVisit])).toMatchObject({ status, needsAttention });
+  });
+
+  test.each(['2027-01-23', '2027-01-24'])('is ignored once a visit on %s is logged', (date) => {
+    const summary = summarizeDentist('2027-01-25', [overdueVisit, buildVisitRecord(date)]);
+
+    expect(summary.status).toBe('onTrack');
+  });
+
+  test('stays booked when a visit on 2027-01-22 is logged', () => {
+    expect(summarizeDentist('2027-01-22', [buildVisitRecord('2027-01-22')]).status).toBe('booked');
+  });
+});
+
+describe('findCareConflicts for a visit', () => {
+  const latestVisit = buildVisitRecord('2026-11-03');
+  const context = {
+    otherRecords: [latestVisit, buildBrushRecord('2026-12-20')],
+    todayIndex: parseIsoDate('2027-01-22'),
+  };
+
+  function findConflicts(date, overrides) {
+    return findCareConflicts('dentist_visit', parseIsoDate(date), { ...context, ...overrides });
+  }
+
+  test('before the latest visit returns that visit as newerRecord', () => {
+    expect(findConflicts('2026-11-02')).toEqual({ isDuplicate: false, newerRecord: latestVisit });
+  });
+
+  test('on the date of another visit sets isDuplicate', () => {
+    expect(findConflicts('2026-11-03')).toEqual({ isDuplicate: true, newerRecord: null });
+  });
+
+  test('on the date of a brush record returns no conflict', () => {
+    expect(findConflicts('2026-12-20')).toEqual({ isDuplicate: false, newerRecord: null });
+  });
+
+  test('does not return a visit dated after today as newerRecord', () => {
+    const otherRecords = [buildVisitRecord('2027-03-01')];
+
+    expect(findConflicts('2027-01-22', { otherRecords }).newerRecord).toBeNull();
   });
 });

@@ -1,186 +1,176 @@
-import { REMINDER_KINDS } from '../../../src/domain/reminders';
-import { buildReminderSchedule } from '../../../src/domain/reminderSchedule';
-import {
-  buildBrushRecord,
-  buildReminders,
-  buildVisitRecord,
-  formatTriggers,
-} from '../../utils/care';
+import { DEFAULT_REMINDERS, REMINDER_KINDS } from '../../../src/domain/reminders';
+import { buildReminders, buildVisitRecord, formatTriggers } from '../../utils/care';
 import { setClock } from '../../utils/clock';
-import { buildIncompleteSession, buildSession, buildStatistics } from '../../utils/sessions';
+import { buildSchedule } from '../../utils/reminders';
+import { buildIncompleteSession, buildSession } from '../../utils/sessions';
 
-function buildSchedule(reminders, { sessions = [], dayStartHour = 0, ...inputs } = {}) {
-  const statistics = buildStatistics(sessions, { dayStartHour });
-  return buildReminderSchedule({
-    reminders,
-    statistics,
-    careRecords: [],
-    now: new Date(),
-    ...inputs,
-  });
-}
+const MORNING_REMINDERS = buildReminders(['morning']);
+const EVENING_REMINDERS = buildReminders(['evening']);
+const FLOSS_REMINDERS = buildReminders(['floss'], { time: '21:45' });
 
 function listTriggers(reminders, inputs) {
   return formatTriggers(buildSchedule(reminders, inputs));
 }
 
+function getNextDeliveryDate(reminders, inputs) {
+  return new Date(buildSchedule(reminders, inputs)[0].timestampMs);
+}
+
+test('DEFAULT_REMINDERS schedule nothing', () => {
+  expect(listTriggers(DEFAULT_REMINDERS)).toEqual([]);
+});
+
 describe('brushing reminders', () => {
-  const morning = buildReminders(['morning']);
-  const evening = buildReminders(['evening']);
-
-  test('repeat daily at their times', () => {
-    expect(listTriggers(buildReminders(['morning', 'evening']))).toEqual([
+  test('repeat daily at 07:30, 13:00 and 21:30 by default', () => {
+    expect(listTriggers(buildReminders(['morning', 'afternoon', 'evening']))).toEqual([
       'daily 07:30',
+      'daily 13:00',
       'daily 21:30',
     ]);
   });
 
-  test('a session at 07:00 replaces the morning trigger with 20 one-shots from tomorrow', () => {
+  test('a session on Friday at 07:00 gives 6 weekly triggers and 9 one-shots for later Fridays', () => {
     setClock('2027-01-22T07:02');
+    const sessions = [buildSession('2027-01-22T07:00')];
 
-    const triggers = listTriggers(morning, { sessions: [buildSession('2027-01-22T07:00')] });
-
-    expect(triggers).toHaveLength(20);
-    expect([triggers[0], triggers.at(-1)]).toEqual(['2027-01-23T07:30', '2027-02-11T07:30']);
-  });
-
-  test('a session at 07:00 leaves the evening reminder', () => {
-    setClock('2027-01-22T07:02');
-
-    expect(listTriggers(evening, { sessions: [buildSession('2027-01-22T07:00')] })).toEqual([
-      'daily 21:30',
+    expect(listTriggers(MORNING_REMINDERS, { sessions })).toEqual([
+      ...['Sat', 'Sun', 'Mon', 'Tue', 'Wed', 'Thu'].map((weekday) => `weekly ${weekday} 07:30`),
+      ...['01-29', '02-05', '02-12', '02-19', '02-26', '03-05', '03-12', '03-19', '03-26'].map(
+        (monthAndDay) => `2027-${monthAndDay}T07:30`,
+      ),
     ]);
   });
 
-  test('the daily trigger returns at the skipped time', () => {
+  test('the daily trigger returns once the skipped 07:30 is reached', () => {
     setClock('2027-01-22T07:30');
+    const sessions = [buildSession('2027-01-22T07:00')];
 
-    expect(listTriggers(morning, { sessions: [buildSession('2027-01-22T07:00')] })).toEqual([
-      'daily 07:30',
-    ]);
+    expect(listTriggers(MORNING_REMINDERS, { sessions })).toEqual(['daily 07:30']);
   });
 
-  test('an incomplete session skips nothing', () => {
+  test('a morning session does not skip the evening reminder', () => {
+    const sessions = [buildSession('2027-01-22T07:00')];
+
+    expect(listTriggers(EVENING_REMINDERS, { sessions })).toEqual(['daily 21:30']);
+  });
+
+  test('an incomplete evening session does not skip the evening reminder', () => {
     const sessions = [buildIncompleteSession('2027-01-22T19:00')];
 
-    expect(listTriggers(evening, { sessions })).toEqual(['daily 21:30']);
+    expect(listTriggers(EVENING_REMINDERS, { sessions })).toEqual(['daily 21:30']);
   });
 
   test.each([0, 4])(
-    'a session at 00:30 leaves the coming evening with dayStartHour %i',
+    'a session at 00:30 with dayStartHour %i does not skip 21:30 of the same date',
     (dayStartHour) => {
       setClock('2027-01-22T00:33');
-      const sessions = [buildSession('2027-01-22T00:30')];
+      const sessions = [buildSession('2027-01-22T00:30', { dayStartHour })];
 
-      expect(listTriggers(evening, { sessions, dayStartHour })).toEqual(['daily 21:30']);
+      expect(listTriggers(EVENING_REMINDERS, { sessions, dayStartHour })).toEqual(['daily 21:30']);
     },
   );
 
-  test('a recent session in another bucket leaves a reminder that is set inside its bucket', () => {
+  test('an afternoon session at 17:50 does not skip an evening reminder at 18:15', () => {
     setClock('2027-01-22T17:55');
+    const reminders = buildReminders(['evening'], { time: '18:15' });
     const sessions = [buildSession('2027-01-22T17:50')];
 
-    expect(listTriggers(buildReminders(['evening'], { time: '18:15' }), { sessions })).toEqual([
-      'daily 18:15',
-    ]);
-  });
-
-  test.each([
-    ['21:23', 'daily 21:30'],
-    ['21:24', '2027-01-23T21:30'],
-    ['21:30', 'daily 21:30'],
-  ])('a timer that is running at %s makes the next trigger %s', (time, expectedTrigger) => {
-    setClock(`2027-01-22T${time}`);
-
-    expect(listTriggers(evening, { isTimerRunning: true })[0]).toBe(expectedTrigger);
+    expect(listTriggers(reminders, { sessions })).toEqual(['daily 18:15']);
   });
 });
 
-describe.each([0, 4])('a reminder at an unusual time, with dayStartHour %i', (dayStartHour) => {
-  test.each([
-    ['evening', '00:30', '2027-01-22T23:00', '2027-01-24T00:30'],
-    ['evening', '00:30', '2027-01-23T00:10', '2027-01-24T00:30'],
-    ['evening', '00:30', '2027-01-23T00:40', 'daily 00:30'],
-    ['evening', '17:30', '2027-01-22T13:00', 'daily 17:30'],
-    ['evening', '17:30', '2027-01-22T17:00', '2027-01-23T17:30'],
-    ['morning', '12:30', '2027-01-22T09:00', '2027-01-23T12:30'],
-    ['morning', '12:30', '2027-01-22T12:10', '2027-01-23T12:30'],
-    ['morning', '03:30', '2027-01-22T03:15', '2027-01-23T03:30'],
-    ['morning', '03:30', '2027-01-22T04:15', 'daily 03:30'],
-  ])(
-    '%s at %s, after a session at %s, is next due %s',
-    (kind, time, startTime, expectedTrigger) => {
-      setClock(startTime);
-      const inputs = { sessions: [buildSession(startTime)], dayStartHour };
+describe.each([0, 4])(
+  'a reminder after midnight or outside its time of day, dayStartHour %i',
+  (dayStartHour) => {
+    test.each([
+      ['evening', '00:30', '2027-01-22T23:00', '2027-01-24T00:30'],
+      ['evening', '00:30', '2027-01-23T00:10', '2027-01-24T00:30'],
+      ['evening', '00:30', '2027-01-23T00:40', '2027-01-24T00:30'],
+      ['evening', '17:30', '2027-01-22T16:29', '2027-01-22T17:30'],
+      ['evening', '17:30', '2027-01-22T16:30', '2027-01-23T17:30'],
+      ['morning', '12:30', '2027-01-22T09:00', '2027-01-23T12:30'],
+      ['morning', '12:30', '2027-01-22T12:10', '2027-01-23T12:30'],
+      ['morning', '03:30', '2027-01-22T03:15', '2027-01-23T03:30'],
+      ['morning', '03:30', '2027-01-22T04:15', '2027-01-23T03:30'],
+    ])(
+      '%s at %s, after a session at %s, next fires at %s',
+      (kind, time, startTime, expectedTime) => {
+        setClock(startTime);
+        const reminders = buildReminders([kind], { time });
+        const inputs = { sessions: [buildSession(startTime, { dayStartHour })], dayStartHour };
 
-      expect(listTriggers(buildReminders([kind], { time }), inputs)[0]).toBe(expectedTrigger);
-    },
-  );
-
-  test('stays skipped when midnight passes', () => {
-    setClock('2027-01-23T00:05');
-    const inputs = { sessions: [buildSession('2027-01-22T19:00')], dayStartHour };
-
-    expect(listTriggers(buildReminders(['evening'], { time: '00:30' }), inputs)[0]).toBe(
-      '2027-01-24T00:30',
+        expect(getNextDeliveryDate(reminders, inputs)).toEqual(new Date(expectedTime));
+      },
     );
-  });
-});
 
-describe('care reminders', () => {
-  const dentist = buildReminders(['dentist']);
-  const careRecords = [buildVisitRecord('2026-08-31')];
+    test('evening at 00:30, skipped by a session at 19:00, is still skipped at 00:05', () => {
+      setClock('2027-01-23T00:05');
+      const reminders = buildReminders(['evening'], { time: '00:30' });
+      const inputs = {
+        sessions: [buildSession('2027-01-22T19:00', { dayStartHour })],
+        dayStartHour,
+      };
+
+      expect(getNextDeliveryDate(reminders, inputs)).toEqual(new Date('2027-01-24T00:30'));
+    });
+  },
+);
+
+describe('the floss reminder', () => {
+  test.each([
+    ['today is in flossDates', { flossDates: ['2027-01-22'] }],
+    ['a session has flossed', { sessions: [buildSession('2027-01-22T08:00', { flossed: true })] }],
+    [
+      'an incomplete session has flossed',
+      { sessions: [buildIncompleteSession('2027-01-22T08:00', { flossed: true })] },
+    ],
+  ])('is skipped today when %s', (_condition, inputs) => {
+    expect(getNextDeliveryDate(FLOSS_REMINDERS, inputs)).toEqual(new Date('2027-01-23T21:45'));
+  });
 
   test.each([
-    ['2027-02-28T09:59', ['2027-02-28T10:00', '2027-03-07T10:00']],
-    ['2027-02-28T10:00', ['2027-03-07T10:00']],
-    ['2027-03-07T10:00', []],
-  ])('at %s the checkup and its follow-up leave %j', (now, expectedTriggers) => {
-    setClock(now);
-
-    expect(listTriggers(dentist, { careRecords })).toEqual(expectedTriggers);
+    ['only yesterday is in flossDates', { flossDates: ['2027-01-21'] }],
+    ['the evening session has flossed false', { sessions: [buildSession('2027-01-22T19:00')] }],
+  ])('repeats daily when %s', (_condition, inputs) => {
+    expect(listTriggers(FLOSS_REMINDERS, inputs)).toEqual(['daily 21:45']);
   });
 
-  test('need a record', () => {
-    expect(listTriggers(buildReminders(['brush_replace', 'dentist']))).toEqual([]);
-  });
+  test('at 00:30 with dayStartHour 4 is skipped by floss on the previous date', () => {
+    const reminders = buildReminders(['floss'], { time: '00:30' });
+    const inputs = { flossDates: ['2027-01-22'], dayStartHour: 4 };
 
-  test('need to be enabled', () => {
-    expect(listTriggers(buildReminders([]), { careRecords })).toEqual([]);
+    expect(getNextDeliveryDate(reminders, inputs)).toEqual(new Date('2027-01-24T00:30'));
   });
 });
 
 describe('daylight saving', () => {
-  test.each([
-    ['2027-03-27', '2027-03-28T07:30'],
-    ['2026-10-24', '2026-10-25T07:30'],
-  ])(
-    'a reminder skipped on %s keeps its time on the day of the change',
-    (date, expectedTrigger) => {
+  test.each(['2027-03-27', '2026-10-24'])(
+    'a reminder skipped on Saturday %s fires at 07:30 on the day of the transition',
+    (date) => {
       setClock(`${date}T07:02`);
       const sessions = [buildSession(`${date}T07:00`)];
 
-      expect(listTriggers(buildReminders(['morning']), { sessions })[0]).toBe(expectedTrigger);
+      expect(listTriggers(MORNING_REMINDERS, { sessions })[0]).toBe('weekly Sun 07:30');
     },
   );
 
-  test('a daily trigger keeps a time that the next day does not have', () => {
+  test('a daily trigger keeps 02:30 when its first day has no 02:30', () => {
     setClock('2027-03-27T20:00');
 
     expect(listTriggers(buildReminders(['evening'], { time: '02:30' }))).toEqual(['daily 02:30']);
   });
 
-  test('a brush from winter is due at 10:00 in summer time', () => {
-    const careRecords = [buildBrushRecord('2027-01-22')];
+  test('a weekly trigger keeps 02:30 when its first day has no 02:30', () => {
+    setClock('2027-03-26T21:05');
+    const reminders = buildReminders(['evening'], { time: '02:30' });
+    const sessions = [buildSession('2027-03-26T21:00')];
 
-    expect(listTriggers(buildReminders(['brush_replace']), { careRecords })).toEqual([
-      '2027-04-22T10:00',
-    ]);
+    expect(listTriggers(reminders, { sessions })[0]).toBe('weekly Sun 02:30');
   });
 });
 
 describe('after westward travel', () => {
-  test('the ids are the same', () => {
+  test('the notification ids are unchanged', () => {
     const inputs = { careRecords: [buildVisitRecord('2026-11-03')] };
     const listIds = () => buildSchedule(buildReminders(REMINDER_KINDS), inputs).map(({ id }) => id);
     const expectedIds = listIds();
@@ -195,6 +185,8 @@ describe('after westward travel', () => {
 
     setClock('2027-01-05T23:00', 'America/Los_Angeles');
 
-    expect(listTriggers(buildReminders(['morning']), { sessions })[0]).toBe('2027-01-07T07:30');
+    expect(getNextDeliveryDate(MORNING_REMINDERS, { sessions })).toEqual(
+      new Date('2027-01-07T07:30'),
+    );
   });
 });

@@ -1,24 +1,44 @@
+import { createFakeServices } from '../../../dev/createFakeServices';
+import { SECOND_MS } from '../../../src/domain/days';
 import { flushSyncs } from '../../utils/clock';
 import { launchRuntime } from '../../utils/launchRuntime';
-import { createTestServices } from '../../utils/renderApp';
 
-async function listGoalTitles(services) {
-  await flushSyncs();
+function launchOnboardedRuntime() {
+  return launchRuntime(createFakeServices({ preferences: { onboarded: true } }));
+}
+
+function listGoalTitles(services) {
   return services.widgets.getVisibleEntry().goals.map((goal) => goal.title);
 }
 
-test('a change of the brushing times reaches the widgets', async () => {
-  const { actions, services } = await launchRuntime(createTestServices());
+test('a change of brushingTimes writes a snapshot with the new goals', async () => {
+  const { actions, services } = await launchOnboardedRuntime();
 
-  actions.updatePlan({ brushingTimes: ['afternoon'] });
+  actions.setBrushingTimes(['afternoon']);
+  await flushSyncs();
 
-  expect(await listGoalTitles(services)).toEqual(['Afternoon', 'Floss']);
+  expect(listGoalTitles(services)).toEqual(['Afternoon', 'Floss']);
 });
 
-test('a change of language reaches the widgets', async () => {
-  const { actions, services } = await launchRuntime(createTestServices());
+test('a change of language to de writes a snapshot with German titles', async () => {
+  const { actions, services } = await launchOnboardedRuntime();
 
   actions.updatePreferences({ language: 'de' });
+  await flushSyncs();
 
-  expect(await listGoalTitles(services)).toContain('Zahnseide');
+  expect(listGoalTitles(services)).toContain('Zahnseide');
+});
+
+test('a writeSnapshot call that throws is retried after 30 s', async () => {
+  const { actions, services } = await launchOnboardedRuntime();
+  services.crashReporter.reportError = jest.fn();
+  jest.spyOn(services.widgets, 'writeSnapshot').mockImplementationOnce(() => {
+    throw new Error('Injected failure');
+  });
+  actions.setBrushingTimes(['afternoon']);
+  await flushSyncs();
+
+  await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
+
+  expect(listGoalTitles(services)).toEqual(['Afternoon', 'Floss']);
 });

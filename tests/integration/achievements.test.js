@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProState } from '../../dev/createProState';
+import { BADGES } from '../../src/domain/badges';
 import { buildAchievement } from '../utils/achievements';
 import { addPastSession } from '../utils/history';
 import { advanceSeconds, openTab, pressButton } from '../utils/interactions';
@@ -17,11 +18,11 @@ async function openNightOwl() {
 test('acceptance: Floss streak shows 7 and unlocks its badge after seven manual floss days', async () => {
   await renderApp(createProState(new Date()));
 
-  // The 21st joins the run to today, so adding it last leaves all celebrations until the end.
+  // 21 January is last, so that no earlier save reaches a milestone in the current run.
   for (const day of [16, 17, 18, 19, 20, 22, 21])
     await addPastSession(`2027-01-${day}T08:00`, { flossed: true });
 
-  await pressButton('Skip all');
+  await pressButton('Continue');
   await openTab('Stats');
   expect(screen.getByLabelText('7 days in a row')).toBeOnTheScreen();
   await openTab('Achievements');
@@ -40,7 +41,7 @@ test('acceptance: Early Bird unlocks from a manual session at 06:30, and Share o
   ).toBeOnTheScreen();
 });
 
-test('the screen counts the unlocked badges', async () => {
+test('with one stored achievement, the first page counts 1 of 15 badges', async () => {
   await renderApp({ achievements: [buildAchievement('nightOwl')] });
 
   await openTab('Achievements');
@@ -48,7 +49,7 @@ test('the screen counts the unlocked badges', async () => {
   expect(screen.getByText('1 of 15')).toBeOnTheScreen();
 });
 
-test('the nearest badge opens a detail that says what is left and has no Share', async () => {
+test('with a streak of 5, Next up opens the locked detail of streak7, which has no Share button', async () => {
   await renderApp({ sessions: buildDailySessions('2027-01-22', 5) });
   await openTab('Achievements');
 
@@ -58,8 +59,17 @@ test('the nearest badge opens a detail that says what is left and has no Share',
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
 
-describe('sharing', () => {
-  test('shows no message after a cancellation', async () => {
+test('with all 15 achievements stored, a notice replaces the Next up banner', async () => {
+  await renderApp({ achievements: BADGES.map(({ id }) => buildAchievement(id)) });
+
+  await openTab('Achievements');
+
+  expect(screen.getByText(/^You have earned every badge/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Next up/)).toBeNull();
+});
+
+describe('sharing an achievement', () => {
+  test('shows no error and leaves Share enabled when the share sheet is cancelled', async () => {
     await openNightOwl();
     await pressButton('Share');
 
@@ -69,7 +79,7 @@ describe('sharing', () => {
     expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
   });
 
-  test('says when it fails', async () => {
+  test('shows an error when shareImage rejects', async () => {
     const services = await openNightOwl();
     services.imageSharing.state.shouldFail = true;
 
@@ -78,14 +88,14 @@ describe('sharing', () => {
     expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
 
-  test('can be retried after a failure', async () => {
+  test('opens the share sheet on a second press after shareImage rejected', async () => {
     const services = await openNightOwl();
     services.imageSharing.state.shouldFail = true;
     await pressButton('Share');
     await advanceSeconds(1);
     services.imageSharing.state.shouldFail = false;
 
-    await pressButton('Try again');
+    await pressButton('Share');
 
     expect(screen.getByText('Glint - Night Owl.png')).toBeOnTheScreen();
   });

@@ -31,7 +31,7 @@ test.each([
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
-test('unpinning removes the card from Home', async () => {
+test('unpinning a statistic removes its tile from Home', async () => {
   await renderApp({ sessions });
   await openTab('Stats');
 
@@ -41,7 +41,7 @@ test('unpinning removes the card from Home', async () => {
   expect(screen.queryByText('Longest streak')).toBeNull();
 });
 
-test('a fifth pin is refused with the reason', async () => {
+test('a fifth pin is rejected with a toast that names the limit of 4', async () => {
   await renderApp({
     sessions,
     pinnedStats: buildPins('activity', 'heatmap', 'flossing', 'longestStreak'),
@@ -54,19 +54,51 @@ test('a fifth pin is refused with the reason', async () => {
   expect(screen.getByRole('checkbox', { name: 'Pin to Home: Current streak' })).not.toBeChecked();
 });
 
-test('a pinned Pro card shows no figure without Pro', async () => {
+test('without Pro, the tile of a pinned Pro statistic is locked', async () => {
   await renderApp({ sessions, pinnedStats: buildPins('flossing') });
 
   expect(screen.getByRole('button', { name: 'Flossing: Pro Locked' })).toBeOnTheScreen();
 });
 
-test('a tap on a pinned card scrolls Stats to that card', async () => {
-  await renderApp({ sessions, pinnedStats: buildPins('heatmap') });
+test.each([
+  ['timeOfDay', 'Time of day: – Nothing lately'],
+  ['averageDuration', 'Average duration: – Nothing lately'],
+])(
+  'without a session in the last 8 weeks, the %s tile reads "%s"',
+  async (statId, expectedLabel) => {
+    await renderApp({
+      sessions: buildDailySessions('2026-11-29', 2),
+      pinnedStats: buildPins(statId),
+      ...createProState(new Date()),
+    });
 
-  await pressButton(/^Your year/);
-  fireEvent(screen.getByTestId('anchor-heatmap'), 'layout', {
-    nativeEvent: { layout: { y: 508 } },
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  },
+);
+
+describe('pressing a tile', () => {
+  function layOutAnchor(statId, y) {
+    fireEvent(screen.getByTestId(`anchor-${statId}`), 'layout', { nativeEvent: { layout: { y } } });
+  }
+
+  test('scrolls Stats to the card of that statistic', async () => {
+    await renderApp({ sessions, pinnedStats: buildPins('heatmap') });
+
+    await pressButton(/^Your year/);
+    layOutAnchor('heatmap', 508);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 500, animated: false });
   });
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 500, animated: false });
+  test('returns the Activity card from an earlier page to the current week', async () => {
+    await renderApp({ sessions: buildDailySessions('2027-01-22', 6) });
+    await openTab('Stats');
+    await pressButton('Earlier period, Activity');
+    await openTab('Home');
+
+    await pressButton(/^This week/);
+    layOutAnchor('activity', 120);
+
+    expect(screen.getByText('Jan 18 – Jan 24')).toBeOnTheScreen();
+  });
 });

@@ -1,26 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProState } from '../../dev/createProState';
 import { setClock } from '../utils/clock';
-import { openTab, pressButton, pressControl } from '../utils/interactions';
-import { renderApp } from '../utils/renderApp';
+import { openTab, pressButton, pressControl, returnToForeground } from '../utils/interactions';
+import { buildRecurringSessions } from '../utils/periods';
 import { buildDailySessions, buildIncompleteSession } from '../utils/sessions';
+import { countDashedShapes, layOutLastChart, openStats } from '../utils/stats';
 
-async function openStats(scenario) {
-  await renderApp({ sessions: buildDailySessions('2027-01-22', 6), ...scenario });
-  await openTab('Stats');
-  for (const plot of screen.queryAllByTestId('chart-plot', { includeHiddenElements: true })) {
-    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 320, height: 140 } } });
-  }
-}
+const sessions = buildDailySessions('2027-01-22', 6);
 
-test('Stats without sessions asks for the first one', async () => {
+test('without sessions, Stats shows the empty state', async () => {
   await openStats({ sessions: [] });
 
   expect(screen.getByText('Start your first session')).toBeOnTheScreen();
 });
 
-test('the streaks show their dates', async () => {
+test('the streak cards show the date ranges of the current and the longest run', async () => {
   await openStats({
     sessions: [...buildDailySessions('2026-12-05', 4), ...buildDailySessions('2027-01-22', 2)],
   });
@@ -29,43 +24,106 @@ test('the streaks show their dates', async () => {
   expect(screen.getByText('Dec 2 – Dec 5, 2026')).toBeOnTheScreen();
 });
 
-describe('activity', () => {
-  test('pages back until the first session', async () => {
-    await openStats();
+describe('the Activity chart', () => {
+  test('pages back as far as the week of the first session', async () => {
+    await openStats({ sessions });
 
-    await pressButton('Earlier period');
+    await pressButton('Earlier period, Activity');
 
     expect(screen.getByLabelText('Sun, Jan 17: 1 session')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Earlier period' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Earlier period, Activity' })).toBeDisabled();
   });
 
   test.each([
     ['Weekly', 'Jan 18 – Jan 24: 5 sessions'],
     ['Monthly', 'January 2027: 6 sessions'],
-  ])('has %s bars', async (name, expectedLabel) => {
-    await openStats();
+  ])('with %s selected, has the bar "%s"', async (name, expectedLabel) => {
+    await openStats({ sessions });
 
     await pressControl('radio', name);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
-  test('opens at this week from the pinned card', async () => {
-    await openStats();
-    await pressButton('Earlier period');
-    await openTab('Home');
-
-    await pressButton(/^This week/);
-
-    expect(screen.getByText('Jan 18 – Jan 24')).toBeOnTheScreen();
-  });
-
-  test('shows the detail of a tapped bar', async () => {
-    await openStats();
+  test('shows the minutes of a pressed bar', async () => {
+    await openStats({ sessions });
 
     await pressButton('Tue, Jan 19: 1 session');
 
     expect(screen.getByLabelText('2 minutes')).toBeOnTheScreen();
+  });
+
+  test('has one dashed bar in a week with four finished days and a running one', async () => {
+    await openStats({ sessions });
+
+    expect(countDashedShapes(layOutLastChart())).toBe(1);
+  });
+
+  test('dashes the running week when its sessions already exceed the planned count', async () => {
+    await openStats({
+      sessions: buildRecurringSessions('2027-01-11', '2027-01-21', ['07:30', '21:30']),
+      plan: { brushingTimes: ['morning'] },
+    });
+
+    await pressControl('radio', 'Weekly');
+
+    expect(countDashedShapes(layOutLastChart())).toBe(1);
+  });
+
+  test('returns to the latest page when the day changes', async () => {
+    const services = await openStats({ sessions });
+    await pressButton('Earlier period, Activity');
+
+    await returnToForeground(services, '2027-01-25T07:00');
+
+    expect(screen.getByText('Jan 25 – Jan 31')).toBeOnTheScreen();
+  });
+});
+
+describe('the Activity totals', () => {
+  test.each([
+    ['Daily', '5 sessions this week', 'vs. this time last week'],
+    ['Weekly', '54 sessions in 8 weeks', 'vs. this time 8 weeks ago'],
+    ['Monthly', '175 sessions in 6 months', 'vs. this time 6 months ago'],
+  ])('with %s selected, read "%s" and "%s"', async (name, expectedTotal, expectedBaseline) => {
+    await openStats({ sessions: buildDailySessions('2027-01-22', 400) });
+
+    await pressControl('radio', name);
+
+    expect(screen.getByLabelText(expectedTotal)).toBeOnTheScreen();
+    expect(screen.getByText(expectedBaseline)).toBeOnTheScreen();
+  });
+
+  test('compare a finished week of 5 sessions with the 7 of the week before', async () => {
+    await openStats({ sessions: buildRecurringSessions('2027-01-04', '2027-01-15', ['08:00']) });
+
+    await pressButton('Earlier period, Activity');
+
+    expect(screen.getByText('2 fewer')).toBeOnTheScreen();
+    expect(screen.getByText('vs. the week before')).toBeOnTheScreen();
+  });
+
+  describe('for two sessions a day from 26 December to 3 January and firstWeekday 0', () => {
+    beforeEach(async () => {
+      setClock('2027-01-03T22:00');
+      await openStats({
+        sessions: buildRecurringSessions('2026-12-26', '2027-01-03', ['07:30', '21:30']),
+        fakeDevice: { firstWeekday: 0 },
+      });
+    });
+
+    test('have a weekly average of 14', async () => {
+      await pressControl('radio', 'Weekly');
+
+      expect(screen.getByText('Average 14 a week')).toBeOnTheScreen();
+    });
+
+    test('have a total since the first session, and no monthly average', async () => {
+      await pressControl('radio', 'Monthly');
+
+      expect(screen.getByLabelText('18 sessions since Dec 26, 2026')).toBeOnTheScreen();
+      expect(screen.queryByText(/^Average .* a month$/)).toBeNull();
+    });
   });
 });
 
@@ -73,7 +131,7 @@ test.each([
   [1, '1 session', '14%'],
   [0, '2 sessions', '29%'],
 ])(
-  'with firstWeekday %i, Sunday and Monday give this week %s on every screen',
+  'with firstWeekday %i and sessions on Sunday and Monday, Stats and Home count %s this week',
   async (firstWeekday, countText, percentText) => {
     setClock('2027-01-11T12:00');
 
@@ -83,47 +141,69 @@ test.each([
       ...createProState(new Date()),
     });
 
-    expect(screen.getByLabelText(countText)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`${countText} this week`)).toBeOnTheScreen();
     expect(screen.getByLabelText(new RegExp(`^This week, ${percentText}`))).toBeOnTheScreen();
     await openTab('Home');
     expect(screen.getByLabelText(`This week: ${countText}`)).toBeOnTheScreen();
   },
 );
 
+describe('the year card', () => {
+  function listMonthLabels() {
+    return screen
+      .getAllByLabelText(/^\w+ \d{4}, \d+ days?$/)
+      .map(({ props }) => props.accessibilityLabel);
+  }
+
+  test('shows the twelve months that end with the current month', async () => {
+    await openStats({ sessions });
+
+    const labels = listMonthLabels();
+    expect(labels).toHaveLength(12);
+    expect([labels[0], labels[11]]).toEqual(['February 2026, 0 days', 'January 2027, 6 days']);
+  });
+
+  test('pages back by twelve months, as far as the first session', async () => {
+    await openStats({ sessions: buildDailySessions('2025-02-10', 4) });
+
+    await pressButton('Earlier period, Your year');
+
+    expect(listMonthLabels()[0]).toBe('February 2025, 4 days');
+    expect(screen.getByRole('button', { name: 'Earlier period, Your year' })).toBeDisabled();
+  });
+
+  test('disables a month that precedes the first record', async () => {
+    await openStats({ sessions });
+
+    expect(screen.getByRole('button', { name: 'December 2026, 0 days' })).toBeDisabled();
+  });
+});
+
 test('acceptance: Free-tier gating opens the Paywall from the time-of-day chart, and a purchase shows it', async () => {
-  await openStats();
-  expect(screen.queryByRole('img', { name: /^Sessions by hour/ })).toBeNull();
+  const chartName = 'between 8 and 9 AM: 6 sessions';
+  await openStats({ sessions });
+  expect(screen.queryByRole('img', { name: chartName })).toBeNull();
 
   await pressButton(/^Time of day, Unlock with Pro/);
   await pressButton(/^Subscribe/);
 
-  expect(
-    screen.getByRole('img', { name: 'Sessions by hour, all time. 8 AM: 6' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: chartName })).toBeOnTheScreen();
 });
 
 describe('with Pro', () => {
-  test('a tapped ring explains its formula', async () => {
-    await openStats(createProState(new Date()));
+  test('the Consistency card divides by 7 for the week, and by the elapsed days for the month', async () => {
+    await openStats({ sessions, ...createProState(new Date()) });
 
-    await pressButton(/^January, 27%/);
-
-    expect(screen.getByText(/6 ÷ 22 = 27%/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('This week, 71%, 5 of 7 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('January, 27%, 6 of 22 days')).toBeOnTheScreen();
   });
 
-  test('the average duration is compared with the target', async () => {
-    await openStats({ ...createProState(new Date()), plan: { targetSec: 130 } });
-
-    expect(screen.getByText('10 seconds short')).toBeOnTheScreen();
-  });
-
-  test('cards without a completed session say what to do', async () => {
+  test('without a completed session, Time of day and Average duration show the empty text', async () => {
     await openStats({
-      ...createProState(new Date()),
       sessions: [buildIncompleteSession('2027-01-22T08:00')],
+      ...createProState(new Date()),
     });
 
-    expect(screen.getByText('Complete a session to see your pattern.')).toBeOnTheScreen();
-    expect(screen.getByText(/^No completed sessions in the last 8 weeks/)).toBeOnTheScreen();
+    expect(screen.getAllByText('No completed sessions in this period.')).toHaveLength(2);
   });
 });

@@ -1,6 +1,6 @@
 import { BADGE_FAMILIES, BADGES } from '../../src/domain/badges';
 
-/** Builds the stored record of a badge that was unlocked on 12 January and has been seen. */
+/** Builds the stored achievement of `badgeId`, by default seen and unlocked on 12 January 2027. */
 export function buildAchievement(badgeId, overrides) {
   const { family, threshold } = BADGES.find(({ id }) => id === badgeId);
   const { category } = BADGE_FAMILIES[family];
@@ -12,4 +12,9 @@ export function buildAchievement(badgeId, overrides) {
     seen: true,
     ...overrides,
   };
+}
+
+/** Builds a stored milestone that was reached on the `YYYY-MM-DD` `date`, by default seen. */
+export function buildMilestone(dayCount, date, overrides) {
+  return { dayCount, date, seen: true, ...overrides };
 }

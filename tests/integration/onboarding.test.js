@@ -44,7 +44,7 @@ test('acceptance: Onboarding plan for braces has 150 s and reminders at 07:30 an
 });
 
 describe('navigation', () => {
-  test('an answer is kept after going back to the welcome screen', async () => {
+  test('the selected ageBand persists after Back to Welcome', async () => {
     await openOnboardingStep('AgeStep');
     await pressControl('radio', /^Teen/);
 
@@ -56,10 +56,11 @@ describe('navigation', () => {
 });
 
 describe('questions', () => {
-  test('every answer reaches the stored plan', async () => {
+  test('finishing stores the answer of each step in the plan', async () => {
     const services = await openOnboardingStep('AgeStep');
     await pressControl('radio', /^Child/);
     await continueToStep('MouthStep');
+    await chooseSegment('Which brush do you use?', 'Electric');
     await chooseSegment('Are your gums sensitive?', 'Yes');
     await continueToStep('TimesStep');
     await pressControl('checkbox', /^Afternoon/);
@@ -70,6 +71,7 @@ describe('questions', () => {
 
     expect(readStoredCollection(services, 'plan')).toMatchObject({
       ageBand: 'child',
+      brushType: 'electric',
       sensitiveGums: true,
       braces: false,
       brushingTimes: ['morning', 'afternoon', 'evening'],
@@ -79,7 +81,23 @@ describe('questions', () => {
     });
   });
 
-  test('Continue requires at least one brushing time', async () => {
+  test('step 2 asks for brushType, with Manual selected by default', async () => {
+    await openOnboardingStep('MouthStep');
+
+    expect(screen.getByLabelText('Step 2 of 6')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Manual' })).toBeChecked();
+  });
+
+  test('CareStep asks about the brush head when the draft has brushType electric', async () => {
+    await openOnboardingStep('MouthStep');
+    await chooseSegment('Which brush do you use?', 'Electric');
+
+    await continueToStep('CareStep');
+
+    expect(screen.getByText('When did you start your current brush head?')).toBeOnTheScreen();
+  });
+
+  test('Continue is disabled with a message when brushingTimes is empty', async () => {
     await openOnboardingStep('TimesStep');
 
     await pressControl('checkbox', /^Morning/);
@@ -89,7 +107,7 @@ describe('questions', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
-  test('by default the brush starts today and there is no dentist visit', async () => {
+  test('the default answers store a brush record dated today and no dentist visit', async () => {
     const services = await openOnboardingStep('CareStep');
 
     await finishOnboarding();
@@ -105,7 +123,7 @@ describe('questions', () => {
     ]);
   });
 
-  test('the default brush date follows a change of day', async () => {
+  test('the default brush date updates when the app returns on a later day', async () => {
     const services = await openOnboardingStep('CareStep');
 
     await returnToForeground(services, '2027-01-24T09:00');
@@ -113,7 +131,7 @@ describe('questions', () => {
     expect(screen.getByRole('button', { name: 'Started using, Jan 24, 2027' })).toBeOnTheScreen();
   });
 
-  test('a dentist visit is stored with its date', async () => {
+  test('an added dentist visit is stored with the selected date', async () => {
     const services = await openOnboardingStep('CareStep');
     await toggleSwitch('Add my last visit');
     await setPickerValue('date', '2026-11-03T12:00');
@@ -125,7 +143,7 @@ describe('questions', () => {
     );
   });
 
-  test('a dentist visit that was switched off again is not stored', async () => {
+  test('a dentist visit is not stored after its switch is toggled on and off', async () => {
     const services = await openOnboardingStep('CareStep');
     await toggleSwitch('Add my last visit');
     await toggleSwitch('Add my last visit');
@@ -137,7 +155,7 @@ describe('questions', () => {
     ]);
   });
 
-  test('the date picker ends at today', async () => {
+  test('the date picker has today as maximumDate', async () => {
     await openOnboardingStep('CareStep');
 
     await pressButton(/^Started using/);
@@ -150,14 +168,14 @@ describe('questions', () => {
 });
 
 describe('finishing', () => {
-  test('the review explains notifications before the system prompt shows', async () => {
+  test('PlanReview explains notifications before the permission is requested', async () => {
     const services = await openOnboardingStep('PlanReview');
 
     expect(screen.getByText('Next, allow notifications to get these reminders.')).toBeOnTheScreen();
     expect(services.notifier.state.promptCount).toBe(0);
   });
 
-  test('refusing notifications lands on Home with the plan intact', async () => {
+  test('denying the notification permission opens Home with the chosen plan', async () => {
     const services = await openOnboardingStep('MouthStep', {
       fakeNotifier: { promptAnswer: 'denied' },
     });
@@ -189,7 +207,7 @@ describe('finishing', () => {
     expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
   });
 
-  test('a relaunch before finishing opens the welcome screen', async () => {
+  test('a relaunch before finishing opens Welcome', async () => {
     const services = await openOnboardingStep('PlanReview');
 
     await relaunchApp(services);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setPickerValue, toggleSwitch } from '../utils/interactions';
+import { listPendingTriggers } from '../utils/care';
+import { pressButton, pressControl, setPickerValue, toggleSwitch } from '../utils/interactions';
 import {
   continueToStep,
   finishOnboarding,
@@ -22,8 +23,8 @@ test.each([
   expect(screen.getByText(expectedReason)).toBeOnTheScreen();
 });
 
-describe('an edit is stored', () => {
-  test('for the duration', async () => {
+describe('finishing after an edit', () => {
+  test('stores the increased targetSec', async () => {
     const services = await openOnboardingStep('PlanReview');
     await pressButton('Increase: Duration');
 
@@ -32,7 +33,7 @@ describe('an edit is stored', () => {
     expect(readStoredCollection(services, 'plan').targetSec).toBe(130);
   });
 
-  test('for the pacing', async () => {
+  test('stores custom pacing and its areaWeights', async () => {
     const services = await openOnboardingStep('PlanReview');
     await pressButton('Pacing, Even');
     await chooseSegment('Pacing', 'Custom');
@@ -47,7 +48,18 @@ describe('an edit is stored', () => {
     });
   });
 
-  test('for a reminder time', async () => {
+  test('stores the selected startQuadrantId', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await pressButton('Pacing, Even');
+    await pressControl('radio', 'Start here: Lower right');
+    await pressStepButton('Done');
+
+    await finishOnboarding();
+
+    expect(readStoredCollection(services, 'plan').startQuadrantId).toBe('lowerRight');
+  });
+
+  test('stores the time of the morning reminder', async () => {
     const services = await openOnboardingStep('PlanReview');
     await pressButton('Morning reminder, 7:30 AM');
     await setPickerValue('time', '2027-01-22T06:45');
@@ -60,7 +72,7 @@ describe('an edit is stored', () => {
     });
   });
 
-  test('for the toothbrush interval', async () => {
+  test('stores the decreased intervalDays', async () => {
     const services = await openOnboardingStep('PlanReview');
     await pressButton(/^New toothbrush/);
     await pressButton('Decrease: Days between toothbrushes');
@@ -72,8 +84,41 @@ describe('an edit is stored', () => {
   });
 });
 
+describe('floss reminder', () => {
+  test('is offered, disabled by default, when flossGoal is daily', async () => {
+    await openOnboardingStep('PlanReview');
+
+    expect(screen.getByRole('switch', { name: 'Floss reminder' })).not.toBeChecked();
+    expect(screen.queryByText('Floss reminder time')).not.toBeOnTheScreen();
+  });
+
+  test('is not offered when flossGoal is none', async () => {
+    await openOnboardingStep('FlossStep');
+    await pressControl('radio', /^No goal for now/);
+
+    await continueToStep('PlanReview');
+
+    expect(screen.queryByRole('switch', { name: 'Floss reminder' })).not.toBeOnTheScreen();
+  });
+
+  test('is scheduled daily at the selected time when enabled', async () => {
+    const services = await openOnboardingStep('PlanReview');
+    await toggleSwitch('Floss reminder');
+    await pressButton(/^Floss reminder time/);
+    await setPickerValue('time', '2027-01-22T22:10');
+
+    await finishOnboarding();
+
+    expect(readStoredCollection(services, 'reminders').floss).toMatchObject({
+      enabled: true,
+      time: '22:10',
+    });
+    expect(listPendingTriggers(services)).toContain('daily 22:10');
+  });
+});
+
 describe('due dates', () => {
-  test('a brush started today is due in 90 days', async () => {
+  test('a brush started on 22 January shows the due date 22 April', async () => {
     await openOnboardingStep('PlanReview');
 
     expect(screen.getByRole('button', { name: 'New toothbrush, Apr 22' })).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { readStoredCollection } from '../utils/store';
 import { startBrushing } from '../utils/timer';
 
 describe('duration', () => {
-  test('each press changes it by 10 s', async () => {
+  test('two presses on Increase change targetSec from 120 to 140', async () => {
     const services = await openSettingsPage('Duration, 2 minutes');
 
     await pressButton('Increase: Duration');
@@ -20,13 +20,13 @@ describe('duration', () => {
   test.each([
     [60, 'Decrease: Duration'],
     [300, 'Increase: Duration'],
-  ])('at %i s, "%s" is disabled', async (targetSec, buttonName) => {
+  ])('with targetSec %i, "%s" is disabled', async (targetSec, buttonName) => {
     await openSettingsPage(/^Duration/, { plan: { targetSec } });
 
     expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
   });
 
-  test('a button restores the recommendation', async () => {
+  test('"Use the recommended" sets targetSec to 150 with braces', async () => {
     const services = await openSettingsPage(/^Duration/, {
       plan: { targetSec: 240, braces: true },
     });
@@ -36,7 +36,7 @@ describe('duration', () => {
     expect(readStoredCollection(services, 'plan').targetSec).toBe(150);
   });
 
-  test('the page states when a session counts', async () => {
+  test('shows the completion threshold 1:36 for targetSec 120', async () => {
     await openSettingsPage(/^Duration/);
 
     expect(screen.getByText(/once you have brushed for 1:36/)).toBeOnTheScreen();
@@ -44,20 +44,20 @@ describe('duration', () => {
 });
 
 describe('pacing', () => {
-  test('the mouth shows the remainder of even pacing on the last area', async () => {
+  test('the diagram of an even 150 s plan shows 12 s on eleven areas and 18 s on the last', async () => {
     await openSettingsPage('Pacing, Even', { plan: { targetSec: 150 } });
 
     expect(screen.getAllByText('12')).toHaveLength(11);
     expect(screen.getByLabelText(/Lower right, chewing surface, 18 seconds$/)).toBeOnTheScreen();
   });
 
-  test('even pacing offers no weights', async () => {
+  test('the weight controls are hidden with even pacing', async () => {
     await openSettingsPage('Pacing, Even');
 
     expect(screen.queryByRole('radio', { name: 'More' })).not.toBeOnTheScreen();
   });
 
-  test('weights move seconds between the faces', async () => {
+  test('the weights More, Normal and Less divide 180 s into 80, 60 and 40 s', async () => {
     await openSettingsPage('Pacing, Custom', { plan: { pacing: 'custom', targetSec: 180 } });
 
     await chooseSegment('Outer side', 'More');
@@ -70,7 +70,7 @@ describe('pacing', () => {
     ]);
   });
 
-  test('the timer follows a custom pacing', async () => {
+  test('with the outer weight More, the Timer is still in area 1 after 11 s', async () => {
     await openSettingsPage('Pacing, Even');
     await chooseSegment('Pacing', 'Custom');
     await chooseSegment('Outer side', 'More');
@@ -83,8 +83,36 @@ describe('pacing', () => {
   });
 });
 
+describe('start quadrant', () => {
+  test('pressing a quadrant stores startQuadrantId', async () => {
+    const services = await openSettingsPage('Pacing, Even');
+
+    await pressControl('radio', 'Start here: Lower left');
+
+    expect(readStoredCollection(services, 'plan').startQuadrantId).toBe('lowerLeft');
+    expect(screen.getByRole('radio', { name: 'Start here: Lower left' })).toBeChecked();
+  });
+
+  test('the control of upperLeft covers the top left of the diagram', async () => {
+    await openSettingsPage('Pacing, Even');
+
+    expect(screen.getByRole('radio', { name: 'Start here: Upper left' })).toHaveStyle({
+      top: 0,
+      left: 0,
+    });
+  });
+
+  test('with startQuadrantId lowerLeft, the diagram shows the remainder on upperLeft.chewing', async () => {
+    await openSettingsPage('Pacing, Even', {
+      plan: { targetSec: 150, startQuadrantId: 'lowerLeft' },
+    });
+
+    expect(screen.getByLabelText(/Upper left, chewing surface, 18 seconds$/)).toBeOnTheScreen();
+  });
+});
+
 describe('sound', () => {
-  test('choosing a sound plays it', async () => {
+  test('selecting a sound plays its area cue', async () => {
     const services = await openSettingsPage('Sound, Chime');
 
     await pressControl('radio', /^Marimba/);
@@ -92,7 +120,7 @@ describe('sound', () => {
     expect(services.timerAudio.state.cues).toEqual([{ soundId: 'marimba', cueName: 'area' }]);
   });
 
-  test('choosing a sound stores it', async () => {
+  test('selecting a sound stores soundId', async () => {
     const services = await openSettingsPage('Sound, Chime');
 
     await pressControl('radio', /^Marimba/);
@@ -100,19 +128,19 @@ describe('sound', () => {
     expect(readStoredCollection(services, 'preferences').soundId).toBe('marimba');
   });
 
-  test('two sounds can be chosen without Pro', async () => {
+  test('2 sounds are selectable without Pro', async () => {
     await openSettingsPage(/^Sound/);
 
     expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 
-  test('six sounds can be chosen with Pro', async () => {
+  test('6 sounds are selectable with Pro', async () => {
     await openSettingsPage(/^Sound/, createProState(new Date()));
 
     expect(screen.getAllByRole('radio')).toHaveLength(6);
   });
 
-  test('a locked sound can be previewed without being chosen', async () => {
+  test('Preview plays a locked sound without selecting it', async () => {
     const services = await openSettingsPage(/^Sound/);
 
     await pressButton('Preview Harp');
@@ -121,15 +149,15 @@ describe('sound', () => {
     expect(screen.getByRole('radio', { name: /^Chime/ })).toBeChecked();
   });
 
-  test('a locked sound opens the Paywall', async () => {
+  test('pressing a locked sound opens the Paywall', async () => {
     await openSettingsPage(/^Sound/);
 
     await pressButton('Harp, unlock with Glint Pro');
 
-    expect(screen.getByText('See more with Glint Pro')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Glint Pro' })).toBeOnTheScreen();
   });
 
-  test('a stored Pro sound shows as the free sound without Pro', async () => {
+  test('the Sound row falls back to Chime when soundId is harp without Pro', async () => {
     await openSettings({ preferences: { soundId: 'harp' } });
 
     expect(screen.getByRole('button', { name: 'Sound, Chime' })).toBeOnTheScreen();
@@ -140,16 +168,19 @@ test.each([
   [/^Off/, 'off', []],
   [/^Light/, 'light', ['light']],
   [/^Strong/, 'strong', ['strong']],
-])('choosing the haptics %s stores %s and plays %j', async (name, strength, expectedPulses) => {
-  const services = await openSettingsPage(/^Haptics/);
+])(
+  'selecting the option %s stores haptics %s and plays the pulses %j',
+  async (name, strength, expectedPulses) => {
+    const services = await openSettingsPage(/^Haptics/);
 
-  await pressControl('radio', name);
+    await pressControl('radio', name);
 
-  expect(readStoredCollection(services, 'preferences').haptics).toBe(strength);
-  expect(services.haptics.pulses).toEqual(expectedPulses);
-});
+    expect(readStoredCollection(services, 'preferences').haptics).toBe(strength);
+    expect(services.haptics.pulses).toEqual(expectedPulses);
+  },
+);
 
-test('switching on spoken guidance makes the timer speak', async () => {
+test('after Spoken guidance is enabled in Settings, the Timer speaks the first area', async () => {
   const services = await openSettings();
   await toggleSwitch('Spoken guidance');
   await pressButton('Back');

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { setClock } from '../utils/clock';
 import { advanceSeconds, doubleTapButton, pressButton } from '../utils/interactions';
 import { relaunchApp, renderApp } from '../utils/renderApp';
 import { buildDailySessions } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
-import { startBrushing, suspendApp } from '../utils/timer';
+import { skipAreas, startBrushing, suspendApp } from '../utils/timer';
 
 test('acceptance: Incomplete session is stored as such and leaves the streak unchanged', async () => {
   const services = await renderApp({ sessions: buildDailySessions('2027-01-21', 2) });
@@ -21,7 +22,7 @@ test('acceptance: Incomplete session is stored as such and leaves the streak unc
   expect(screen.getByLabelText('2 day streak')).toBeOnTheScreen();
 });
 
-test('a lock of 10 minutes ends in one completed session of 120 s', async () => {
+test('a suspension of 10 minutes saves one completed session with durationSec 120', async () => {
   const services = await renderApp();
   await startBrushing(15);
 
@@ -34,18 +35,57 @@ test('a lock of 10 minutes ends in one completed session of 120 s', async () => 
       durationSec: 120,
       completed: true,
       areasDone: 12,
+      unfinishedAreaIds: [],
       source: 'app',
     },
   ]);
 });
 
-test('30 s, a pause of 90 s and 30 s more are an incomplete session of 60 s', async () => {
+test('startedAt is the time of the press on Start when the lead-in ends after midnight', async () => {
+  setClock('2027-01-22T23:59:58');
   const services = await renderApp();
-  await startBrushing(30);
+  await pressButton('Start brushing');
+
+  await suspendApp(services, 123);
+
+  const [{ startedAt }] = readStoredCollection(services, 'sessions');
+  expect(startedAt).toMatch(/^2027-01-22T22:59:58/);
+});
+
+test('unfinishedAreaIds holds the skipped first area of startQuadrantId', async () => {
+  const services = await renderApp({ plan: { startQuadrantId: 'lowerLeft' } });
+  await startBrushing(4);
+  await pressButton('Skip area');
+
+  await suspendApp(services, 110);
+
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([
+    { durationSec: 114, areasDone: 11, unfinishedAreaIds: ['lowerLeft.outer'] },
+  ]);
+});
+
+test('Skip area at 4 s and Back 2 s later end with durationSec 120 and areasDone 12', async () => {
+  const services = await renderApp();
+  await startBrushing(4);
+  await pressButton('Skip area');
+  await advanceSeconds(2);
+
+  await pressButton('Back');
+  await suspendApp(services, 120);
+
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([
+    { durationSec: 120, areasDone: 12 },
+  ]);
+});
+
+test('two spans of 30 s around a 90 s pause save durationSec 60', async () => {
+  const services = await renderApp();
+  await startBrushing();
+  await suspendApp(services, 30);
   await pressButton('Pause');
   await advanceSeconds(90);
   await pressButton('Resume');
-  await advanceSeconds(30);
+  await suspendApp(services, 30);
 
   await pressButton('Stop');
   await pressButton('Save as incomplete');
@@ -55,9 +95,10 @@ test('30 s, a pause of 90 s and 30 s more are an incomplete session of 60 s', as
   ]);
 });
 
-test('Stop at 95 s asks before saving', async () => {
+test('Stop at 95 s shows the alert and saves nothing', async () => {
   const services = await renderApp();
-  await startBrushing(95);
+  await startBrushing();
+  await suspendApp(services, 95);
 
   await pressButton('Stop');
 
@@ -65,9 +106,10 @@ test('Stop at 95 s asks before saving', async () => {
   expect(readStoredCollection(services, 'sessions')).toBeNull();
 });
 
-test('Stop at 96 s saves a completed session without asking', async () => {
+test('Stop at 96 s saves a completed session without an alert', async () => {
   const services = await renderApp();
-  await startBrushing(96);
+  await startBrushing();
+  await suspendApp(services, 96);
 
   await pressButton('Stop');
 
@@ -78,7 +120,8 @@ test('Stop at 96 s saves a completed session without asking', async () => {
 
 test('a double tap on Stop saves one session', async () => {
   const services = await renderApp();
-  await startBrushing(96);
+  await startBrushing();
+  await suspendApp(services, 96);
 
   await doubleTapButton('Stop');
 
@@ -96,16 +139,28 @@ test('Discard returns to Home and stores nothing', async () => {
   expect(readStoredCollection(services, 'sessions')).toBeNull();
 });
 
-test('Stop before the first second closes the Timer without asking', async () => {
-  await renderApp();
+test('Stop before the first second returns to Home and stores nothing', async () => {
+  const services = await renderApp();
   await startBrushing();
 
   await pressButton('Stop');
 
   expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+  expect(readStoredCollection(services, 'sessions')).toBeNull();
 });
 
-test('Keep brushing continues from the moment of Stop', async () => {
+test('skipping all 12 areas with durationSec 0 returns to Home and stores nothing', async () => {
+  const services = await renderApp();
+  await startBrushing();
+  await pressButton('Pause');
+
+  await skipAreas(12);
+
+  expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+  expect(readStoredCollection(services, 'sessions')).toBeNull();
+});
+
+test('Keep brushing resumes at the position of Stop', async () => {
   await renderApp();
   await startBrushing(5);
   await pressButton('Stop');
@@ -119,25 +174,26 @@ test('Keep brushing continues from the moment of Stop', async () => {
 
 test('terminating the app discards a running session', async () => {
   const services = await renderApp();
-  await startBrushing(100);
+  await startBrushing();
+  await suspendApp(services, 100);
 
   await relaunchApp(services);
 
   expect(readStoredCollection(services, 'sessions')).toBeNull();
 });
 
-describe('the question has no Keep brushing', () => {
-  test('after skipping to the end', async () => {
+describe('the alert omits the Keep brushing button', () => {
+  test('when the last area is skipped below 80% of targetSec', async () => {
     await renderApp();
     await startBrushing(5);
 
-    for (let skipCount = 0; skipCount < 12; skipCount += 1) await pressButton('Skip area');
+    await skipAreas(12);
 
     expect(screen.getByText('Save this session?')).toBeOnTheScreen();
     expect(screen.queryByText('Keep brushing')).toBeNull();
   });
 
-  test('on return to a timer paused for over 30 minutes', async () => {
+  test('when the app returns to the foreground after a pause of 31 minutes', async () => {
     const services = await renderApp();
     await startBrushing(5);
     await pressButton('Pause');
@@ -148,7 +204,7 @@ describe('the question has no Keep brushing', () => {
     expect(screen.queryByText('Keep brushing')).toBeNull();
   });
 
-  test('when the first question stayed open for over 30 minutes', async () => {
+  test('when Keep brushing is pressed 31 minutes after Stop', async () => {
     const services = await renderApp();
     await startBrushing(5);
     await pressButton('Stop');

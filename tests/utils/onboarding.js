@@ -4,7 +4,7 @@ import { advanceSeconds, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { STEP_ROUTE_NAMES } from '../../src/components/onboarding/steps';
 
-/** Presses a button, and waits until pressing it again is no longer a double tap. */
+/** Presses the button `name`, and advances the clock past the double-tap interval. */
 export async function pressStepButton(name) {
   await pressButton(name);
   await advanceSeconds(1);
@@ -27,7 +27,7 @@ export async function openOnboardingStep(routeName, scenario) {
   return services;
 }
 
-/** Keeps the remaining answers and accepts the plan. */
+/** Continues to PlanReview without changing an answer, and accepts the plan. */
 export async function finishOnboarding() {
   await continueToStep('PlanReview');
   await pressButton('Looks good');

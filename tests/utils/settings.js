@@ -10,7 +10,7 @@ export async function openSettings(scenario) {
   return services;
 }
 
-/** Like openSettings, and then opens the page behind the row `rowName`. */
+/** Calls openSettings, presses the row `rowName`, and resolves to the services. */
 export async function openSettingsPage(rowName, scenario) {
   const services = await openSettings(scenario);
   await pressButton(rowName);

@@ -25,7 +25,7 @@ test('even pacing of 150 s gives eleven areas 12 s and the last 18 s', () => {
   ]);
 });
 
-test('custom pacing shares the target in proportion to the weights', () => {
+test('custom pacing divides targetSec in proportion to areaWeights', () => {
   const areaWeights = setFaceWeight(DEFAULT_PLAN.areaWeights, 'inner', 4);
 
   const durations = getAreaDurations({ targetSec: 120, pacing: 'custom', areaWeights });
@@ -33,7 +33,7 @@ test('custom pacing shares the target in proportion to the weights', () => {
   expect(durations).toEqual([9, 12, 9, 9, 12, 9, 9, 12, 9, 9, 12, 9]);
 });
 
-test('the durations of any plan sum to its target', () => {
+test('the durations of any plan sum to targetSec', () => {
   fc.assert(
     fc.property(planArbitrary, (plan) => {
       expect(sumValues(getAreaDurations(plan))).toBe(plan.targetSec);
@@ -42,7 +42,7 @@ test('the durations of any plan sum to its target', () => {
   );
 });
 
-test('every custom duration is its exact share rounded down or up', () => {
+test('each custom duration is the floor or the ceiling of its exact proportion', () => {
   fc.assert(
     fc.property(planArbitrary, fc.nat(11), ({ targetSec, areaWeights }, areaIndex) => {
       const exactSec = (targetSec * areaWeights[areaIndex]) / sumValues(areaWeights);

@@ -1,6 +1,5 @@
-import { Alert, AppState } from 'react-native';
-
 import { createDialogs } from '../../../src/services/dialogs';
+import { mockSystemAlerts } from '../../utils/systemAlerts';
 
 const ALERT = {
   title: 'Delete?',
@@ -11,26 +10,51 @@ const ALERT = {
   ],
 };
 
-beforeEach(() => {
-  AppState.currentState = 'active';
-});
+function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
 
 test('showAlert converts each button label to the text of a system button', async () => {
-  const showSystemAlert = jest.spyOn(Alert, 'alert');
+  const { shownAlerts } = mockSystemAlerts();
 
   createDialogs().showAlert(ALERT);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
-  expect(showSystemAlert).toHaveBeenCalledWith('Delete?', 'This cannot be undone.', [
-    { text: 'Delete', style: 'destructive', onPress: expect.any(Function) },
-    { text: 'Cancel', style: 'cancel', onPress: expect.any(Function) },
+  expect(shownAlerts).toMatchObject([
+    {
+      title: 'Delete?',
+      message: 'This cannot be undone.',
+      buttons: [
+        { text: 'Delete', style: 'destructive' },
+        { text: 'Cancel', style: 'cancel' },
+      ],
+    },
   ]);
 });
 
-test('an alert resolves to the id of the pressed button', async () => {
-  jest
-    .spyOn(Alert, 'alert')
-    .mockImplementation((_title, _message, buttons) => buttons[1].onPress());
+test('showAlert resolves to the id of the pressed button', async () => {
+  const { pressAlertButton } = mockSystemAlerts();
+  const result = createDialogs().showAlert(ALERT);
+  await flushPromises();
 
-  await expect(createDialogs().showAlert(ALERT)).resolves.toBe('cancel');
+  pressAlertButton('Delete');
+
+  await expect(result).resolves.toBe('confirm');
 });
+
+test.each([[['inactive', 'active']], [['active', 'background', 'active']]])(
+  'showAlert in the background shows one alert after the AppState changes %j',
+  async (appStates) => {
+    const { setAppState, shownAlerts } = mockSystemAlerts();
+    setAppState('background');
+    createDialogs().showAlert(ALERT);
+    await flushPromises();
+
+    for (const appState of appStates) {
+      setAppState(appState);
+      await flushPromises();
+    }
+
+    expect(shownAlerts).toHaveLength(1);
+  },
+);

@@ -10,8 +10,22 @@ jest.mock('expo-haptics', () => ({
 test.each([
   ['light', 'light'],
   ['strong', 'heavy'],
-])('a %s pulse is a %s impact', (strength, expectedStyle) => {
+])('playPulse converts strength %s to one %s impact', (strength, expectedStyle) => {
   createHaptics().playPulse(strength);
 
-  expect(impactAsync).toHaveBeenCalledWith(expectedStyle);
+  expect(impactAsync.mock.calls).toEqual([[expectedStyle]]);
 });
+
+test.each([
+  [100, ['heavy']],
+  [300, ['heavy', 'heavy']],
+])(
+  '%i ms after playDoublePulse with strength strong, the impacts are %j',
+  (elapsedMs, expectedStyles) => {
+    createHaptics().playDoublePulse('strong');
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(impactAsync.mock.calls.flat()).toEqual(expectedStyles);
+  },
+);

@@ -1,11 +1,14 @@
 import { speak } from 'expo-speech';
 
+import { LANGUAGES } from '../../../src/domain/preferences';
 import { createSpeech } from '../../../src/services/speech';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 
-test('text is spoken by a voice of the given language', () => {
-  createSpeech().speakText('右上，外侧', 'zh');
+test.each(LANGUAGES)('speakText converts language %s to a voice tag with a region', (language) => {
+  createSpeech().speakText('text', language);
 
-  expect(speak).toHaveBeenCalledWith('右上，外侧', { language: 'zh-CN' });
+  expect(speak).toHaveBeenCalledWith('text', {
+    language: expect.stringMatching(`^${language}-[A-Z]{2}$`),
+  });
 });

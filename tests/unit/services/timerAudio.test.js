@@ -19,7 +19,7 @@ beforeEach(() => {
   createAudioPlayer.mockReturnValue(player);
 });
 
-test('audio plays in silent mode and in the background, mixed with other audio', () => {
+test('createTimerAudio enables silent-mode and background playback, mixed with other audio', () => {
   createTimerAudio();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
@@ -29,7 +29,7 @@ test('audio plays in silent mode and in the background, mixed with other audio',
   });
 });
 
-test('a cue that has played before plays from its start', async () => {
+test('playCue seeks to 0 when currentTime is positive', async () => {
   player.currentTime = 1;
 
   await createTimerAudio().playCue('chime', 'area');
@@ -38,7 +38,7 @@ test('a cue that has played before plays from its start', async () => {
   expect(player.play).toHaveBeenCalledTimes(1);
 });
 
-test('a cue that iOS refuses during a call does not reject', async () => {
+test('playCue resolves when play throws during a call', async () => {
   player.play.mockImplementation(() => {
     throw new Error('Session activation failed');
   });
@@ -46,13 +46,13 @@ test('a cue that iOS refuses during a call does not reject', async () => {
   await expect(createTimerAudio().playCue('chime', 'area')).resolves.toBeUndefined();
 });
 
-test('a session plays a looping track', () => {
+test('startSession plays a looping track', () => {
   createTimerAudio().startSession();
 
   expect(player).toMatchObject({ loop: true, playing: true });
 });
 
-test('the loop restarts after headphones disconnect', () => {
+test('the loop restarts within 1 s after the system pauses its player', () => {
   createTimerAudio().startSession();
 
   player.pause();
@@ -64,7 +64,7 @@ test('the loop restarts after headphones disconnect', () => {
 test.each([
   [3999, true],
   [4000, false],
-])('%i ms after a session ends, the loop is playing: %s', (delayMs, expected) => {
+])('%i ms after stopSession, the loop has playing %s', (delayMs, expected) => {
   const stopSession = createTimerAudio().startSession();
 
   stopSession();
@@ -73,7 +73,7 @@ test.each([
   expect(player.playing).toBe(expected);
 });
 
-test('a new session cancels the release of the previous one', () => {
+test('startSession cancels the pending release of the previous session', () => {
   const timerAudio = createTimerAudio();
   const stopSession = timerAudio.startSession();
   stopSession();
@@ -84,13 +84,12 @@ test('a new session cancels the release of the previous one', () => {
   expect(player.pause).not.toHaveBeenCalled();
 });
 
-test('interruptions come from the AudioInterruptions module', () => {
-  const nativeModule = { addListener: jest.fn() };
-  const listener = jest.fn();
-  requireNativeModule.mockReturnValue(nativeModule);
+test('addInterruptionListener returns a function that removes the native subscription', () => {
+  const subscription = { remove: jest.fn() };
+  requireNativeModule.mockReturnValue({ addListener: () => subscription });
+  const removeListener = createTimerAudio().addInterruptionListener(jest.fn());
 
-  createTimerAudio().addInterruptionListener(listener);
+  removeListener();
 
-  expect(requireNativeModule).toHaveBeenCalledWith('AudioInterruptions');
-  expect(nativeModule.addListener).toHaveBeenCalledWith('onInterruptionBegan', listener);
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
 });

@@ -12,7 +12,7 @@ const draft = {
   plan: { ...DEFAULT_PLAN, targetSec: 180 },
 };
 
-test('completeOnboarding applies the whole draft in one update', async () => {
+test('completeOnboarding stores plan, reminders, careRecords and onboarded in one update', async () => {
   const { store, actions } = await createAppStore(createFakeServices());
   const publishedStates = [];
   store.subscribe((state) => publishedStates.push(state));
@@ -29,7 +29,7 @@ test('completeOnboarding applies the whole draft in one update', async () => {
   ]);
 });
 
-test('completeOnboarding keeps the language chosen on the welcome screen', async () => {
+test('completeOnboarding preserves preferences.language', async () => {
   const { store, actions } = await createAppStore(createFakeServices());
   actions.updatePreferences({ language: 'hi' });
 
@@ -41,7 +41,7 @@ test('completeOnboarding keeps the language chosen on the welcome screen', async
 test.each([
   ['replaces the default brush date', 0, ['2026-11-01']],
   ['keeps an entered brush date', 2, ['2027-01-20', '2026-11-01']],
-])('a restore after onboarding %s', async (_description, daysAgo, expectedDates) => {
+])('restoreBackup after completeOnboarding %s', async (_description, daysAgo, expectedDates) => {
   const { actions, store } = await loadAppStore(createFakeServices());
   actions.completeOnboarding(createDraft(getDayIndex(new Date()) - daysAgo));
 

@@ -11,6 +11,7 @@ export function createFakeDevice(initialState) {
     reloadCount: 0,
     theme: 'system',
     isScreenAwake: false,
+    isScreenReaderEnabled: false,
     announcements: [],
     openedUrls: [],
     ...initialState,
@@ -44,6 +45,7 @@ export function createFakeDevice(initialState) {
     setScreenAwake(isAwake) {
       state.isScreenAwake = isAwake;
     },
+    isScreenReaderEnabled: async () => state.isScreenReaderEnabled,
     queueAnnouncement: (message) => state.announcements.push(message),
     hideSplashScreen() {},
     openSettings: () => openUrl('app-settings:'),

@@ -163,10 +163,8 @@ export function addMonths(dayIndex, monthCount) {
   return Math.min(firstDayIndex + dayIndex - getMonthStartIndex(dayIndex), lastDayIndex);
 }
 
-/** Like createLocalDate, but a week later if daylight saving skips `minuteOfDay` on `dayIndex`. */
+/** Like createLocalDate, but a week later if `dayIndex` is a short day, on which some times do not exist. */
 export function findDateWithTime(dayIndex, minuteOfDay) {
-  const date = createLocalDate(dayIndex, minuteOfDay);
-  return getMinuteOfDay(date) === minuteOfDay
-    ? date
-    : createLocalDate(dayIndex + DAYS_PER_WEEK, minuteOfDay);
+  const isShortDay = createLocalDate(dayIndex + 1, 0) - createLocalDate(dayIndex, 0) < DAY_MS;
+  return createLocalDate(isShortDay ? dayIndex + DAYS_PER_WEEK : dayIndex, minuteOfDay);
 }

@@ -1,6 +1,5 @@
 import { AREA_IDS } from './areas';
 import { computeMean } from './numbers';
-import { getUnfinishedAreaIds } from './sessions';
 
 const ON_TARGET_TOLERANCE_SEC = 5;
 
@@ -46,14 +45,15 @@ export function listDurationTicks(maxSec) {
 }
 
 /**
- * Counts how often each area was left unfinished in `knownSessions`, those of `sessions` whose areas
- * are known. `areas` has a `{ id, skipCount }` for each area that ever was, most often first.
+ * Counts how often each area was left unfinished in `knownSessions`, those of `sessions` that store
+ * `unfinishedAreaIds`. `areas` has a `{ id, skipCount }` for each area that ever was, most often first.
  */
 export function countSkippedAreas(sessions) {
+  // Including the version 1 sessions with 12 areasDone, but not the others, would bias the counts.
   const knownSessions = sessions.filter(
-    (session) => session.source === 'app' && getUnfinishedAreaIds(session),
+    (session) => session.source === 'app' && session.unfinishedAreaIds,
   );
-  const skippedIds = knownSessions.flatMap(getUnfinishedAreaIds);
+  const skippedIds = knownSessions.flatMap((session) => session.unfinishedAreaIds);
   const areas = AREA_IDS.map((id) => ({
     id,
     skipCount: skippedIds.filter((skippedId) => skippedId === id).length,

@@ -74,8 +74,9 @@ function createImportedSession({ sampleIds, startMs, coveredMs }, { createId, ..
 export function convertSamples(samples, { sessions, deletedStarts, ...sessionOptions }) {
   const knownSampleIds = new Set(sessions.map((session) => session.healthSampleId));
   const listDuplicates = createDuplicateFinder(sessions);
+  // The duration of a deleted session is not stored, so targetSec substitutes for it.
   const listDeletions = createDuplicateFinder(
-    deletedStarts.map((startedAt) => ({ startedAt, durationSec: 0 })),
+    deletedStarts.map((startedAt) => ({ startedAt, durationSec: sessionOptions.targetSec })),
   );
   const result = { newSessions: [], duplicateCount: 0, deletedCount: 0 };
 

@@ -1,6 +1,13 @@
 // An occurrence is one delivery of a daily reminder: `{ kind, dayIndex, minuteOfDay }`, where
 // `dayIndex` is the calendar date.
-import { DAY_MS, getSessionWallClockMs, getWallClockDayIndex, HOUR_MS, MINUTE_MS } from './days';
+import {
+  createLocalDate,
+  DAY_MS,
+  getSessionWallClockMs,
+  getWallClockDayIndex,
+  HOUR_MS,
+  MINUTE_MS,
+} from './days';
 import { listSessionsInRange } from './periods';
 import { getDaySummary } from './statistics';
 import { getTimeOfDaySpan, LATE_DAY_START_HOUR } from './timesOfDay';
@@ -12,8 +19,17 @@ function getOccurrenceWallClockMs({ dayIndex, minuteOfDay }) {
 }
 
 /** Before 04:00, a morning reminder is early for its date, and any other is late for the day before. */
-export function getOccurrenceDayStartHour({ kind }) {
+function getOccurrenceDayStartHour({ kind }) {
   return kind === 'morning' ? 0 : LATE_DAY_START_HOUR;
+}
+
+/** Returns the `{ startDate, dayStartHour }` of a session at the time of a brushing `occurrence`. */
+export function getOccurrenceStart(occurrence, { dayStartHour }) {
+  const isAfterMidnight = occurrence.minuteOfDay < LATE_DAY_START_HOUR * 60;
+  return {
+    startDate: createLocalDate(occurrence.dayIndex, occurrence.minuteOfDay),
+    dayStartHour: isAfterMidnight ? getOccurrenceDayStartHour(occurrence) : dayStartHour,
+  };
 }
 
 /** Returns the day that an occurrence of the floss reminder asks about. */

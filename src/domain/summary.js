@@ -1,6 +1,7 @@
-import { addMonths, getMonthRange, intersectRanges } from './days';
+import { addMonths, containsDay, getMonthRange, intersectRanges } from './days';
+import { getFlossRate } from './flossRate';
 import { getTrackedRange } from './periods';
-import { summarizeDayRange } from './statistics';
+import { getDaySummary, summarizeDayRange } from './statistics';
 
 const DEFAULT_VISIT_MONTH_COUNT = 6;
 const SUMMARY_NOTICE_DAY_COUNT = 5;
@@ -11,8 +12,9 @@ export function isPerfectMonth({ activeDayCount, dayCount }) {
 }
 
 /**
- * Describes the part of `range` from the first record through today. `trackedDayCount` counts from
- * the first session, and `bestStreak` only the days inside `range`.
+ * Describes the part of `range` from the first record through today. `brushed`, `twice` and `flossed`
+ * are each `part` out of `total` days, where today counts only once it is in `part`. `bestStreak`
+ * counts only the days inside `range`.
  */
 export function getPeriodSummary(statistics, range) {
   const { firstRecordDayIndex, streakRuns, todayIndex } = statistics;
@@ -21,9 +23,21 @@ export function getPeriodSummary(statistics, range) {
     lastDayIndex: todayIndex,
   });
   const totals = summarizeDayRange(statistics, recordedRange);
+  const trackedRange = getTrackedRange(statistics, range);
+  const flossRate = getFlossRate(statistics, range);
+
+  function countDecidedDays(minSessionCount) {
+    const isTodayOpen =
+      containsDay(trackedRange, todayIndex) &&
+      getDaySummary(statistics, todayIndex).completedCount < minSessionCount;
+    return isTodayOpen ? trackedRange.dayCount - 1 : trackedRange.dayCount;
+  }
+
   return {
     ...totals,
-    trackedDayCount: getTrackedRange(statistics, range).dayCount,
+    brushed: { part: totals.activeDayCount, total: countDecidedDays(1) },
+    twice: { part: totals.twiceDayCount, total: countDecidedDays(2) },
+    flossed: { part: flossRate.flossDayCount, total: flossRate.dayCount },
     minuteCount: Math.round(totals.durationSec / 60),
     bestStreak: Math.max(
       0,

@@ -5,14 +5,13 @@ import { useFlossProgressFormatter } from './useFlossProgressFormatter';
 import { useHaptics } from './useHaptics';
 import { useFormatters } from '../context/LocaleContext';
 import { useActions, useStoreApi } from '../context/RuntimeContext';
-import { createLocalDate } from '../domain/days';
 import {
   getFlossOccurrenceDayIndex,
-  getOccurrenceDayStartHour,
+  getOccurrenceStart,
   isOccurrenceDone,
 } from '../domain/reminderCompletion';
 import { getSessionStart } from '../domain/sessions';
-import { selectCalendarDayIndex, selectStatistics } from '../store/selectors';
+import { selectStatistics, selectTodayIndex } from '../store/selectors';
 
 /** Returns functions that log brushing or floss in one tap, and confirm it in a toast with Undo. */
 export function useQuickLogging() {
@@ -30,7 +29,7 @@ export function useQuickLogging() {
     playPulse();
     showToast({
       message: t('home.logged', {
-        dayPart: formatDayPart(start, selectCalendarDayIndex(store.getState())),
+        dayPart: formatDayPart(start, selectTodayIndex(store.getState())),
         time: formatTime(start.minuteOfDay),
       }),
       restoredStreak,
@@ -66,11 +65,8 @@ export function useQuickLogging() {
     } else if (occurrence.kind === 'floss') {
       setFlossDay(getFlossOccurrenceDayIndex(occurrence, statistics), true);
     } else {
-      const startDate = createLocalDate(occurrence.dayIndex, occurrence.minuteOfDay);
-      const dayStartHour = getOccurrenceDayStartHour(occurrence);
-      confirmSession(
-        saveManualSession({ startDate, dayStartHour, durationSec: state.plan.targetSec }),
-      );
+      const start = getOccurrenceStart(occurrence, statistics);
+      confirmSession(saveManualSession({ ...start, durationSec: state.plan.targetSec }));
     }
   }
 

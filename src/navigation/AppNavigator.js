@@ -18,7 +18,7 @@ export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const linkingOptions = useLinkingOptions(navigationRef, isReady);
-  useToastDismissal(navigationRef);
+  useToastDismissal(navigationRef, isReady);
 
   const isDark = colorScheme === 'dark';
   const navigationTheme = useMemo(

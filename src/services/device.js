@@ -60,6 +60,8 @@ export function createDevice() {
 
     setScreenAwake: (isAwake) => (isAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+
     /** Has VoiceOver read `message` once it has finished speaking. */
     queueAnnouncement: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),

@@ -77,8 +77,10 @@ export function startReminderSync(runtime) {
     if (selectIsTimeZoneStale(state)) return;
 
     const schedule = selectReminderSchedule(state);
-    await applySchedule(runtime, state, schedule);
-    await removeObsoleteDeliveries(services.notifier, state, schedule);
+    await waitForAll([
+      applySchedule(runtime, state, schedule),
+      removeObsoleteDeliveries(services.notifier, state, schedule),
+    ]);
   }
 
   return startReconciler(runtime, {

@@ -12,6 +12,12 @@ describe('the production bundle', () => {
     expect(sources).toContain('/src/services/createServices.js');
   });
 
+  test('contains one installation of victory-core', () => {
+    const entryPoints = sources.filter((source) => source.endsWith('/victory-core/lib/index.js'));
+
+    expect(entryPoints).toHaveLength(1);
+  });
+
   test.each(['/dev/', '/tests/', '/node_modules/react-native-web/'])(
     'includes no module from %s',
     (directoryPath) => {

@@ -26,7 +26,7 @@ export function useCelebration() {
     if (knownIds.length > 0) playPulse();
   }, [knownIds]);
 
-  const selected = achievements.find(({ id }) => id === selectedId);
+  const selected = achievements.find(({ id }) => id === selectedId) ?? achievements[0];
   const texts = selected && getAchievementTexts(selected);
   useAnnouncement(texts && `${texts.unlockLabel}: ${texts.title}`);
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CareCard } from './CareCard';
+import { useAppointmentChange } from './useAppointmentChange';
 import { useCareLogging } from './useCareLogging';
-import { useActions } from '../../context/RuntimeContext';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
@@ -13,7 +13,7 @@ import { Text } from '../common/Text';
 
 function VisitQuestion({ appointmentDayIndex }) {
   const { t } = useTranslation();
-  const { setDentistAppointment } = useActions();
+  const changeAppointment = useAppointmentChange();
   const logCare = useCareLogging('dentist_visit');
   return (
     <>
@@ -29,7 +29,7 @@ function VisitQuestion({ appointmentDayIndex }) {
           variant="secondary"
           label={t('care.appointment.deny')}
           isCompact
-          onPress={() => setDentistAppointment(null)}
+          onPress={() => changeAppointment(null)}
           style={styles.button}
         />
       </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,8 +20,11 @@ export function SoundRow({ soundId }) {
   const name = t(`sounds.${soundId}.name`);
   const description = t(`sounds.${soundId}.description`);
 
+  const [cueName, setCueName] = useState('area');
+
   function playPreview() {
-    timerAudio.playCue(soundId, 'area');
+    timerAudio.playCue(soundId, cueName);
+    setCueName(cueName === 'area' ? 'quadrant' : 'area');
   }
 
   function chooseSound() {

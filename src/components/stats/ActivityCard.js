@@ -9,6 +9,7 @@ import { usePeriodView } from './usePeriodView';
 import { useAppStore } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
 import { GRANULARITIES } from '../../domain/periods';
+import { selectTodayIndex } from '../../store/selectors';
 import { shapes, spacing } from '../../styles/layout';
 import { BarChart } from '../charts/BarChart';
 import { CountFigure } from '../common/CountFigure';
@@ -21,6 +22,7 @@ function ActivityChart({ view: { page, selection } }) {
   const { t } = useTranslation();
   const { formatAxisLabel, formatPeriodName } = usePeriodLabels(page);
   const plannedCount = useAppStore((state) => state.plan.brushingTimes.length);
+  const todayIndex = useAppStore(selectTodayIndex);
   const highlightedIndex =
     selection.selectedIndex ?? page.periods.findIndex(({ status }) => status === 'running');
 
@@ -28,10 +30,12 @@ function ActivityChart({ view: { page, selection } }) {
     const { sessionCount, status, dayCount } = period;
     const axisLabel = formatAxisLabel(period, periodIndex);
     if (status === 'blank' && sessionCount === 0) return { axisLabel, value: null };
+    const attainableCount =
+      sessionCount + plannedCount * Math.max(period.lastDayIndex - todayIndex, 0);
     return {
       axisLabel,
       value: sessionCount,
-      outlineValue: status === 'whole' ? 0 : Math.max(plannedCount * dayCount, sessionCount),
+      outlineValue: status === 'whole' ? 0 : Math.max(plannedCount * dayCount, attainableCount),
       color: periodIndex === highlightedIndex ? 'accent' : 'mutedBar',
       valueLabel: String(sessionCount),
       summary: `${formatPeriodName(period)}: ${t('common.sessionCount', { count: sessionCount })}`,

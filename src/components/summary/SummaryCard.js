@@ -13,12 +13,12 @@ import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 import { Wordmark } from '../common/Wordmark';
 
-function DaysMeter({ dayCount, totalCount, ...meterProps }) {
+function DaysMeter({ days: { part, total }, ...meterProps }) {
   const { t } = useTranslation();
   return (
     <MeterRow
-      value={t('common.daysOfTotal', { part: dayCount, count: totalCount })}
-      progress={computePercent(dayCount, totalCount) / 100}
+      value={t('common.daysOfTotal', { part, count: total })}
+      progress={computePercent(part, total) / 100}
       {...meterProps}
     />
   );
@@ -28,7 +28,7 @@ function DaysMeter({ dayCount, totalCount, ...meterProps }) {
 export function SummaryCard({ periodName, summary, highlightId, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { activeDayCount, trackedDayCount } = summary;
+  const { activeDayCount, brushed } = summary;
 
   return (
     <Card style={styles.card}>
@@ -39,7 +39,7 @@ export function SummaryCard({ periodName, summary, highlightId, children }) {
           </Text>
           <View style={styles.dayCount}>
             <Text variant="display">{formatNumber(activeDayCount)}</Text>
-            <Text isBold>{t('summary.brushedUnit', { count: trackedDayCount })}</Text>
+            <Text isBold>{t('summary.brushedUnit', { count: brushed.total })}</Text>
           </View>
           {highlightId && (
             <Pill
@@ -61,16 +61,14 @@ export function SummaryCard({ periodName, summary, highlightId, children }) {
         tone="success"
         color="success"
         title={t('summary.twiceADay')}
-        dayCount={summary.twiceDayCount}
-        totalCount={trackedDayCount}
+        days={summary.twice}
       />
       <DaysMeter
         icon="floss"
         tone="floss"
         color="floss"
         title={t('history.flossed')}
-        dayCount={summary.flossDayCount}
-        totalCount={summary.dayCount}
+        days={summary.flossed}
       />
       <View aria-hidden style={styles.signature}>
         <Wordmark size={18} />

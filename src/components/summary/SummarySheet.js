@@ -18,7 +18,7 @@ export function SummarySheet({ title, periodName, range, highlightId, Days }) {
   const { t } = useTranslation();
   const statistics = useAppStore(selectStatistics);
   const summary = getPeriodSummary(statistics, range);
-  const formatDays = (part, count) => t('common.daysOfTotal', { part, count });
+  const formatDays = ({ part, total }) => t('common.daysOfTotal', { part, count: total });
   const card = (
     <SummaryCard periodName={periodName} summary={summary} highlightId={highlightId}>
       <Days statistics={statistics} range={range} />
@@ -35,9 +35,9 @@ export function SummarySheet({ title, periodName, range, highlightId, Days }) {
 
   const shareMessage = t('summary.shareMessage', {
     period: periodName,
-    brushed: formatDays(summary.activeDayCount, summary.trackedDayCount),
-    twice: formatDays(summary.twiceDayCount, summary.trackedDayCount),
-    flossed: formatDays(summary.flossDayCount, summary.dayCount),
+    brushed: formatDays(summary.brushed),
+    twice: formatDays(summary.twice),
+    flossed: formatDays(summary.flossed),
   });
   return (
     <Screen

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  pausedArtwork: { opacity: 0.55 },
   sideLabels: {
     position: 'absolute',
     left: -spacing.xs,

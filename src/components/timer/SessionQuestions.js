@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActions, useAppStore } from '../../context/RuntimeContext';
+import { isMilestone } from '../../domain/achievements';
 import { canFillNightBefore } from '../../domain/dayProgress';
 import { getSessionDayIndex } from '../../domain/days';
 import { getDaySummary } from '../../domain/statistics';
 import { LATE_DAY_START_HOUR } from '../../domain/timesOfDay';
 import { useFlossProgressFormatter } from '../../hooks/useFlossProgressFormatter';
 import { useSessionMove } from '../../hooks/useSessionMove';
+import { selectAchievementStates } from '../../store/achievementSelectors';
 import { DayDot } from '../common/DayDot';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -43,7 +45,9 @@ function FlossQuestion({ session, statistics }) {
 export function SessionQuestions({ session, statistics }) {
   const { t } = useTranslation();
   const moveSession = useSessionMove(session);
-  const hasNewMilestone = useAppStore((state) => state.milestones.some(({ seen }) => !seen));
+  const hasNewMilestone = useAppStore(selectAchievementStates).some(
+    (achievement) => isMilestone(achievement) && achievement.isUnseen,
+  );
   // Decided once, so that the switch stays after it has moved the session.
   const [isMoveOffered] = useState(!hasNewMilestone && canFillNightBefore(statistics, session));
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CareDayRow } from '../../components/care/CareDayRow';
 import { DueDatePreview } from '../../components/care/DueDatePreview';
+import { useAppointmentChange } from '../../components/care/useAppointmentChange';
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
@@ -20,7 +21,8 @@ import { selectCalendarDayIndex } from '../../store/selectors';
 export function AppointmentScreen() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { setDentistAppointment, setReminderEnabled, showToast } = useActions();
+  const { setReminderEnabled } = useActions();
+  const changeAppointment = useAppointmentChange();
   const todayIndex = useAppStore(selectCalendarDayIndex);
   const isReminderEnabled = useAppStore((state) => state.reminders.dentist.enabled);
   // A snapshot, so that a save does not change the form while its sheet closes.
@@ -32,14 +34,8 @@ export function AppointmentScreen() {
   const closeScreen = useDiscardGuard(dayIndex !== initialDayIndex);
 
   function saveAppointment(nextDayIndex) {
-    setDentistAppointment(nextDayIndex);
     closeScreen();
-    showToast({
-      message: t(nextDayIndex === null ? 'care.appointment.removed' : 'care.appointment.saved'),
-      actions: [
-        { label: t('common.undo'), onPress: () => setDentistAppointment(appointmentDayIndex) },
-      ],
-    });
+    changeAppointment(nextDayIndex);
   }
 
   return (

@@ -26,7 +26,9 @@ export function CareRecordScreen({ route }) {
         <Button label={t('common.save')} isDisabled={form.isDuplicate} onPress={form.saveRecord} />
       }
     >
-      <DueDatePreview kind={kind} dueDayIndex={form.dueDayIndex} />
+      {form.dueDayIndex !== undefined && (
+        <DueDatePreview kind={kind} dueDayIndex={form.dueDayIndex} />
+      )}
       <ListGroup>
         <CareDayRow
           title={t('care.form.date')}

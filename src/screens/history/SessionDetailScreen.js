@@ -16,7 +16,7 @@ import { getDaySummary } from '../../domain/statistics';
 import { LATE_DAY_START_HOUR } from '../../domain/timesOfDay';
 import { useSession } from '../../hooks/useSession';
 import { useSessionMove } from '../../hooks/useSessionMove';
-import { selectCalendarDayIndex, selectStatistics } from '../../store/selectors';
+import { selectStatistics, selectTodayIndex } from '../../store/selectors';
 
 const SOURCE_ICONS = { app: 'timer', manual: 'create', health: 'heart' };
 
@@ -42,7 +42,7 @@ export function SessionDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatAreaNames, formatDay, formatDayPart } = useFormatters();
   const session = useSession(route.params.sessionId);
-  const todayIndex = useAppStore(selectCalendarDayIndex);
+  const todayIndex = useAppStore(selectTodayIndex);
   const { isFlossDay } = getDaySummary(useAppStore(selectStatistics), getSessionDayIndex(session));
   const { deleteSession, showToast, updateSession } = useActions();
   const moveSession = useSessionMove(session);

@@ -18,7 +18,7 @@ import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { createLocalDate, getDayIndex, getMinuteOfDay } from '../../domain/days';
 import { MANUAL_DURATION_SEC_RANGE, MIN_MANUAL_DAY_INDEX } from '../../domain/manualEntry';
-import { selectNow } from '../../store/selectors';
+import { selectNow, selectTodayIndex } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
 function StartPresets({ form: { presets, fields, updateFields } }) {
@@ -101,10 +101,11 @@ export function SessionFormScreen({ route }) {
   const { t } = useTranslation();
   const { formatDayPart, formatDuration } = useFormatters();
   const now = useAppStore(selectNow);
+  const todayIndex = useAppStore(selectTodayIndex);
   const form = useSessionForm(route.params);
   const { fields, durationSec, updateFields } = form;
   const captionParts = [
-    formatDayPart(fields, getDayIndex(now)),
+    formatDayPart(fields, todayIndex),
     durationSec && formatDuration(durationSec),
   ];
 

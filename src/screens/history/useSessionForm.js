@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { useActions, useAppStore, useStoreApi } from '../../context/RuntimeContext';
-import { createLocalDate, getDayIndex } from '../../domain/days';
+import { containsDay, createLocalDate, getDayIndex, getMonthStartIndex } from '../../domain/days';
 import {
   createManualStart,
   getPlannedStart,
@@ -86,9 +86,12 @@ export function useSessionForm({ sessionId, dayIndex }) {
 
   function returnToTabs() {
     const [tabsRoute] = navigation.getState().routes;
+    const monthStartIndex = containsDay(statistics.monthToDate, countedDayIndex)
+      ? null
+      : getMonthStartIndex(countedDayIndex);
     const historyParams = {
       screen: 'History',
-      params: { monthStartIndex: null, selectedDayIndex: countedDayIndex },
+      params: { monthStartIndex, selectedDayIndex: countedDayIndex },
     };
     navigation.popTo(
       'Tabs',

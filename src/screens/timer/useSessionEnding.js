@@ -23,13 +23,15 @@ export function useSessionEnding({ timer, progress, applyTransition }, guestAgeB
 
   function askForOutcome({ durationSec, canResume }) {
     return dialogs.showAlert({
-      title: t(canResume ? 'timer.stopQuestion.title' : 'timer.stopQuestion.endedTitle'),
-      message: t('timer.stopQuestion.message', {
+      title: t(
+        canResume || guestAgeBand ? 'timer.stopQuestion.title' : 'timer.stopQuestion.endedTitle',
+      ),
+      message: t(guestAgeBand ? 'guest.nothingSaved' : 'timer.stopQuestion.message', {
         duration: formatDuration(durationSec),
         threshold: formatCompletionThreshold(timer.targetSec),
       }),
       buttons: [
-        { id: 'save', label: t('timer.stopQuestion.save') },
+        !guestAgeBand && { id: 'save', label: t('timer.stopQuestion.save') },
         { id: 'discard', label: t('timer.stopQuestion.discard'), style: 'destructive' },
         canResume && { id: 'resume', label: t('timer.stopQuestion.resume'), style: 'cancel' },
       ].filter(Boolean),
@@ -40,7 +42,8 @@ export function useSessionEnding({ timer, progress, applyTransition }, guestAgeB
   async function decideOutcome(pausedTimer) {
     const { phase, durationSec } = getTimerProgress(pausedTimer, Date.now());
     if (isCompletedDuration(durationSec, timer.targetSec)) return 'save';
-    if (durationSec === 0 || guestAgeBand) return 'discard';
+    if (durationSec === 0) return 'discard';
+    if (guestAgeBand && phase === 'ended') return 'save';
 
     const canResume = phase === 'brushing' && !isPauseExpired(pausedTimer, Date.now());
     const outcome = await askForOutcome({ durationSec, canResume });

@@ -49,7 +49,10 @@ export function createBackupActions({ store, services, persistence }) {
 
     /** Resolves to whether the restored data is stored. */
     async restoreBackup(backup) {
-      commitHistoryChanges(store, getRestoreChanges(store.getState(), backup, new Date()));
+      commitHistoryChanges(store, {
+        ...getRestoreChanges(store.getState(), backup, new Date()),
+        damageReports: [],
+      });
       const isSaved = await persistence.saveCollections();
       if (countEnabledReminders(backup.reminders) > 0) {
         await requestNotificationPermission({ store, services });

@@ -6,10 +6,18 @@ function createRecordFields({ dayIndex, note }) {
 
 export function createCareActions({ store, services }) {
   return {
-    /** Returns the new record. */
+    /** Returns the new record. A visit on or after the dentist appointment also removes that. */
     addCareRecord(kind, { dayIndex, note }) {
       const record = { id: services.createId(), kind, ...createRecordFields({ dayIndex, note }) };
-      store.setState(({ careRecords }) => ({ careRecords: [...careRecords, record] }));
+      const { careRecords, dentistAppointment } = store.getState();
+      const endsAppointment =
+        kind === 'dentist_visit' &&
+        dentistAppointment.date !== null &&
+        record.date >= dentistAppointment.date;
+      store.setState({
+        careRecords: [...careRecords, record],
+        dentistAppointment: endsAppointment ? { date: null } : dentistAppointment,
+      });
       return record;
     },
 

@@ -10,7 +10,8 @@ export function createOnboardingActions({ store, services }) {
         todayIndex: getDayIndex(new Date()),
       });
       store.setState(({ careRecords, preferences }) => ({
-        plan: draft.plan,
+        // A copy, so that `plan` is written even when it equals DEFAULT_PLAN.
+        plan: { ...draft.plan },
         reminders: buildInitialReminders(draft),
         careRecords: [...careRecords, ...newRecords],
         preferences: { ...preferences, onboarded: true },

@@ -7,12 +7,22 @@
 
 const TOAST_DURATION_MS = 5000;
 
-export function createToastActions({ store }) {
+// VoiceOver needs several gestures to reach an action such as Undo.
+const SCREEN_READER_EXTENSION_MS = 20_000;
+
+export function createToastActions({ store, services }) {
   let dismissTimeout;
 
   function dismissToast() {
     clearTimeout(dismissTimeout);
     store.setState({ toast: null });
+  }
+
+  async function expireToast(toast) {
+    const needsMoreTime = toast.actions && (await services.device.isScreenReaderEnabled());
+    if (store.getState().toast !== toast) return;
+    if (needsMoreTime) dismissTimeout = setTimeout(dismissToast, SCREEN_READER_EXTENSION_MS);
+    else dismissToast();
   }
 
   return {
@@ -21,7 +31,7 @@ export function createToastActions({ store }) {
     /** @param {Toast} toast */
     showToast(toast) {
       clearTimeout(dismissTimeout);
-      dismissTimeout = setTimeout(dismissToast, TOAST_DURATION_MS);
+      dismissTimeout = setTimeout(() => expireToast(toast), TOAST_DURATION_MS);
       store.setState({ toast });
     },
   };

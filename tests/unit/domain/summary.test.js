@@ -1,4 +1,4 @@
-import { parseIsoDate } from '../../../src/domain/days';
+import { getMonthRange, parseIsoDate } from '../../../src/domain/days';
 import {
   findRecentlyEndedMonth,
   getMonthHighlight,
@@ -42,10 +42,10 @@ describe('getPeriodSummary', () => {
     expect(getPeriodSummary(statistics, december).bestStreak).toBe(4);
   });
 
-  test('trackedDayCount excludes the days before the first session', () => {
+  test('brushed.total excludes the days before the first session', () => {
     const statistics = buildStatistics([buildSession('2026-12-26T08:00')]);
 
-    expect(getPeriodSummary(statistics, december).trackedDayCount).toBe(6);
+    expect(getPeriodSummary(statistics, december).brushed.total).toBe(6);
   });
 
   test('excludes a session that is dated after today', () => {
@@ -53,7 +53,7 @@ describe('getPeriodSummary', () => {
 
     const summary = getPeriodSummary(statistics, buildDayRange('2027-01-01', '2027-01-31'));
 
-    expect(summary).toMatchObject({ activeDayCount: 2, trackedDayCount: 2, bestStreak: 2 });
+    expect(summary).toMatchObject({ brushed: { part: 2, total: 2 }, bestStreak: 2 });
   });
 
   test('has dayCount 0 when the range ends before the first record', () => {
@@ -121,5 +121,17 @@ describe('findRecentlyEndedMonth', () => {
     setClock('2027-02-01T12:00');
 
     expect(findRecentlyEndedMonth(buildStatistics(sessions))).toBeNull();
+  });
+});
+
+test('getPeriodSummary omits today from each total that today has not achieved yet', () => {
+  const statistics = buildStatistics(buildDailySessions('2027-01-22', 3));
+
+  const summary = getPeriodSummary(statistics, getMonthRange(statistics.todayIndex));
+
+  expect(summary).toMatchObject({
+    brushed: { total: 3 },
+    twice: { total: 2 },
+    flossed: { total: 2 },
   });
 });

@@ -14,8 +14,8 @@ const GLIDE_FRACTION = 0.25;
 // `angleOffset` turns the handle away from the other teeth. `flip` points the bristles at the face.
 const FACE_POSES = {
   outer: { depthRatio: 0.85, angleOffset: Math.PI, flip: -1 },
-  inner: { depthRatio: -0.85, angleOffset: -0.2, flip: -1 },
-  chewing: { depthRatio: 0, angleOffset: -0.9, flip: 1 },
+  inner: { depthRatio: -0.65, angleOffset: -0.35, flip: -1 },
+  chewing: { depthRatio: 0, angleOffset: -0.82, flip: 1 },
 };
 
 export function clampFraction(value) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Headline } from './Headline';
 import { useFormatters } from '../../../context/LocaleContext';
+import { AREA_COUNT } from '../../../domain/areas';
 import {
   countSkippedAreas,
   listDurationTicks,
@@ -56,6 +57,9 @@ export function DurationChart({ statistics, view: { page, selection } }) {
       summary: `${formatPeriodName(period)}: ${formatSpokenDuration(durations.averageSec)}`,
     };
   });
+  const legend =
+    columns.some(({ value, outlineValue }) => outlineValue > value) &&
+    t('stats.averageDuration.legend');
   const maxSec = Math.max(
     TARGET_SEC_RANGE.minimum,
     ...columns.flatMap(({ value, outlineValue }) => [value, outlineValue]),
@@ -75,7 +79,7 @@ export function DurationChart({ statistics, view: { page, selection } }) {
         selection={selection}
       />
       <Text variant="caption" color="secondaryText" isCentered>
-        {selectedPeriod ? formatPeriodName(selectedPeriod) : t('stats.averageDuration.legend')}
+        {selectedPeriod ? formatPeriodName(selectedPeriod) : legend}
       </Text>
     </>
   );
@@ -83,11 +87,15 @@ export function DurationChart({ statistics, view: { page, selection } }) {
 
 export function DurationExtras({ statistics, page: { range } }) {
   const { t } = useTranslation();
-  const { knownSessions, areas } = countSkippedAreas(listSessionsInRange(statistics, range));
-  const emptyKey =
-    knownSessions.length > 0
-      ? 'stats.averageDuration.noSkips'
-      : 'stats.averageDuration.noTimerSessions';
+  const timerSessions = listSessionsInRange(statistics, range).filter(
+    ({ source }) => source === 'app',
+  );
+  const { knownSessions, areas } = countSkippedAreas(timerSessions);
+  const hasNoSkips =
+    timerSessions.length > 0 && timerSessions.every(({ areasDone }) => areasDone === AREA_COUNT);
+  const emptyKey = hasNoSkips
+    ? 'stats.averageDuration.noSkips'
+    : 'stats.averageDuration.noTimerSessions';
 
   return (
     <TitledCard title={t('stats.averageDuration.skippedTitle')}>

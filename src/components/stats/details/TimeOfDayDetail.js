@@ -54,9 +54,13 @@ export function TimeOfDayChart({ statistics, view: { page, selection } }) {
 export function TimeOfDayExtras({ statistics, page: { range } }) {
   const { t } = useTranslation();
   const { formatHourSpan, formatPercent, formatTime } = useFormatters();
-  const { completedSessions, peak, shares } = getTimeOfDayPattern(
+  const { completedSessions, hours, peak, shares } = getTimeOfDayPattern(
     listSessionsInRange(statistics, range),
   );
+
+  const [span, otherSpan] = hours
+    .filter(({ sessionCount }) => sessionCount === peak.sessionCount)
+    .map(({ hour }) => formatHourSpan(hour));
 
   function formatShare({ percent, medianMinuteOfDay }) {
     if (medianMinuteOfDay === null) return formatPercent(percent);
@@ -80,7 +84,10 @@ export function TimeOfDayExtras({ statistics, page: { range } }) {
       </TitledCard>
       <InsightCard
         hasData={hasInsightData(statistics, range, completedSessions)}
-        title={t('stats.timeOfDay.pattern', { span: formatHourSpan(peak.hour) })}
+        title={t(otherSpan ? 'stats.timeOfDay.tiedPattern' : 'stats.timeOfDay.pattern', {
+          span,
+          otherSpan,
+        })}
         message={t('common.sessionsOfTotal', {
           part: peak.sessionCount,
           count: completedSessions.length,

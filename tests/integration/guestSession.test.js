@@ -58,7 +58,7 @@ describe('the guest Timer', () => {
     expect(screen.getByText('Let’s go!')).toBeOnTheScreen();
   });
 
-  test('returns to Home without the save alert on Stop at 5 s', async () => {
+  test('offers Keep brushing but no save on Stop at 5 s', async () => {
     await renderApp();
     await startGuestSession('Adult');
     await advanceSeconds(5);
@@ -66,7 +66,7 @@ describe('the guest Timer', () => {
     await pressButton('Stop');
 
     expect(screen.queryByText('Save as incomplete')).not.toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Start brushing' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Keep brushing' })).toBeOnTheScreen();
   });
 });
 

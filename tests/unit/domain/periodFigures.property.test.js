@@ -104,9 +104,15 @@ test('getPeriodSummary equals the reference for each month', () => {
       const sessions = filterByDates(completedSessions, dates);
       const dailyCounts = dates.map((date) => filterByDates(sessions, [date]).length);
       const runs = dailyCounts.map(Math.sign).join('').split('0');
+      const countDecidedDays = (minCount) =>
+        dates.filter(
+          (date, index) =>
+            date >= firstSessionDate && (date < today || dailyCounts[index] >= minCount),
+        ).length;
       return {
         dayCount: dates.length,
-        trackedDayCount: dates.filter((date) => date >= firstSessionDate).length,
+        brushed: { total: countDecidedDays(1) },
+        twice: { total: countDecidedDays(2) },
         activeDayCount: dailyCounts.filter((count) => count >= 1).length,
         twiceDayCount: dailyCounts.filter((count) => count >= 2).length,
         flossDayCount: countIncluded(dates, reference.flossDates),

@@ -11,13 +11,15 @@ export const MILESTONE_DAY_COUNTS = [3, 7, 14, 30, 60, 100, 365];
 
 /**
  * Returns the next `goal` of `streak`, a milestone or else the next whole year, with the `progress`
- * toward it from 0 to 1, and the `yearCount` that `streak` has completed.
+ * toward it from 0 to 1, and the `yearCount` that `streak` has completed. `progress` is 1 on the day
+ * that completes a year.
  */
 export function getStreakGoal(streak) {
   const yearCount = Math.floor(streak / DAYS_PER_YEAR);
   const start = yearCount * DAYS_PER_YEAR;
   const goal = MILESTONE_DAY_COUNTS.find((dayCount) => dayCount > streak) ?? start + DAYS_PER_YEAR;
-  return { goal, progress: (streak - start) / (goal - start), yearCount };
+  const isWholeYear = yearCount > 0 && streak === start;
+  return { goal, progress: isWholeYear ? 1 : (streak - start) / (goal - start), yearCount };
 }
 
 /** Returns the element of `runs` that contains the date of `milestone`, or undefined. */

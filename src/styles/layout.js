@@ -12,9 +12,3 @@ export const MIN_TOUCH_SIZE = 44;
 export const durationsMs = { press: 120, transition: 280, growth: 600 };
 
 export const SPRING_CONFIG = { damping: 11, stiffness: 130, mass: 1 };
-
-/** Below this window width, in points, layouts omit optional labels and artwork. */
-export const NARROW_WIDTH = 360;
-
-/** Below this window height, in points, artwork and controls are smaller. */
-export const SHORT_HEIGHT = 740;

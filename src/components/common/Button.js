@@ -14,6 +14,7 @@ const VARIANTS = {
   danger: TONES.danger,
   plain: { foreground: 'accentText', background: 'transparent' },
 };
+const DISABLED_PRIMARY_TONE = { foreground: 'text', background: 'outline' };
 
 /** `variant` is a key of VARIANTS. `detail` is lighter text after the label. */
 export function Button({
@@ -28,9 +29,11 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANTS[variant];
   const isPrimary = variant === 'primary';
-  const Surface = isPrimary ? AccentGradient : View;
+  const { foreground, background } =
+    isPrimary && isDisabled ? DISABLED_PRIMARY_TONE : VARIANTS[variant];
+  const hasGradient = isPrimary && !isDisabled;
+  const Surface = hasGradient ? AccentGradient : View;
 
   return (
     <Touchable
@@ -40,7 +43,7 @@ export function Button({
       style={[
         shapes.button,
         { backgroundColor: colors[background] },
-        isPrimary && !isCompact && { boxShadow: colors.accentShadow },
+        hasGradient && !isCompact && { boxShadow: colors.accentShadow },
         style,
       ]}
       {...props}

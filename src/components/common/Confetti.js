@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useWindowSize } from '../../hooks/useWindowSize';
 
 /** Plays one burst over its parent when it mounts. It never receives a tap. */
 export function Confetti() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowSize();
   const [hasEnded, setHasEnded] = useState(false);
   if (isMotionReduced || hasEnded) return null;
 

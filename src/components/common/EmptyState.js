@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Text } from './Text';
-import { useTheme } from '../../context/ThemeContext';
-import { shapes, spacing } from '../../styles/layout';
-import { Mascot } from '../artwork/Mascot';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { spacing } from '../../styles/layout';
+import { MascotScene } from '../artwork/scenes/MascotScene';
 
 /** Fills a screen that has nothing to show. `action` holds the props of the next step's Button. */
 export function EmptyState({ title, message, action, mood = 'sleep' }) {
-  const { colors } = useTheme();
+  const { isShort } = useWindowSize();
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: colors.halo }]}>
-        <Mascot mood={mood} size={144} />
+      <View style={styles.scene}>
+        <MascotScene accessoryIds={[]} mood={mood} height={isShort ? 148 : 208} />
       </View>
       <Text role="heading" variant="title" isCentered size={24}>
         {title}
@@ -33,13 +33,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xxl,
   },
-  halo: {
-    ...shapes.capsule,
-    width: 208,
-    height: 208,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-  },
-  button: { marginTop: spacing.md },
+  scene: { marginBottom: spacing.md },
+  button: { minWidth: 232, marginTop: spacing.md },
 });

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
 
 /** The title row of a Screen: with Back on a 'stack' screen, and Close on a 'sheet'. */
 export function ScreenHeader({ kind, title, accessory }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useWindowSize();
   return (
     <View style={styles.header}>
       {kind === 'stack' && (
@@ -17,7 +19,13 @@ export function ScreenHeader({ kind, title, accessory }) {
       )}
       <View style={styles.title}>
         {title && (
-          <Text role="heading" variant="title" numberOfLines={2} adjustsFontSizeToFit>
+          <Text
+            role="heading"
+            variant="title"
+            size={isNarrow ? 22 : undefined}
+            numberOfLines={2}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         )}

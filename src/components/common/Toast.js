@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 2,
   },
-  texts: { flexGrow: 1, flexBasis: '50%', paddingVertical: 10 },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginRight: -spacing.xs },
+  texts: { flexGrow: 1, flexBasis: 160, paddingVertical: 10 },
+  actions: { flexDirection: 'row', gap: spacing.md, marginRight: -spacing.xs },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

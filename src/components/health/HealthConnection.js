@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../context/ThemeContext';
 import { TONES } from '../../styles/colors';
 import { shapes, spacing } from '../../styles/layout';
 import { Mascot } from '../artwork/Mascot';
 import { AccentGradient } from '../common/AccentGradient';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 
@@ -18,6 +18,7 @@ const PILL_PROPS_BY_STATUS = {
 /** Illustrates the two apps above `status`, a key of PILL_PROPS_BY_STATUS. */
 export function HealthConnection({ status, waitingCount }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const pillProps = PILL_PROPS_BY_STATUS[status];
 
   return (
@@ -27,9 +28,9 @@ export function HealthConnection({ status, waitingCount }) {
           <Mascot mood={status === 'synced' ? 'cheer' : 'smile'} size={50} />
         </AccentGradient>
         <Icon name="swap-horizontal" size={28} color={TONES[pillProps.tone].foreground} />
-        <Card style={styles.disc}>
+        <View style={[styles.disc, { backgroundColor: colors.dangerTint }]}>
           <Icon name="heart" size={40} color="danger" />
-        </Card>
+        </View>
       </View>
       <Pill label={t(`health.status.${status}`, { count: waitingCount })} {...pillProps} />
     </View>

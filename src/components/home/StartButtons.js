@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
-import { NARROW_WIDTH, shapes, spacing } from '../../styles/layout';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { shapes, spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -16,7 +16,7 @@ export function StartButtons({ targetSec }) {
   const { colors } = useTheme();
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
 
   return (
     <View style={styles.row}>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../context/RuntimeContext';
 import { isStreakAtRisk } from '../../domain/dayProgress';
 import { getStreakGoal } from '../../domain/milestones';
 import { getTimeOfDay } from '../../domain/timesOfDay';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectNow } from '../../store/selectors';
-import { NARROW_WIDTH, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 import { Flame } from '../artwork/Flame';
 import { Mascot } from '../artwork/Mascot';
 import { ProgressBar } from '../common/ProgressBar';
@@ -78,7 +78,7 @@ function Welcome({ statistics: { activeDayCount, longestStreak } }) {
 export function StreakHero({ statistics, today }) {
   const { t } = useTranslation();
   const hour = useAppStore(selectNow).getHours();
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
   const { currentStreak } = statistics;
   const { isPlanDone, completedCount, isFlossDay } = today;
   const hasFlossGoal = useAppStore((state) => state.plan.flossGoal === 'daily');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
@@ -10,8 +9,9 @@ import { getBrushingStatus } from '../../domain/dayProgress';
 import { getSessionMinuteOfDay } from '../../domain/days';
 import { getPlannedMinuteOfDay } from '../../domain/manualEntry';
 import { useQuickLogging } from '../../hooks/useQuickLogging';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectNow } from '../../store/selectors';
-import { NARROW_WIDTH, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
 import { DayDot } from '../common/DayDot';
 import { Separator } from '../common/Separator';
@@ -19,7 +19,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 function GoalContent({ title, caption, ...dotProps }) {
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
   return (
     <>
       <DayDot {...dotProps} />

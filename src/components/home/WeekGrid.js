@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
@@ -9,8 +8,9 @@ import { useAppStore } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getBrushingStatus, getFlossStatus } from '../../domain/dayProgress';
 import { useQuickLogging } from '../../hooks/useQuickLogging';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectNow } from '../../store/selectors';
-import { MIN_TOUCH_SIZE, NARROW_WIDTH, shapes, spacing } from '../../styles/layout';
+import { MIN_TOUCH_SIZE, shapes, spacing } from '../../styles/layout';
 import { AccentGradient } from '../common/AccentGradient';
 import { Card } from '../common/Card';
 import { DayDot } from '../common/DayDot';
@@ -99,7 +99,7 @@ function DayColumn({
 }
 
 function RowTitle({ icon, color, title }) {
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
   return (
     <View aria-hidden style={[styles.row, styles.rowTitle]}>
       <Icon name={icon} size={isNarrow ? 20 : 14} color={color} />
@@ -116,7 +116,7 @@ function RowTitle({ icon, color, title }) {
 export function WeekGrid({ statistics, days }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
   const hasExtraRow = days.some((day) => day.unplannedSessions.length > 0);
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Mascot } from '../artwork/Mascot';
 import { Rays } from '../artwork/Rays';
 import { Text } from '../common/Text';
@@ -11,7 +11,7 @@ const RAYS_SIZE_RATIO = 1.9;
 
 export function WelcomeHero() {
   const { t } = useTranslation();
-  const mascotSize = useSafeAreaFrame().height * SCREEN_HEIGHT_RATIO;
+  const mascotSize = useWindowSize().height * SCREEN_HEIGHT_RATIO;
 
   return (
     <>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
 import { FACES, listAreasFrom, QUADRANTS } from '../../domain/areas';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing } from '../../styles/layout';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -12,6 +13,7 @@ import { Touchable } from '../common/Touchable';
 export function StartQuadrantPicker({ plan, onChange, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isNarrow } = useWindowSize();
   const areas = listAreasFrom(plan.startQuadrantId);
 
   function renderQuadrant({ id, jaw, side }) {
@@ -32,7 +34,7 @@ export function StartQuadrantPicker({ plan, onChange, children }) {
         ]}
       >
         {isSelected ? (
-          <Pill icon="play" label={t('plan.pacing.start')} />
+          <Pill icon="play" label={isNarrow ? formatNumber(position) : t('plan.pacing.start')} />
         ) : (
           <Pill tone="neutral" label={formatNumber(position)} />
         )}

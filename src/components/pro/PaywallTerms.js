@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/RuntimeContext';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -10,9 +11,10 @@ import { Touchable } from '../common/Touchable';
 const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 function TextLink({ label, ...props }) {
+  const { isNarrow } = useWindowSize();
   return (
     <Touchable label={label} style={styles.link} {...props}>
-      <Text variant="secondary" color="accentText" isBold>
+      <Text variant={isNarrow ? 'caption' : 'secondary'} color="accentText" isBold>
         {label}
       </Text>
     </Touchable>
@@ -51,8 +53,8 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xl,
+    justifyContent: 'space-evenly',
+    columnGap: spacing.sm,
   },
   link: {
     minWidth: MIN_TOUCH_SIZE,

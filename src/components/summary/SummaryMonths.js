@@ -16,7 +16,7 @@ export function SummaryMonths({ statistics, range }) {
     pageSize: MONTHS_PER_YEAR,
   });
   const months = periods.filter((month) => haveOverlap(month, range));
-  const columnCount = clampValue(Math.ceil(Math.sqrt(months.length)), 2, 4);
+  const columnCount = clampValue(Math.ceil(months.length / 2), 2, 4);
 
   return (
     <>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { listOtherAreaIds } from '../../domain/areas';
-import { SHORT_HEIGHT, spacing } from '../../styles/layout';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { spacing } from '../../styles/layout';
 import { Mascot } from '../artwork/Mascot';
 import { MOUTH_HEIGHT } from '../artwork/mouth/arch';
 import { Mouth } from '../artwork/mouth/Mouth';
@@ -12,8 +12,8 @@ const MASCOT_SIZE = 120;
 
 /** The brushed mouth around the mascot, above a headline. */
 export function ResultHero({ unfinishedAreaIds, mood, title, message }) {
-  const { height } = useSafeAreaFrame();
-  const scale = (height * (height < SHORT_HEIGHT ? 0.28 : 0.34)) / MOUTH_HEIGHT;
+  const { height, isShort } = useWindowSize();
+  const scale = (height * (isShort ? 0.28 : 0.34)) / MOUTH_HEIGHT;
   return (
     <View style={styles.hero}>
       <View style={styles.artwork}>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { shapes, SHORT_HEIGHT, spacing } from '../../styles/layout';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { shapes, spacing } from '../../styles/layout';
 import { AccentGradient } from '../common/AccentGradient';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -11,7 +11,7 @@ import { Touchable } from '../common/Touchable';
 
 function Control({ icon, label, isPrimary, ...props }) {
   const { colors } = useTheme();
-  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const { isShort } = useWindowSize();
   const primarySize = isShort ? 62 : 76;
   const size = isPrimary ? primarySize : primarySize - 16;
   const boxShadow = isPrimary ? colors.accentShadow : colors.cardShadow;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
 import { getAreaTipId, getLeadInTipId } from '../../domain/tips';
-import { shapes, SHORT_HEIGHT, spacing } from '../../styles/layout';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { shapes, spacing } from '../../styles/layout';
 import { Technique } from '../artwork/technique/Technique';
 import { Card } from '../common/Card';
 import { FadeIn } from '../common/FadeIn';
@@ -19,7 +19,7 @@ export function TipCard({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const { isShort } = useWindowSize();
   const pictureSize = isShort ? 80 : 108;
   const isInterrupted = pauseReason === 'interruption';
   const tipId = phase === 'leadIn' ? getLeadInTipId(plan) : getAreaTipId(activeAreaIndex, plan);

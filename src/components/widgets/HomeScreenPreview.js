@@ -1,64 +1,40 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { WidgetPreview } from './WidgetPreview';
 import { useAppStore } from '../../context/RuntimeContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectIconId } from '../../store/selectors';
-import { NARROW_WIDTH, shapes, spacing } from '../../styles/layout';
-import { AppIconImage, getIconShape } from '../appIcon/AppIconImage';
+import { spacing } from '../../styles/layout';
+import { AppIconImage } from '../appIcon/AppIconImage';
+import { AppName, BlankIcon, Wallpaper } from '../artwork/Wallpaper';
 import { FadeIn } from '../common/FadeIn';
-import { Text } from '../common/Text';
 
 const ICON_SIZE = 58;
-
-function AppName() {
-  const { t } = useTranslation();
-  return (
-    <Text
-      aria-hidden
-      variant="caption"
-      color="onFill"
-      isCentered
-      allowFontScaling={false}
-      style={styles.name}
-    >
-      {t('common.appName')}
-    </Text>
-  );
-}
-
-function BlankIcon() {
-  const { colors } = useTheme();
-  return <View style={[getIconShape(ICON_SIZE), { backgroundColor: colors.wallpaperIcon }]} />;
-}
+const WALLPAPER_WIDTH = 361;
 
 function IconRow({ iconCount, children }) {
   return (
     <View style={styles.iconRow}>
       {children}
       {Array.from({ length: iconCount }, (_, iconIndex) => (
-        <BlankIcon key={iconIndex} />
+        <BlankIcon key={iconIndex} size={ICON_SIZE} />
       ))}
     </View>
   );
 }
 
-/** The widget of `size` among app icons, on a wallpaper. */
+/** The widget of `size` among app icons on a wallpaper, scaled to the width of the screen. */
 export function HomeScreenPreview({ size, entry }) {
-  const { colors } = useTheme();
   const iconId = useAppStore(selectIconId);
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
-  const sideIconCount = isNarrow ? 1 : 2;
+  const scale = (useWindowSize().width - 2 * spacing.lg) / WALLPAPER_WIDTH;
+  const [{ height }, handleLayout] = useLayoutSize();
 
   return (
-    <LinearGradient
-      colors={colors.wallpaper}
-      start={[0, 0]}
-      end={[0.7, 1]}
-      style={[styles.wallpaper, isNarrow && styles.narrowWallpaper]}
+    <Wallpaper
+      onLayout={handleLayout}
+      // A transform does not affect layout, so marginBottom applies the change of height.
+      style={[styles.wallpaper, { transform: [{ scale }], marginBottom: height * (scale - 1) }]}
     >
       <FadeIn key={size} style={styles.topRow}>
         <View style={size !== 'small' && styles.expanded}>
@@ -67,27 +43,25 @@ export function HomeScreenPreview({ size, entry }) {
         </View>
         {size === 'small' && (
           <View style={[styles.expanded, styles.sideIcons]}>
-            <IconRow iconCount={sideIconCount - 1}>
+            <IconRow iconCount={1}>
               <View>
                 <AppIconImage iconId={iconId} size={ICON_SIZE} />
                 <AppName />
               </View>
             </IconRow>
-            <IconRow iconCount={sideIconCount} />
+            <IconRow iconCount={2} />
           </View>
         )}
       </FadeIn>
       {size !== 'large' && <IconRow iconCount={4} />}
-    </LinearGradient>
+    </Wallpaper>
   );
 }
 
 const styles = StyleSheet.create({
-  wallpaper: { ...shapes.card, borderRadius: 34, gap: spacing.md, padding: 14 },
-  narrowWallpaper: { paddingHorizontal: 6 },
+  wallpaper: { width: WALLPAPER_WIDTH, gap: spacing.md, padding: 14, transformOrigin: 'top left' },
   topRow: { flexDirection: 'row', gap: spacing.lg },
   expanded: { flex: 1 },
   sideIcons: { gap: spacing.xl },
   iconRow: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: 6 },
-  name: { marginTop: spacing.xs },
 });

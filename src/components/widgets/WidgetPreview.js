@@ -26,7 +26,7 @@ export function WidgetPreview({ size, entry }) {
   return (
     <MaxFontScaleContext value={1}>
       <LinearGradient
-        colors={[colors.backgroundTop, colors.card]}
+        colors={[colors.panel, colors.card]}
         start={[0, 0]}
         end={[1, 1]}
         style={[styles.widget, DIMENSIONS[size]]}

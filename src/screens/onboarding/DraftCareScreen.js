@@ -1,3 +1,4 @@
+import { FlexibleScene } from '../../components/artwork/scenes/FlexibleScene';
 import { ListGroup } from '../../components/common/ListGroup';
 import { CareDueRow } from '../../components/onboarding/CareDueRow';
 import { DentistVisitGroup } from '../../components/onboarding/DentistVisitGroup';
@@ -14,9 +15,11 @@ export function DraftCareScreen({ route }) {
   const { draft, updateReminder } = useOnboardingDraft();
   const { kind } = route.params;
   const reminderKind = CARE_REMINDER_KINDS[kind];
+  const isDentist = kind === 'dentist_visit';
 
   return (
     <DraftSheet title={t(`care.${kind}.title`)}>
+      <FlexibleScene accessoryIds={[isDentist ? 'calendar' : draft.plan.brushType]} mood="smile" />
       <ListGroup>
         <IntervalRow
           kind={reminderKind}
@@ -25,7 +28,7 @@ export function DraftCareScreen({ route }) {
         />
         <CareDueRow kind={kind} icon="notifications" title={t('onboarding.review.nextDue')} />
       </ListGroup>
-      {kind === 'dentist_visit' ? (
+      {isDentist ? (
         <DentistVisitGroup />
       ) : (
         <ListGroup>

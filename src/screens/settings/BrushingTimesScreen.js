@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FlexibleScene } from '../../components/artwork/scenes/FlexibleScene';
 import { IntroText } from '../../components/common/IntroText';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
@@ -22,6 +23,7 @@ export function BrushingTimesScreen() {
   return (
     <Screen kind="stack" title={t('settings.brushingTimes.title')}>
       <IntroText>{t('settings.brushingTimes.message')}</IntroText>
+      <FlexibleScene accessoryIds={brushingTimes} mood="smile" />
       <BrushingTimesChoice
         brushingTimes={brushingTimes}
         reminders={reminders}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FlexibleScene } from '../../components/artwork/scenes/FlexibleScene';
 import { ChoiceCard } from '../../components/common/ChoiceCard';
 import { IntroText } from '../../components/common/IntroText';
 import { Screen } from '../../components/common/Screen';
@@ -8,6 +9,11 @@ import { HAPTIC_STRENGTHS } from '../../domain/preferences';
 import { useHaptics } from '../../hooks/useHaptics';
 
 const STRENGTH_ICONS = { off: 'remove', light: 'pulse', strong: 'flash' };
+const STRENGTH_SCENES = {
+  off: { accessoryIds: [], mood: 'sleep' },
+  light: { accessoryIds: ['lightHaptics'], mood: 'smile' },
+  strong: { accessoryIds: ['strongHaptics'], mood: 'cheer' },
+};
 
 export function HapticsScreen() {
   const { t } = useTranslation();
@@ -23,6 +29,7 @@ export function HapticsScreen() {
   return (
     <Screen kind="stack" title={t('haptics.title')}>
       <IntroText>{t('haptics.message')}</IntroText>
+      <FlexibleScene {...STRENGTH_SCENES[preferredStrength]} />
       {HAPTIC_STRENGTHS.map((strength) => (
         <ChoiceCard
           key={strength}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FlexibleScene } from '../../components/artwork/scenes/FlexibleScene';
 import { IntroText } from '../../components/common/IntroText';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
@@ -11,6 +12,7 @@ export function SoundScreen() {
   return (
     <Screen kind="stack" title={t('sounds.title')}>
       <IntroText>{t('sounds.message')}</IntroText>
+      <FlexibleScene accessoryIds={['sound']} mood="cheer" />
       <ListGroup footnote={t('sounds.footnote')}>
         {SOUND_IDS.map((soundId) => (
           <SoundRow key={soundId} soundId={soundId} />

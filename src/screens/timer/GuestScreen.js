@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MascotScene } from '../../components/artwork/scenes/MascotScene';
 import { Card } from '../../components/common/Card';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { useFormatters } from '../../context/LocaleContext';
 import { DEFAULT_PLAN } from '../../domain/plan';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing } from '../../styles/layout';
 
 const GUEST_AGE_BANDS = ['child', 'adult'];
@@ -20,7 +20,7 @@ export function GuestScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const duration = formatDuration(DEFAULT_PLAN.targetSec);
-  const sceneHeight = useSafeAreaFrame().height * 0.2;
+  const sceneHeight = useWindowSize().height * 0.2;
 
   return (
     <Screen kind="stack" title={t('guest.title')}>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AchievementShareButton } from '../../components/achievements/AchievementShareButton';
 import { Celebration } from '../../components/achievements/Celebration';
@@ -17,8 +16,9 @@ import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { AREA_COUNT } from '../../domain/areas';
 import { getSessionHeadline } from '../../domain/sessionHeadline';
 import { useSession } from '../../hooks/useSession';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectNow, selectStatistics } from '../../store/selectors';
-import { SHORT_HEIGHT, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 
 function SessionHero({ session, statistics }) {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function SessionCompleteScreen({ navigation, route }) {
   const session = useSession(route.params.sessionId);
   const statistics = useAppStore(selectStatistics);
   const isChild = useAppStore((state) => state.plan.ageBand === 'child');
-  const isShort = useSafeAreaFrame().height < SHORT_HEIGHT;
+  const { isShort } = useWindowSize();
   const { markAchievementsSeen } = useActions();
   const celebration = useCelebration();
   const { achievements, selected } = celebration;

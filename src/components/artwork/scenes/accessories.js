@@ -32,6 +32,36 @@ function StandingBrush({ brushType, x }) {
   );
 }
 
+function Headphones() {
+  return (
+    <>
+      <Path d="M7 32C4-12 96-12 93 32" fill="none" stroke="#5B4CC2" strokeWidth={5} />
+      <Rect x={-1} y={24} width={14} height={26} rx={7} fill="#7C6CDE" />
+      <Rect x={87} y={24} width={14} height={26} rx={7} fill="#7C6CDE" />
+      <Path d="M119 30V12l13-3v17" fill="none" stroke="#7C6CDE" strokeWidth={2.6} />
+      <Circle cx={116} cy={30} r={4} fill="#7C6CDE" />
+      <Circle cx={129} cy={26} r={4} fill="#7C6CDE" />
+    </>
+  );
+}
+
+const VIBRATION_WAVES = [
+  'M-2 30q-7 14 0 28M102 30q7 14 0 28',
+  'M-12 23q-10 21 0 42M112 23q10 21 0 42',
+  'M-22 16q-13 28 0 56M122 16q13 28 0 56',
+];
+
+function Vibration({ waveCount }) {
+  return (
+    <Path
+      d={VIBRATION_WAVES.slice(0, waveCount).join('')}
+      fill="none"
+      stroke="#F4794B"
+      strokeWidth={3.4}
+    />
+  );
+}
+
 /** Shapes around and on the mascot, which fills the box from (0, 0) to (100, 100). */
 export const ACCESSORIES = {
   child: (
@@ -44,16 +74,10 @@ export const ACCESSORIES = {
       <Circle cx={52} cy={-15} r={3.6} fill="#F7BA53" />
     </>
   ),
-  teen: (
-    <>
-      <Path d="M7 32C4-12 96-12 93 32" fill="none" stroke="#5B4CC2" strokeWidth={5} />
-      <Rect x={-1} y={24} width={14} height={26} rx={7} fill="#7C6CDE" />
-      <Rect x={87} y={24} width={14} height={26} rx={7} fill="#7C6CDE" />
-      <Path d="M119 30V12l13-3v17" fill="none" stroke="#7C6CDE" strokeWidth={2.6} />
-      <Circle cx={116} cy={30} r={4} fill="#7C6CDE" />
-      <Circle cx={129} cy={26} r={4} fill="#7C6CDE" />
-    </>
-  ),
+  teen: <Headphones />,
+  sound: <Headphones />,
+  lightHaptics: <Vibration waveCount={1} />,
+  strongHaptics: <Vibration waveCount={3} />,
   adult: (
     <>
       <G fill="none" stroke={INK_COLOR} strokeWidth={1.8}>

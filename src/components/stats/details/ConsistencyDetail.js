@@ -100,7 +100,11 @@ export function ConsistencyExtras({ statistics, page: { granularity, range } }) 
           <TimeOfDayMeter
             key={timeOfDay}
             timeOfDay={timeOfDay}
-            value={t('common.daysOfTotal', { part: keptCount, count: totalCount })}
+            value={
+              totalCount > 0
+                ? t('common.daysOfTotal', { part: keptCount, count: totalCount })
+                : t('stats.consistency.notDue')
+            }
             progress={computePercent(keptCount, totalCount) / 100}
           />
         ))}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../../context/LocaleContext';
-import { NARROW_WIDTH, spacing } from '../../../styles/layout';
+import { useWindowSize } from '../../../hooks/useWindowSize';
+import { spacing } from '../../../styles/layout';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 
@@ -12,7 +12,7 @@ import { Text } from '../../common/Text';
 export function StatTile({ statId, title, value, caption, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useSafeAreaFrame().width < NARROW_WIDTH;
+  const { isNarrow } = useWindowSize();
   const heading = title ?? t(`stats.${statId}.title`);
   return (
     <Card

@@ -25,5 +25,5 @@ test('a whole session with floss persists after a reload', async ({
   await page.reload();
 
   await expect(page.getByLabel('1 day streak')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Floss' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Floss', exact: true })).toBeChecked();
 });

@@ -73,7 +73,7 @@ export function DurationEditor({ plan, ringSize = 136, onChange }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  stepper: { gap: spacing.xxl },
+  stepper: { alignSelf: 'stretch', justifyContent: 'space-evenly', gap: 0 },
   // The height of the button, so that the card keeps its size when the button replaces the text.
   recommendation: { minHeight: MIN_TOUCH_SIZE + spacing.xs, justifyContent: 'center' },
 });

@@ -19,6 +19,7 @@ import { SummaryBanner } from '../../components/summary/SummaryBanner';
 import { useAppStore } from '../../context/RuntimeContext';
 import { findNearestAchievement, isMilestone } from '../../domain/achievements';
 import { BADGE_FAMILIES, BADGES } from '../../domain/badges';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectAchievementStates } from '../../store/achievementSelectors';
 import { lightColors } from '../../styles/colors';
 import { shapes, spacing } from '../../styles/layout';
@@ -77,10 +78,11 @@ function BadgesPage({ achievements }) {
 
 function MilestonesPage({ achievements }) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowSize();
   return (
     <>
       <TitledCard title={t('achievements.medalsTitle')}>
-        <AchievementGrid achievements={achievements} columnCount={4} />
+        <AchievementGrid achievements={achievements} columnCount={isNarrow ? 3 : 4} />
       </TitledCard>
       <NextUpBanner achievements={achievements} />
       <MonthMedals />

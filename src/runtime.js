@@ -37,9 +37,9 @@ export async function startRuntime(services) {
   const stopFunctions = [startLanguageSync(runtime), startThemeSync(runtime)];
 
   function startSyncs() {
+    stopFunctions.push(...SYNC_STARTERS.map((startSync) => startSync(runtime)));
     // Termination between the writes of `sessions` and `achievements` can omit an unlock.
     commitHistoryChanges(store, {});
-    stopFunctions.push(...SYNC_STARTERS.map((startSync) => startSync(runtime)));
   }
 
   if (store.getState().unreadableNames.length === 0) startSyncs();

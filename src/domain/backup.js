@@ -1,5 +1,5 @@
 import { getDayIndex, getSessionDayIndex, parseIsoDate } from './days';
-import { clearDeletedSampleId } from './healthQueue';
+import { clearOwnSampleId } from './healthQueue';
 import { listNewMilestones, mergeMilestones } from './milestones';
 import { subtractById } from './records';
 import { mergeSessions } from './sessionMerge';
@@ -92,10 +92,11 @@ function getUnion(firstValues, secondValues) {
 
 /** Returns the changes that restore `backup`: records are merged, and settings are replaced. */
 export function getRestoreChanges(collections, backup, now) {
-  const deletedStarts = new Set(collections.healthDeletedStarts);
-  const restoredSessions = backup.sessions.map((session) =>
-    deletedStarts.has(session.startedAt) ? clearDeletedSampleId(session) : session,
-  );
+  // This phone's Apple Health may lack the samples that `backup` refers to. While sync is off,
+  // enableHealthSync clears their ids later.
+  const restoredSessions = collections.preferences.healthSyncEnabled
+    ? backup.sessions.map(clearOwnSampleId)
+    : backup.sessions;
   const mergedSessions = mergeSessions(collections.sessions, restoredSessions);
   return {
     sessions: mergedSessions,

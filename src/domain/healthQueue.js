@@ -8,15 +8,15 @@ export function needsHealthSample({ source, completed, healthSampleId }) {
 
 /** Returns the changes to the Health collections that accompany deleting `session`. */
 export function getHealthChangesOnDelete(
-  { healthQueue, healthDeletedStarts, preferences },
+  { entitlement, healthQueue, healthDeletedStarts, preferences },
   session,
   { isPro, now },
 ) {
   const { id, source, startedAt, healthSampleId } = session;
   const changes = {};
 
-  // While sync is on, a write can reach Apple Health before its sample id is stored.
-  const mayHaveSample = healthSampleId !== null || preferences.healthSyncEnabled;
+  // A sample can exist without a stored id: during its write, and after a restore.
+  const mayHaveSample = healthSampleId !== null || isPro || entitlement.wasPro;
   if (mayHaveSample && source === 'app') {
     changes.healthQueue = [
       ...subtractById(healthQueue, [session]),
@@ -25,21 +25,21 @@ export function getHealthChangesOnDelete(
   }
 
   // A session without a sample can still match another app's sample, which an import would add.
-  if (mayHaveSample || isPro || preferences.lastHealthImportAt !== null) {
+  if (mayHaveSample || preferences.lastHealthImportAt !== null) {
     changes.healthDeletedStarts = pruneDeletedStarts([...healthDeletedStarts, startedAt], now);
   }
   return changes;
 }
 
-/** Returns a deleted `session` that is added again. A timer session's sample must be written again. */
-export function clearDeletedSampleId(session) {
+/** Clears the `healthSampleId` of a timer session, so that sync writes or replaces its sample. */
+export function clearOwnSampleId(session) {
   return session.source === 'app' ? { ...session, healthSampleId: null } : session;
 }
 
 /** Returns the changes that add a deleted `session` again, and reverse getHealthChangesOnDelete. */
 export function getChangesOnUndoDelete({ sessions, healthQueue, healthDeletedStarts }, session) {
   return {
-    sessions: [...sessions, clearDeletedSampleId(session)],
+    sessions: [...sessions, clearOwnSampleId(session)],
     healthQueue: subtractById(healthQueue, [session]),
     healthDeletedStarts: healthDeletedStarts.filter((startedAt) => startedAt !== session.startedAt),
   };

@@ -3,12 +3,17 @@ import { createDuplicateFinder } from './sessionMatching';
 
 const isImported = (session) => session.source === 'health';
 
-/** Returns a Map from a local session to its restored duplicate. No session is paired twice. */
+/**
+ * Returns a Map from a local session to its restored duplicate. No session is paired twice, and a
+ * completed one is never paired with an incomplete one, which would replace it.
+ */
 function pairDuplicates(localSessions, restoredSessions) {
   const listDuplicates = createDuplicateFinder(localSessions);
   const duplicates = new Map();
   for (const restored of restoredSessions) {
-    const local = listDuplicates(restored).find((candidate) => !duplicates.has(candidate));
+    const local = listDuplicates(restored).find(
+      (candidate) => !duplicates.has(candidate) && candidate.completed === restored.completed,
+    );
     if (local) duplicates.set(local, restored);
   }
   return duplicates;
@@ -26,7 +31,8 @@ function mergeCopies(local, restored) {
     return { ...latest, healthSampleId: local.healthSampleId ?? restored.healthSampleId };
   }
   const original = isImported(local) && !isImported(restored) ? restored : local;
-  return { ...original, flossed: latest.flossed, updatedAt: latest.updatedAt };
+  const { flossed, dayStartHour, updatedAt } = latest;
+  return { ...original, flossed, dayStartHour, updatedAt };
 }
 
 /** Returns the union of both lists. Two copies of one session become one, with the later edit. */

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { useActions, useAppStore, useServices } from '../context/RuntimeContext';
-import { getLatestOccurrence } from '../domain/reminderTriggers';
 import { selectAppPhase } from '../store/selectors';
 
 const URL_PREFIX = 'glint://';
@@ -14,7 +13,7 @@ const LINKING_CONFIG = {
 /** Returns the `linking` options that open the screen which a widget or a notification requests. */
 export function useLinkingOptions(navigationRef, isNavigationReady) {
   const { device, notifier } = useServices();
-  const { setDoneOccurrence } = useActions();
+  const { updateInstallation } = useActions();
   const isMainPhase = useAppStore(selectAppPhase) === 'main';
 
   return useMemo(
@@ -32,7 +31,9 @@ export function useLinkingOptions(navigationRef, isNavigationReady) {
         const removePressListener = notifier.addPressListener(({ id, routeName, isDoneButton }) => {
           openUrl(URL_PREFIX + (isDoneButton ? 'home' : routeName.toLowerCase()));
           // Not a URL parameter, because any app can open a URL.
-          if (isDoneButton) setDoneOccurrence(getLatestOccurrence(id, new Date()));
+          if (isDoneButton) {
+            updateInstallation({ donePress: { id, pressedAt: new Date().toISOString() } });
+          }
         });
         return () => {
           removeUrlListener();
@@ -40,6 +41,6 @@ export function useLinkingOptions(navigationRef, isNavigationReady) {
         };
       },
     }),
-    [device, isMainPhase, isNavigationReady, navigationRef, notifier, setDoneOccurrence],
+    [device, isMainPhase, isNavigationReady, navigationRef, notifier, updateInstallation],
   );
 }

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useActions, useAppStore, useServices } from '../context/RuntimeContext';
 import { selectHasSaveFailed, selectIsTimeZoneStale } from '../store/selectors';
 
-// A press on a notification or widget arrives shortly after the foreground event.
-const RELOAD_DELAY_MS = 1000;
+// Notifee emits the press that opened the app 1 s after the foreground event.
+const RELOAD_DELAY_MS = 2500;
 
 /** Reloads the app after a change of time zone, once the tabs are focused and nothing can be lost. */
 export function useTimeZoneReload() {

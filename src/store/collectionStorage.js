@@ -24,20 +24,28 @@ function parseOrNull(parseText) {
   }
 }
 
-function recoverValidRecords(collectionName, json, isSyntaxValid) {
-  if (!Array.isArray(json)) {
-    return { value: getDefaultValue(collectionName), keptCount: 0, lostCount: null };
-  }
-  const value = json
+/** Splits the JSON `text` of an array of flat objects, or of strings, into one text per element. */
+function splitElementTexts(text) {
+  if (!text.includes('{"')) return text.match(/"[^",]*"/g) ?? [];
+  return text.split(/(?=\{")/).map((part) => part.slice(0, part.lastIndexOf('}') + 1));
+}
+
+function recoverValidRecords(collectionName, text) {
+  const json = parseOrNull(() => JSON.parse(text));
+  const records = Array.isArray(json)
+    ? json
+    : splitElementTexts(text).map((elementText) => parseOrNull(() => JSON.parse(elementText)));
+  const value = records
     .map((record) => SCHEMAS[collectionName].element.safeParse(record))
     .filter((result) => result.success)
     .map((result) => result.data);
-  // Truncated text does not reveal how many records followed.
-  const lostCount = isSyntaxValid ? json.length - value.length : null;
+  // Text with invalid syntax does not reveal how many records it had.
+  const lostCount = Array.isArray(json) ? json.length - value.length : null;
   return { value, keptCount: value.length, lostCount };
 }
 
-function recoverValidFields(collectionName, json) {
+function recoverValidFields(collectionName, text) {
+  const json = parseOrNull(() => JSON.parse(jsonrepair(text)));
   const entries = Object.entries(SCHEMAS[collectionName].shape).map(([field, fieldSchema]) => [
     field,
     fieldSchema.catch(getDefaultValue(collectionName)[field]).parse(json?.[field]),
@@ -47,15 +55,13 @@ function recoverValidFields(collectionName, json) {
 
 function parseCollection(collectionName, text) {
   const schema = SCHEMAS[collectionName];
-  const json = parseOrNull(() => JSON.parse(text));
-  const result = schema.safeParse(json);
+  const result = schema.safeParse(parseOrNull(() => JSON.parse(text)));
   if (result.success) return { status: 'valid', value: result.data };
 
-  const repairedJson = json ?? parseOrNull(() => JSON.parse(jsonrepair(text)));
   const { value, ...counts } =
     schema instanceof z.ZodArray
-      ? recoverValidRecords(collectionName, repairedJson, json !== null)
-      : recoverValidFields(collectionName, repairedJson);
+      ? recoverValidRecords(collectionName, text)
+      : recoverValidFields(collectionName, text);
   // The key depends on `text`, so reading the same corrupt value again adds no second copy.
   const backupKey = `${BACKUP_KEY_PREFIX}${collectionName}.${hashText(text)}`;
   return { status: 'corrupt', value, text, report: { collectionName, backupKey, ...counts } };

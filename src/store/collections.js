@@ -12,6 +12,7 @@ const DEFAULT_VALUES = {
   damageReports: [],
   installation: {
     dismissedGapDate: null,
+    donePress: null,
     openedSummaryDate: null,
     purchasePendingAt: null,
     timeZoneChangedAt: null,

@@ -1,4 +1,4 @@
-import { selectStatistics } from './selectors';
+import { selectIsTimeZoneStale, selectStatistics } from './selectors';
 import { evaluateAchievements } from '../domain/achievements';
 import { addReachedMilestones } from '../domain/milestones';
 import { getRestoredStreak } from '../domain/streaks';
@@ -9,7 +9,7 @@ function removeUnseenAdditions(records, previousRecords) {
 
 /**
  * Applies `changes` to the state and stores what they unlock, in one update. Every change that
- * affects statistics goes through here.
+ * affects statistics goes through here. While the time zone is stale, unlocks wait for the reload.
  *
  * Returns `restoredStreak` (see getRestoredStreak) and `undoChanges`, a function that applies
  * `getReverseChanges(state)` and removes the unlocks of this change that are still unseen.
@@ -26,7 +26,9 @@ export function commitHistoryChanges(store, changes, getReverseChanges) {
     changes.milestones ??
     addReachedMilestones(previousState.milestones, previousRuns, statistics.streakRuns);
   const achievements = evaluateAchievements(nextState.achievements, statistics, now);
-  store.setState({ ...nextState, milestones, achievements });
+  store.setState(
+    selectIsTimeZoneStale(nextState) ? nextState : { ...nextState, milestones, achievements },
+  );
 
   function undoChanges() {
     store.setState((state) => ({

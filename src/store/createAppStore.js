@@ -23,7 +23,6 @@ import { createPersistence } from './persistence';
  * @property {object} deviceSettings The result of `device.getSettings()`.
  * @property {string} launchTimeZone `deviceSettings.timeZone` at launch.
  * @property {'undetermined' | 'granted' | 'denied'} notificationPermission
- * @property {?object} doneOccurrence The reminder whose "Already done" press Home has yet to log.
  * @property {string[]} unreadableNames Collections of user data whose read failed.
  * @property {string[]} failedSyncNames Syncs whose latest run failed or timed out.
  * @property {number} syncRequestCount Incremented to run every sync again.
@@ -42,7 +41,6 @@ export async function createAppStore(services) {
       deviceSettings,
       launchTimeZone: deviceSettings.timeZone,
       notificationPermission: 'undetermined',
-      doneOccurrence: null,
       failedSyncNames: [],
       syncRequestCount: 0,
       toast: null,

@@ -28,8 +28,11 @@ export async function loadCollections({ storage, crashReporter }) {
   }
 
   const values = collectValues(results);
-  // Onboarding would replace the stored plan.
-  if (!isIntact(getResult('preferences')) && getResult('plan').status !== 'missing') {
+  // Onboarding would replace both. A `plan` that equals the default may never have been written.
+  const hasOnboardingData = ['plan', 'reminders'].some(
+    (name) => getResult(name).status !== 'missing',
+  );
+  if (!isIntact(getResult('preferences')) && hasOnboardingData) {
     values.preferences = { ...values.preferences, onboarded: true };
   }
 

@@ -166,6 +166,8 @@ export const SCHEMAS = {
   // State that belongs to one installation and must survive a relaunch.
   installation: z.object({
     dismissedGapDate: dateSchema.nullable(),
+    // The press of "Already done" on notification `id` that Home has yet to log.
+    donePress: z.object({ id: z.string(), pressedAt: timestampSchema }).nullable().default(null),
     openedSummaryDate: dateSchema.nullable(),
     purchasePendingAt: timestampSchema.nullable(),
     timeZoneChangedAt: timestampSchema.nullable(),

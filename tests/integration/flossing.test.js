@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildAchievement } from '../utils/achievements';
 import { setClock } from '../utils/clock';
 import { renderHistory } from '../utils/history';
-import { pressButton, pressControl, toggleSwitch } from '../utils/interactions';
+import { advanceSeconds, pressButton, pressControl, toggleSwitch } from '../utils/interactions';
+import { listRecentDates } from '../utils/randomHistory';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildIncompleteSession, buildSession } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
@@ -153,4 +154,14 @@ describe('Session Complete', () => {
 
     expect(screen.getByText('Floss logged. 5 more days to Floss Starter.')).toBeOnTheScreen();
   });
+});
+
+test('clearing the seventh floss day before its celebration cancels the achievement', async () => {
+  const services = await renderApp({ flossDates: listRecentDates('2027-01-21', 6) });
+
+  await pressControl('checkbox', 'Floss');
+  await advanceSeconds(1);
+  await pressControl('checkbox', 'Floss');
+
+  expect(readStoredCollection(services, 'achievements')).toEqual([]);
 });

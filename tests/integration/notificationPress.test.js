@@ -4,7 +4,7 @@ import { buildReminders, buildVisitRecord } from '../utils/care';
 import { setClock } from '../utils/clock';
 import { advanceSeconds, openTab, pressButton, returnToForeground } from '../utils/interactions';
 import { buildReminderScenario, deliverNotification } from '../utils/reminders';
-import { renderApp } from '../utils/renderApp';
+import { relaunchApp, renderApp } from '../utils/renderApp';
 import { buildSession } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
 import { startBrushing, suspendApp } from '../utils/timer';
@@ -221,4 +221,19 @@ test('Already done on the floss reminder, pressed on the next day, stores only t
 
   expect(readStoredCollection(delivery.services, 'flossDates')).toEqual(['2027-01-22']);
   expect(readSessions(delivery)).toEqual([]);
+});
+
+test('"Already done" in a stale time zone logs the occurrence of the new zone after the reload', async () => {
+  const delivery = await deliverReminder('morning', '2027-01-23T07:30');
+  delivery.services.device.state.timeZone = 'Asia/Tokyo';
+  await returnToForeground(delivery.services, '2027-01-23T23:35');
+  await pressAlreadyDone(delivery);
+
+  global.setTimeZone('Asia/Tokyo');
+  await relaunchApp(delivery.services);
+  await advanceSeconds(1);
+
+  expect(readSessions(delivery)).toMatchObject([
+    { startedAt: '2027-01-23T22:30:00.000Z', utcOffsetMin: 540 },
+  ]);
 });

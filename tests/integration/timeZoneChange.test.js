@@ -1,6 +1,8 @@
 import { buildReminders, listPendingTriggers } from '../utils/care';
+import { setClock } from '../utils/clock';
 import { advanceSeconds, pressButton, returnToForeground } from '../utils/interactions';
 import { relaunchApp, renderApp } from '../utils/renderApp';
+import { buildDailySessions } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
 import { completeSession, startBrushing } from '../utils/timer';
 
@@ -25,7 +27,7 @@ test('a changed zone reloads the app while the tabs are focused', async () => {
   const services = await renderApp();
 
   await changeNativeZone(services);
-  await advanceSeconds(2);
+  await advanceSeconds(3);
 
   expect(services.device.state.reloadCount).toBe(1);
 });
@@ -34,7 +36,7 @@ test('an unchanged zone does not reload the app', async () => {
   const services = await renderApp();
 
   await returnToForeground(services);
-  await advanceSeconds(2);
+  await advanceSeconds(3);
 
   expect(services.device.state.reloadCount).toBe(0);
 });
@@ -87,4 +89,30 @@ test('the reload rebuilds the 07:30 trigger with the offset of the new zone', as
   await reloadInNewZone(services);
 
   expect(listPendingTriggers(services)).toEqual(['daily 07:30']);
+});
+
+test('a session at 23:30 in the stale zone and 17:30 in the new zone unlocks no achievement', async () => {
+  setClock('2027-01-22T23:30');
+  const services = await renderApp();
+  await changeNativeZone(services);
+  await completeSession(services);
+
+  await reloadInNewZone(services);
+
+  expect(readStoredCollection(services, 'achievements') ?? []).toEqual([]);
+});
+
+test('the reload stores the milestone that a corrected session reaches', async () => {
+  setClock('2027-01-23T02:00');
+  const services = await renderApp({ sessions: buildDailySessions('2027-01-21', 6) });
+  await changeNativeZone(services);
+  await completeSession(services);
+
+  await reloadInNewZone(services);
+
+  expect(readStoredCollection(services, 'milestones').at(-1)).toEqual({
+    dayCount: 7,
+    date: '2027-01-22',
+    seen: false,
+  });
 });

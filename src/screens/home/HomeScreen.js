@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CareNotice } from '../../components/care/CareNotice';
 import { Screen } from '../../components/common/Screen';
@@ -14,25 +15,27 @@ import { SummaryBanner } from '../../components/summary/SummaryBanner';
 import { useActions, useAppStore } from '../../context/RuntimeContext';
 import { getDayProgress } from '../../domain/dayProgress';
 import { DAYS_PER_WEEK, listRecentDayIndexes } from '../../domain/days';
+import { getLatestOccurrence } from '../../domain/reminderTriggers';
 import { useQuickLogging } from '../../hooks/useQuickLogging';
-import { selectStatistics } from '../../store/selectors';
+import { selectIsTimeZoneStale, selectStatistics } from '../../store/selectors';
 
-/** Logs the reminder whose "Already done" button was pressed, once Home is focused. */
-function useDoneOccurrence() {
-  const doneOccurrence = useAppStore((state) => state.doneOccurrence);
-  const { setDoneOccurrence } = useActions();
+/** Logs a press of a reminder's "Already done", once Home is focused and the time zone is current. */
+function useDonePress() {
+  const donePress = useAppStore((state) => state.installation.donePress);
+  const isTimeZoneStale = useAppStore(selectIsTimeZoneStale);
+  const { updateInstallation } = useActions();
   const logOccurrence = useEffectEvent(useQuickLogging().logOccurrence);
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!doneOccurrence || !isFocused) return;
-    setDoneOccurrence(null);
-    logOccurrence(doneOccurrence);
-  }, [doneOccurrence, isFocused, setDoneOccurrence]);
+    if (!donePress || !isFocused || isTimeZoneStale) return;
+    updateInstallation({ donePress: null });
+    logOccurrence(getLatestOccurrence(donePress.id, new Date(donePress.pressedAt)));
+  }, [donePress, isFocused, isTimeZoneStale, updateInstallation]);
 }
 
 export function HomeScreen() {
-  useDoneOccurrence();
+  useDonePress();
   const statistics = useAppStore(selectStatistics);
   const plan = useAppStore((state) => state.plan);
   const recentDays = listRecentDayIndexes(statistics.todayIndex, DAYS_PER_WEEK).map((dayIndex) =>
@@ -49,6 +52,12 @@ export function HomeScreen() {
       <CareNotice />
       <PinnedStats statistics={statistics} />
       <WeekGrid statistics={statistics} days={recentDays} />
+      <View style={styles.toastClearance} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets the last row of WeekGrid scroll clear of the toast that a tap on it shows.
+  toastClearance: { height: 80 },
+});

@@ -34,6 +34,8 @@ export function createFlossActions({ store }) {
         {
           flossDates: removeDate(state.flossDates, formatIsoDate(dayIndex)),
           sessions: setFlossed(state.sessions, false),
+          // Like Undo, this cancels an unseen unlock. One that is still earned is added again.
+          achievements: state.achievements.filter(({ seen }) => seen),
         },
         ({ sessions }) => ({ flossDates: state.flossDates, sessions: setFlossed(sessions, true) }),
       );

@@ -1,3 +1,4 @@
+import { clearOwnSampleId } from '../../domain/healthQueue';
 import { importHealthHistory } from '../importHealthHistory';
 
 export function createHealthActions({ store, services }) {
@@ -16,6 +17,9 @@ export function createHealthActions({ store, services }) {
     async enableHealthSync() {
       try {
         const isGranted = await services.healthStore.requestAccess();
+        // Restored sessions can refer to samples that this phone's Apple Health lacks.
+        if (isGranted)
+          store.setState(({ sessions }) => ({ sessions: sessions.map(clearOwnSampleId) }));
         applyHealthAccess(isGranted);
         return isGranted ? 'granted' : 'denied';
       } catch {

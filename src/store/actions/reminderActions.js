@@ -23,9 +23,5 @@ export function createReminderActions({ store, services }) {
       updateReminder(kind, { enabled });
       if (enabled) await requestNotificationPermission({ store, services });
     },
-
-    setDoneOccurrence(doneOccurrence) {
-      store.setState({ doneOccurrence });
-    },
   };
 }

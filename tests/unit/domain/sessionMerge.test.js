@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { SECOND_MS } from '../../../src/domain/days';
 import { mergeSessions } from '../../../src/domain/sessionMerge';
-import { buildSession } from '../../utils/sessions';
+import { buildIncompleteSession, buildSession } from '../../utils/sessions';
 
 const IMPORTED_AT = '2027-01-21T10:00:00.000Z';
 const EDITED_AT = '2027-01-22T10:00:00.000Z';
@@ -131,4 +131,18 @@ describe('for any two overlapping histories', () => {
       expect(listRecordedIds(mergeSessions(localSessions, restoredSessions))).toEqual(expectedIds);
     });
   });
+});
+
+test('keeps a completed import beside an incomplete timer session with the same start', () => {
+  const imported = buildImportedSession('local');
+  const incomplete = buildIncompleteSession('2027-01-20T08:00');
+
+  expect(mergeSessions([imported], [incomplete])).toEqual([imported, incomplete]);
+});
+
+test('takes dayStartHour from the edited copy of an import', () => {
+  const local = buildImportedSession('local', '2027-01-20T00:30');
+  const moved = { ...local, id: 'restored', dayStartHour: 4, updatedAt: EDITED_AT };
+
+  expect(mergeSessions([local], [moved])).toMatchObject([{ id: 'local', dayStartHour: 4 }]);
 });

@@ -190,3 +190,13 @@ describe('a corrupt value', () => {
     expect(services.storage.items.get(getStorageKey('sessions'))).toBe('corrupt');
   });
 });
+
+test('corrupt preferences count as onboarded with stored reminders and no stored plan', async () => {
+  const services = createTestServices({ reminders: buildReminders(['morning']) });
+  services.storage.items.delete(getStorageKey('plan'));
+  corruptCollection(services, 'preferences', '?');
+
+  const { store } = await launchRuntime(services);
+
+  expect(store.getState().preferences.onboarded).toBe(true);
+});

@@ -158,3 +158,15 @@ test.each([
     expect(health.samples).toHaveLength(1);
   },
 );
+
+test('with sync off, deletes the sample of a session whose healthSampleId is null', async () => {
+  const { actions, health, store } = await launchAndSaveSession({});
+  actions.updatePreferences({ healthSyncEnabled: false });
+  const [{ id }] = store.getState().sessions;
+  actions.updateSession(id, { healthSampleId: null });
+
+  actions.deleteSession(id);
+  await flushSyncs();
+
+  expect(health.samples).toEqual([]);
+});

@@ -169,3 +169,25 @@ describe('failures', () => {
     expect(health.samples).toMatchObject([{ id: healthSampleId }]);
   });
 });
+
+describe('a restored session whose healthSampleId is not in Apple Health', () => {
+  const sessions = [buildSession(START_TIME, { healthSampleId: 'sample-of-another-phone' })];
+
+  test('gets a sample while sync is on', async () => {
+    const { actions, health } = await launchHealthRuntime({});
+
+    actions.restoreBackup(buildTestBackup({ sessions }));
+    await flushSyncs();
+
+    expect(health.samples).toHaveLength(1);
+  });
+
+  test('gets a sample when sync is enabled later', async () => {
+    const { actions, health } = await launchHealthRuntime({ ...SYNC_OFF, sessions });
+
+    await actions.enableHealthSync();
+    await flushSyncs();
+
+    expect(health.samples).toHaveLength(1);
+  });
+});

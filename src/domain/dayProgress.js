@@ -62,7 +62,7 @@ export function getBrushingStatus(statistics, { dayIndex, timeOfDay }, now) {
 export function getFlossStatus(statistics, dayIndex) {
   if (getDaySummary(statistics, dayIndex).isFlossDay) return 'done';
   if (dayIndex >= statistics.todayIndex) return 'open';
-  return dayIndex >= statistics.firstRecordDayIndex ? 'missed' : 'blank';
+  return dayIndex >= statistics.firstSessionDayIndex ? 'missed' : 'blank';
 }
 
 /** Returns whether it is evening at wall-clock `hour`, and the current streak still lacks today. */

@@ -10,7 +10,7 @@ import {
 } from './days';
 import { DEFAULT_REMINDERS } from './reminders';
 import { getDaySummary } from './statistics';
-import { getTimeOfDay, LATE_DAY_START_HOUR } from './timesOfDay';
+import { getFilledTimeOfDay, getTimeOfDay, LATE_DAY_START_HOUR } from './timesOfDay';
 
 /**
  * @typedef {object} ManualStart The wall-clock start of a session that the timer did not record.
@@ -65,6 +65,21 @@ export function listStartPresets(statistics, { reminders, now }) {
   }));
 }
 
+/**
+ * Returns `start` at `minuteOfDay`. An evening that moves past midnight stays in the same night,
+ * unless that is after `now`.
+ */
+export function moveStartTime(start, minuteOfDay, now) {
+  const { dayIndex, dayStartHour } = start;
+  const staysInNight =
+    getFilledTimeOfDay(Math.floor(start.minuteOfDay / 60), 0) === 'evening' &&
+    minuteOfDay < LATE_DAY_START_HOUR * 60 &&
+    createLocalDate(dayIndex + 1, minuteOfDay) <= now;
+  return staysInNight
+    ? { dayIndex: dayIndex + 1, minuteOfDay, dayStartHour: LATE_DAY_START_HOUR }
+    : { dayIndex, minuteOfDay, dayStartHour };
+}
+
 /** Splits `durationSec` into the texts of the form's minutes and seconds fields. */
 export function splitDuration(durationSec) {
   return {
@@ -73,11 +88,16 @@ export function splitDuration(durationSec) {
   };
 }
 
+/** Returns the seconds of the two fields without validation, or 0 when they are not numbers. */
+export function joinDuration({ minutesText, secondsText }) {
+  return Number(minutesText) * 60 + Number(secondsText) || 0;
+}
+
 /** Returns the seconds of the two fields, or null when they are not whole numbers within range. */
 export function parseDuration({ minutesText, secondsText }) {
   if (![minutesText, secondsText].every((text) => /^\d*$/.test(text.trim()))) return null;
   const { minimum, maximum } = MANUAL_DURATION_SEC_RANGE;
-  const durationSec = Number(minutesText) * 60 + Number(secondsText);
+  const durationSec = joinDuration({ minutesText, secondsText });
   return durationSec >= minimum && durationSec <= maximum ? durationSec : null;
 }
 

@@ -1,10 +1,11 @@
 import { getBrushingStatus, getDayProgress } from './dayProgress';
-import { getSessionDayIndex } from './days';
+import { containsDay, getSessionDayIndex } from './days';
 
 const PLAN_DONE_IDS = { 1: 'dayDone', 2: 'bothDone', 3: 'allThreeDone' };
 
-function getFirstOfDayId({ streakRuns: { all, current }, activeDayCount }) {
-  if (activeDayCount === 1) return 'first';
+function getFirstOfDayId({ streakRuns: { all, current }, activeDayIndexes }, dayIndex) {
+  if (activeDayIndexes[0] === dayIndex) return 'first';
+  if (!containsDay(current, dayIndex)) return 'extra';
   if (current.dayCount === 1) return 'returned';
   const earlierRuns = all.filter((run) => run !== current);
   const previousRecord = Math.max(...earlierRuns.map((run) => run.dayCount));
@@ -22,7 +23,7 @@ export function getSessionHeadline(session, { statistics, brushingTimes, now }) 
 
   function getHeadlineId() {
     if (!session.completed) return 'incomplete';
-    const firstOfDayId = completedCount === 1 ? getFirstOfDayId(statistics) : null;
+    const firstOfDayId = completedCount === 1 ? getFirstOfDayId(statistics, dayIndex) : null;
     if (firstOfDayId) return firstOfDayId;
     if (filledDot && isPlanDone) return PLAN_DONE_IDS[dots.length];
     if (completedCount === 1) return 'streakDay';

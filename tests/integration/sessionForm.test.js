@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { setClock } from '../utils/clock';
 import { addPastSession, openSessionForm, renderHistory, typeFormDuration } from '../utils/history';
-import { doubleTapButton, pressButton, pressControl } from '../utils/interactions';
+import {
+  doubleTapButton,
+  pressButton,
+  pressControl,
+  returnToForeground,
+  setPickerValue,
+} from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { buildDailySessions, buildSession } from '../utils/sessions';
 import { readStoredCollection } from '../utils/store';
@@ -69,6 +75,31 @@ describe('Save', () => {
 });
 
 describe('the start', () => {
+  test('"Just now" uses the time of the press, not the time at which the form opened', async () => {
+    const services = await renderSessionForm();
+    await returnToForeground(services, '2027-01-23T08:10');
+
+    await pressControl('radio', 'Just now');
+    await pressButton('Save');
+
+    expect(readStoredCollection(services, 'sessions')).toMatchObject([
+      { startedAt: '2027-01-23T07:10:00.000Z' },
+    ]);
+  });
+
+  test('"Last night" stays in that night when its time is set to 00:30', async () => {
+    const services = await renderSessionForm();
+    await pressControl('radio', 'Last night');
+
+    await pressButton(/^Time,/);
+    await setPickerValue('time', '2027-01-21T00:30');
+    await pressButton('Save');
+
+    expect(readStoredCollection(services, 'sessions')).toMatchObject([
+      { startedAt: '2027-01-21T23:30:00.000Z', dayStartHour: 4 },
+    ]);
+  });
+
   test('defaults to the "Just now" preset', async () => {
     await renderSessionForm();
 
@@ -201,4 +232,14 @@ describe('Close', () => {
 
     expect(screen.getByText('Start your first session')).toBeOnTheScreen();
   });
+});
+
+test('Decrease changes a typed duration of 11:00 to the maximum, 10:00', async () => {
+  const services = await renderSessionForm();
+  typeFormDuration('11:00');
+
+  await pressButton(/^Decrease/);
+  await pressButton('Save');
+
+  expect(readStoredCollection(services, 'sessions')).toMatchObject([{ durationSec: 600 }]);
 });

@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useFormatters } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
-import { MANUAL_DURATION_SEC_RANGE, parseDuration, splitDuration } from '../../domain/manualEntry';
+import {
+  joinDuration,
+  MANUAL_DURATION_SEC_RANGE,
+  parseDuration,
+  splitDuration,
+} from '../../domain/manualEntry';
 import { MIN_TOUCH_SIZE, shapes, spacing } from '../../styles/layout';
 import { FONT_FAMILIES } from '../../styles/typography';
 import { IconDisc } from '../common/IconDisc';
+import { Notice } from '../common/Notice';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
@@ -32,8 +39,8 @@ function DigitsField({ label, isValid, textAlign, ...inputProps }) {
 export function DurationRow({ minutesText, secondsText, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const durationSec = parseDuration({ minutesText, secondsText });
-  const isValid = durationSec !== null;
+  const { formatDuration } = useFormatters();
+  const isValid = parseDuration({ minutesText, secondsText }) !== null;
 
   return (
     <View style={styles.row}>
@@ -43,7 +50,7 @@ export function DurationRow({ minutesText, secondsText, onChange }) {
       </Text>
       <Stepper
         label={t('history.form.duration')}
-        value={durationSec ?? 0}
+        value={joinDuration({ minutesText, secondsText })}
         range={MANUAL_DURATION_SEC_RANGE}
         onChange={(value) => onChange(splitDuration(value))}
         style={styles.stepper}
@@ -70,6 +77,17 @@ export function DurationRow({ minutesText, secondsText, onChange }) {
           />
         </View>
       </Stepper>
+      {!isValid && (
+        <View style={styles.error}>
+          <Notice
+            tone="danger"
+            message={t('history.form.durationError', {
+              minimum: formatDuration(MANUAL_DURATION_SEC_RANGE.minimum),
+              maximum: formatDuration(MANUAL_DURATION_SEC_RANGE.maximum),
+            })}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -84,6 +102,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flexGrow: 1 },
+  error: { width: '100%', marginTop: spacing.sm },
   stepper: { gap: spacing.xs },
   fields: { ...shapes.control, flexDirection: 'row', alignItems: 'center' },
   input: {

@@ -79,6 +79,8 @@ export function HistoryScreen({ navigation, route }) {
           initialNumToRender={3}
           maxToRenderPerBatch={3}
           windowSize={3}
+          // On a short screen, the selected day is below the calendar.
+          onContentSizeChange={() => hasSelection && listRef.current?.scrollToEnd()}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <MonthCalendar statistics={statistics} view={view} onViewChange={setView} />

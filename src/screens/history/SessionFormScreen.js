@@ -17,11 +17,11 @@ import { StartSky } from '../../components/history/StartSky';
 import { useFormatters } from '../../context/LocaleContext';
 import { useAppStore } from '../../context/RuntimeContext';
 import { createLocalDate, getDayIndex, getMinuteOfDay } from '../../domain/days';
-import { MANUAL_DURATION_SEC_RANGE, MIN_MANUAL_DAY_INDEX } from '../../domain/manualEntry';
+import { MIN_MANUAL_DAY_INDEX } from '../../domain/manualEntry';
 import { selectNow, selectTodayIndex } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
 
-function StartPresets({ form: { presets, fields, updateFields } }) {
+function StartPresets({ form: { presets, fields, setStart } }) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" style={styles.presets}>
@@ -36,7 +36,7 @@ function StartPresets({ form: { presets, fields, updateFields } }) {
             variant={isSelected ? 'selected' : 'raised'}
             title={t(`history.form.presets.${id}`)}
             isRepeatable
-            onPress={() => updateFields(start)}
+            onPress={() => setStart(start)}
           />
         );
       })}
@@ -73,20 +73,12 @@ function FormNotices({ form }) {
   );
 }
 
-/** The errors are beside Save, because an expanded picker would push them out of view. */
+/** The start's error is beside Save, because an expanded picker would push it out of view. */
 function FormFooter({ form: { durationSec, isInFuture, saveSession } }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const limits = {
-    minimum: formatDuration(MANUAL_DURATION_SEC_RANGE.minimum),
-    maximum: formatDuration(MANUAL_DURATION_SEC_RANGE.maximum),
-  };
   return (
     <>
       {isInFuture && <Notice tone="danger" message={t('history.form.futureError')} />}
-      {durationSec === null && (
-        <Notice tone="danger" message={t('history.form.durationError', limits)} />
-      )}
       <Button
         label={t('common.save')}
         isDisabled={isInFuture || durationSec === null}
@@ -128,14 +120,14 @@ export function SessionFormScreen({ route }) {
           value={createLocalDate(fields.dayIndex, 0)}
           minimumDate={createLocalDate(MIN_MANUAL_DAY_INDEX, 0)}
           maximumDate={now}
-          onChange={(date) => updateFields({ dayIndex: getDayIndex(date) })}
+          onChange={(date) => form.setDayIndex(getDayIndex(date))}
         />
         <DateTimeRow
           icon="time"
           title={t('history.form.time')}
           mode="time"
           value={createLocalDate(fields.dayIndex, fields.minuteOfDay)}
-          onChange={(date) => updateFields({ minuteOfDay: getMinuteOfDay(date) })}
+          onChange={(date) => form.setMinuteOfDay(getMinuteOfDay(date))}
         />
         <DurationRow
           minutesText={fields.minutesText}

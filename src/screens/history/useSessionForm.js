@@ -10,6 +10,7 @@ import {
   getPlannedStart,
   hasOtherSessionAt,
   listStartPresets,
+  moveStartTime,
   parseDuration,
   splitDuration,
 } from '../../domain/manualEntry';
@@ -50,12 +51,13 @@ export function useSessionForm({ sessionId, dayIndex }) {
   const [statistics] = useState(() => selectStatistics(state));
   const session = sessionId && state.sessions.findLast(({ id }) => id === sessionId);
 
-  const initialFields = createInitialFields({
-    session,
-    dayIndex: dayIndex ?? statistics.todayIndex,
-    state,
-  });
+  const [initialFields] = useState(() =>
+    createInitialFields({ session, dayIndex: dayIndex ?? statistics.todayIndex, state }),
+  );
   const [fields, setFields] = useState(initialFields);
+  const updateFields = (changes) => setFields({ ...fields, ...changes });
+  // The start that a change of time moves. It is null after the user picks a date, which is final.
+  const [baseStart, setBaseStart] = useState(initialFields);
   const closeScreen = useDiscardGuard(!shallow(fields, initialFields));
 
   const { targetSec } = session ?? state.plan;
@@ -75,7 +77,7 @@ export function useSessionForm({ sessionId, dayIndex }) {
   function storeSession() {
     const { flossed, dayStartHour } = fields;
     if (!session) return saveManualSession({ startDate, dayStartHour, durationSec, flossed });
-    const startFields = hasNewStart ? createStartFields(startDate) : {};
+    const startFields = hasNewStart ? { ...createStartFields(startDate), dayStartHour } : {};
     return updateSession(sessionId, {
       ...startFields,
       durationSec,
@@ -110,9 +112,7 @@ export function useSessionForm({ sessionId, dayIndex }) {
 
   return {
     fields,
-    presets: session
-      ? []
-      : listStartPresets(statistics, { reminders: state.reminders, now: selectNow(state) }),
+    presets: session ? [] : listStartPresets(statistics, { reminders: state.reminders, now }),
     targetSec,
     durationSec,
     countedDayIndex,
@@ -120,7 +120,18 @@ export function useSessionForm({ sessionId, dayIndex }) {
     isInFuture,
     isDuplicate: hasOtherSessionAt(statistics, fields, sessionId),
     increasedStreak: streak > statistics.currentStreak ? streak : null,
-    updateFields: (changes) => setFields({ ...fields, ...changes }),
+    updateFields,
+    setStart(start) {
+      setBaseStart(start);
+      updateFields(start);
+    },
+    setDayIndex(nextDayIndex) {
+      setBaseStart(null);
+      updateFields({ dayIndex: nextDayIndex });
+    },
+    setMinuteOfDay(minuteOfDay) {
+      updateFields(baseStart ? moveStartTime(baseStart, minuteOfDay, now) : { minuteOfDay });
+    },
     saveSession,
   };
 }

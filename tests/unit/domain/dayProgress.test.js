@@ -179,3 +179,11 @@ describe('canFillNightBefore', () => {
     expect(checkSession(buildIncompleteSession('2027-01-22T00:30'))).toBe(false);
   });
 });
+
+test('getFlossStatus is blank between a floss date and the first session', () => {
+  const statistics = buildStatistics([buildSession('2027-01-22T08:00')], {
+    flossDates: ['2027-01-17'],
+  });
+
+  expect(getFlossStatus(statistics, parseIsoDate('2027-01-19'))).toBe('blank');
+});

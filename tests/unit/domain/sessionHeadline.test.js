@@ -31,6 +31,25 @@ describe('the first completed session of a day', () => {
     expect(getHeadlineAfterSave(morningSession, []).id).toBe('first');
   });
 
+  test('has id first when the only other session is dated in the future', () => {
+    expect(getHeadlineAfterSave(morningSession, [buildSession('2027-03-01T08:00')]).id).toBe(
+      'first',
+    );
+  });
+
+  test('has id extra when its day is not in the current run', () => {
+    const session = buildSession('2027-01-22T01:00', { dayStartHour: 0 });
+    const now = new Date('2027-01-22T01:02');
+    const statistics = buildStatistics([buildSession('2027-01-10T08:00'), session], {
+      now,
+      dayStartHour: 4,
+    });
+
+    expect(getSessionHeadline(session, { statistics, brushingTimes: ['morning'], now }).id).toBe(
+      'extra',
+    );
+  });
+
   test('has id returned when the previous day is inactive', () => {
     expect(getHeadlineAfterSave(morningSession, buildDailySessions('2027-01-20', 2)).id).toBe(
       'returned',

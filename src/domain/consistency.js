@@ -1,10 +1,11 @@
 import { getBrushingStatus } from './dayProgress';
 import { DAYS_PER_WEEK, listDayIndexes } from './days';
-import { computePercent, findUniqueMaximum } from './numbers';
+import { computePercent, listMaxima } from './numbers';
 import { getTrackedRange } from './periods';
 import { getDaySummary, summarizeDayRange } from './statistics';
 
 const MIN_PATTERN_MISS_COUNT = 2;
+const MAX_WEAKEST_WEEKDAY_COUNT = 2;
 
 /**
  * Returns the consistency of the week or month `range`. `percent` is active days out of `dayCount`:
@@ -43,9 +44,17 @@ function countStatuses(statuses) {
   return { keptCount, missedCount, totalCount: keptCount + missedCount };
 }
 
+function listMostMissed(counts) {
+  return listMaxima(
+    counts.filter(({ missedCount }) => missedCount >= MIN_PATTERN_MISS_COUNT),
+    ({ missedCount, totalCount }) => missedCount / totalCount,
+  );
+}
+
 /**
- * Counts how often each of `brushingTimes` was kept in `range`, as `times`. `weakestSlot` is the
- * weekday and time of day that was missed most, with a `dayIndex` on that weekday, or null.
+ * Counts how often each of `brushingTimes` was kept in `range`, as `times`. `weakestSlot` is the only
+ * weekday and time of day that was missed most, or null. `weakestWeekdays` are the one or two weekdays
+ * that were missed most, or empty. A weekday is given as a `dayIndex` that falls on it.
  */
 export function getPlanAdherence(statistics, range, { brushingTimes, now }) {
   const dayIndexes = listDayIndexes(range);
@@ -55,22 +64,27 @@ export function getPlanAdherence(statistics, range, { brushingTimes, now }) {
       getBrushingStatus(statistics, { dayIndex, timeOfDay }, now),
     ),
   }));
-  const slots = statusLists.flatMap(({ timeOfDay, statuses }) =>
-    dayIndexes.slice(0, DAYS_PER_WEEK).map((dayIndex, weekdayOffset) => ({
+  const weekdays = dayIndexes.slice(0, DAYS_PER_WEEK).map((dayIndex, weekdayOffset) => {
+    const isOnWeekday = (_, dayOffset) => dayOffset % DAYS_PER_WEEK === weekdayOffset;
+    return {
       dayIndex,
-      timeOfDay,
-      ...countStatuses(
-        statuses.filter((_, dayOffset) => dayOffset % DAYS_PER_WEEK === weekdayOffset),
-      ),
-    })),
-  );
-  const slippingSlots = slots.filter((slot) => slot.missedCount >= MIN_PATTERN_MISS_COUNT);
+      ...countStatuses(statusLists.flatMap(({ statuses }) => statuses.filter(isOnWeekday))),
+      slots: statusLists.map(({ timeOfDay, statuses }) => ({
+        dayIndex,
+        timeOfDay,
+        ...countStatuses(statuses.filter(isOnWeekday)),
+      })),
+    };
+  });
+  const weakestSlots = listMostMissed(weekdays.flatMap(({ slots }) => slots));
+  const weakestWeekdays = listMostMissed(weekdays);
 
   return {
     times: statusLists.map(({ timeOfDay, statuses }) => ({
       timeOfDay,
       ...countStatuses(statuses),
     })),
-    weakestSlot: findUniqueMaximum(slippingSlots, (slot) => slot.missedCount / slot.totalCount),
+    weakestSlot: weakestSlots.length === 1 ? weakestSlots[0] : null,
+    weakestWeekdays: weakestWeekdays.length <= MAX_WEAKEST_WEEKDAY_COUNT ? weakestWeekdays : [],
   };
 }

@@ -29,9 +29,8 @@ export function computeMean(values) {
   return sumValues(values) / values.length;
 }
 
-/** Returns the only element of `items` with the highest `getValue(item)`, or null when several tie. */
-export function findUniqueMaximum(items, getValue) {
+/** Lists the elements of `items` that have the highest `getValue(item)`. */
+export function listMaxima(items, getValue) {
   const maximum = Math.max(...items.map(getValue));
-  const highestItems = items.filter((item) => getValue(item) === maximum);
-  return highestItems.length === 1 ? highestItems[0] : null;
+  return items.filter((item) => getValue(item) === maximum);
 }

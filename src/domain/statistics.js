@@ -26,7 +26,6 @@ import { findStreakRuns } from './streaks';
  * @property {Map<number, DaySummary>} days An entry per day that has a session or floss.
  * @property {number[]} dayIndexes The keys of `days`.
  * @property {number[]} activeDayIndexes
- * @property {number[]} flossDayIndexes
  * @property {number} firstSessionDayIndex Infinity when there is no session.
  * @property {number} firstSessionWallClockMs Infinity when there is no session.
  * @property {number} firstRecordDayIndex The first of `dayIndexes`, or Infinity.
@@ -148,7 +147,6 @@ export function computeStatistics(
     days,
     dayIndexes,
     activeDayIndexes,
-    flossDayIndexes,
     firstSessionDayIndex,
     firstSessionWallClockMs: Math.min(...firstDaySessions.map(getSessionWallClockMs)),
     firstRecordDayIndex: dayIndexes[0] ?? Infinity,

@@ -13,8 +13,8 @@ export function isPerfectMonth({ activeDayCount, dayCount }) {
 
 /**
  * Describes the part of `range` from the first record through today. `brushed`, `twice` and `flossed`
- * are each `part` out of `total` days, where today counts only once it is in `part`. `bestStreak`
- * counts only the days inside `range`.
+ * are each `part` out of `total` days, where today counts once it is in `part` or is the only day.
+ * `bestStreak` counts only the days inside `range`. `isEmpty` means that no day is decided yet.
  */
 export function getPeriodSummary(statistics, range) {
   const { firstRecordDayIndex, streakRuns, todayIndex } = statistics;
@@ -35,9 +35,10 @@ export function getPeriodSummary(statistics, range) {
 
   return {
     ...totals,
-    brushed: { part: totals.activeDayCount, total: countDecidedDays(1) },
-    twice: { part: totals.twiceDayCount, total: countDecidedDays(2) },
-    flossed: { part: flossRate.flossDayCount, total: flossRate.dayCount },
+    isEmpty: countDecidedDays(1) === 0 && flossRate.dayCount === 0,
+    brushed: { part: totals.activeDayCount, total: Math.max(countDecidedDays(1), 1) },
+    twice: { part: totals.twiceDayCount, total: Math.max(countDecidedDays(2), 1) },
+    flossed: { part: flossRate.flossDayCount, total: Math.max(flossRate.dayCount, 1) },
     minuteCount: Math.round(totals.durationSec / 60),
     bestStreak: Math.max(
       0,

@@ -1,4 +1,4 @@
-import { FULL_SCREEN_OPTIONS, PUSH_OPTIONS, SHEET_OPTIONS } from './presentations';
+import { FULL_SCREEN_OPTIONS, PAGED_OPTIONS, PUSH_OPTIONS, SHEET_OPTIONS } from './presentations';
 
 /** `getComponent` defers the evaluation of a screen and its libraries until the screen first opens. */
 function defineRoutes(options, loadersByName) {
@@ -40,9 +40,11 @@ const MAIN_ROUTES = [
     Paywall: () => require('../screens/pro/PaywallScreen').PaywallScreen,
     Privacy: () => require('../screens/settings/PrivacyScreen').PrivacyScreen,
   }),
+  ...defineRoutes(PAGED_OPTIONS, {
+    StatDetail: () => require('../screens/stats/StatDetailScreen').StatDetailScreen,
+  }),
   ...defineRoutes(PUSH_OPTIONS, {
     Guest: () => require('../screens/timer/GuestScreen').GuestScreen,
-    StatDetail: () => require('../screens/stats/StatDetailScreen').StatDetailScreen,
     Reminders: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
     Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
     Duration: () => require('../screens/settings/DurationScreen').DurationScreen,

@@ -32,10 +32,18 @@ describe('the Milestones page, with an ended run of 7 days and a current run of 
     ]);
   });
 
-  test('the Next up banner opens the progress toward 14 days', async () => {
+  test('the Next up banner shows the progress toward 7 days, which was reached before', async () => {
     await openMilestones({ sessions });
 
-    await pressButton(/^Next up: 14 day streak/);
+    expect(
+      screen.getByRole('button', { name: /^Next up: 7 day streak.*2 more days/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the detail of the locked 14 day milestone shows its progress', async () => {
+    await openMilestones({ sessions });
+
+    await pressButton(/^14 day streak/);
 
     expect(screen.getByLabelText('9 more days in a row, 5/14')).toBeOnTheScreen();
   });

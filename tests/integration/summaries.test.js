@@ -131,3 +131,23 @@ describe('on 2 January, the banner for the December summary', () => {
     expect(screen.getByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
   });
 });
+
+describe('the summary on the first day of a month', () => {
+  async function openSummary(lastSessionDate) {
+    setClock('2027-02-01T09:00');
+    await openStats({ sessions: buildRecurringSessions('2027-01-20', lastSessionDate, ['08:00']) });
+    await pressButton('This month’s summary');
+  }
+
+  test('is empty before the first session of that day', async () => {
+    await openSummary('2027-01-31');
+
+    expect(screen.getByText('Nothing to sum up yet')).toBeOnTheScreen();
+  });
+
+  test('has a total of 1 day after one session', async () => {
+    await openSummary('2027-02-01');
+
+    expect(screen.getByLabelText('Twice a day, 0 of 1 day')).toBeOnTheScreen();
+  });
+});

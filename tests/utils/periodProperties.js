@@ -142,3 +142,15 @@ export function checkPeriodProperty(granularity, assertSample) {
     { seed: 7, numRuns: 40 },
   );
 }
+
+export function filterByDates(sessions, dates) {
+  return sessions.filter(({ date }) => dates.includes(date));
+}
+
+export function countIncluded(dates, otherDates) {
+  return dates.filter((date) => otherDates.includes(date)).length;
+}
+
+export function sumField(records, field) {
+  return records.reduce((sum, record) => sum + record[field], 0);
+}

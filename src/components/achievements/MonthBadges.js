@@ -18,9 +18,9 @@ import { Touchable } from '../common/Touchable';
 import { PagedContent } from '../stats/PagedContent';
 import { usePeriodView } from '../stats/usePeriodView';
 
-const MEDAL_SIZE = 42;
+const RING_SIZE = 42;
 
-function MonthMedal({ month }) {
+function MonthBadge({ month }) {
   const { t } = useTranslation();
   const { formatDayTitle, formatNumber } = useFormatters();
   const navigation = useNavigation();
@@ -37,13 +37,13 @@ function MonthMedal({ month }) {
       onPress={() => navigation.navigate('MonthSummary', { monthStartIndex: firstDayIndex })}
       style={styles.month}
     >
-      <View style={styles.medal}>
+      <View style={styles.badge}>
         {isPerfectMonth(month) ? (
-          <Badge family="perfectMonth" tier={2} size={MEDAL_SIZE * 1.3} />
+          <Badge family="perfectMonth" tier={2} size={RING_SIZE * 1.3} />
         ) : (
           <ProgressRing
             progress={activeDayCount / dayCount}
-            size={MEDAL_SIZE}
+            size={RING_SIZE}
             strokeWidth={4}
             color="success"
           >
@@ -63,7 +63,7 @@ function MonthMedal({ month }) {
 }
 
 /** The active days of each month, with the Perfect Month badge on each perfect one. */
-export function MonthMedals() {
+export function MonthBadges() {
   const { t } = useTranslation();
   const statistics = useAppStore(selectStatistics);
   const view = usePeriodView(statistics, { granularity: 'monthly' });
@@ -88,7 +88,7 @@ export function MonthMedals() {
       <PagedContent name={title} view={view}>
         <FigureRow>
           {view.page.periods.map((month) => (
-            <MonthMedal key={month.firstDayIndex} month={month} />
+            <MonthBadge key={month.firstDayIndex} month={month} />
           ))}
         </FigureRow>
       </PagedContent>
@@ -99,5 +99,5 @@ export function MonthMedals() {
 const styles = StyleSheet.create({
   caption: { marginTop: -spacing.md },
   month: { flex: 1, alignItems: 'center' },
-  medal: { height: 52, justifyContent: 'center' },
+  badge: { height: 52, justifyContent: 'center' },
 });

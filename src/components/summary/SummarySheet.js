@@ -25,7 +25,7 @@ export function SummarySheet({ title, periodName, range, highlightId, Days }) {
     </SummaryCard>
   );
 
-  if (summary.dayCount === 0) {
+  if (summary.isEmpty) {
     return (
       <Screen kind="sheet" title={title}>
         <EmptyState title={t('summary.empty.title')} message={t('summary.empty.message')} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AchievementBadge } from '../../components/achievements/AchievementBadge';
 import { AchievementGrid } from '../../components/achievements/AchievementGrid';
-import { MonthMedals } from '../../components/achievements/MonthMedals';
+import { MonthBadges } from '../../components/achievements/MonthBadges';
 import { useAchievementTexts } from '../../components/achievements/useAchievementTexts';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
@@ -26,11 +26,10 @@ import { shapes, spacing } from '../../styles/layout';
 
 const CATEGORIES = [...new Set(BADGES.map(({ family }) => BADGE_FAMILIES[family].category))];
 
-function NextUpBanner({ achievements }) {
+function NextUpBanner({ achievement }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getAchievementTexts = useAchievementTexts();
-  const achievement = findNearestAchievement(achievements);
   if (!achievement) return null;
 
   const { name, remainingText } = getAchievementTexts(achievement);
@@ -58,7 +57,7 @@ function BadgesPage({ achievements }) {
   const { t } = useTranslation();
   return (
     <>
-      <NextUpBanner achievements={achievements} />
+      <NextUpBanner achievement={findNearestAchievement(achievements)} />
       {achievements.every(({ isUnlocked }) => isUnlocked) && (
         <Notice icon="trophy" message={t('achievements.allUnlocked')} />
       )}
@@ -81,11 +80,11 @@ function MilestonesPage({ achievements }) {
   const { isNarrow } = useWindowSize();
   return (
     <>
-      <TitledCard title={t('achievements.medalsTitle')}>
+      <TitledCard title={t('achievements.milestonesTitle')}>
         <AchievementGrid achievements={achievements} columnCount={isNarrow ? 3 : 4} />
       </TitledCard>
-      <NextUpBanner achievements={achievements} />
-      <MonthMedals />
+      <NextUpBanner achievement={achievements.find(({ count, goal }) => count < goal)} />
+      <MonthBadges />
     </>
   );
 }

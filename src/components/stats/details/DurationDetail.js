@@ -87,15 +87,9 @@ export function DurationChart({ statistics, view: { page, selection } }) {
 
 export function DurationExtras({ statistics, page: { range } }) {
   const { t } = useTranslation();
-  const timerSessions = listSessionsInRange(statistics, range).filter(
-    ({ source }) => source === 'app',
-  );
-  const { knownSessions, areas } = countSkippedAreas(timerSessions);
-  const hasNoSkips =
-    timerSessions.length > 0 && timerSessions.every(({ areasDone }) => areasDone === AREA_COUNT);
-  const emptyKey = hasNoSkips
-    ? 'stats.averageDuration.noSkips'
-    : 'stats.averageDuration.noTimerSessions';
+  const sessions = listSessionsInRange(statistics, range);
+  const { knownSessions, areas } = countSkippedAreas(sessions);
+  const wholeSessionCount = sessions.filter(({ areasDone }) => areasDone === AREA_COUNT).length;
 
   return (
     <TitledCard title={t('stats.averageDuration.skippedTitle')}>
@@ -114,7 +108,9 @@ export function DurationExtras({ statistics, page: { range } }) {
           ))}
           {areas.length === 0 && (
             <Text variant="secondary" color="secondaryText">
-              {t(emptyKey)}
+              {wholeSessionCount > 0
+                ? t('stats.averageDuration.noSkips', { count: wholeSessionCount })
+                : t('stats.averageDuration.noTimerSessions')}
             </Text>
           )}
         </View>

@@ -15,12 +15,12 @@ export function FlossingChart({ statistics, view: { page, selection } }) {
 
   const columns = page.periods.map((period, periodIndex) => {
     const { percent, flossDayCount, dayCount } = getFlossRate(statistics, period);
-    const isUnfinished = period.status === 'running';
-    const summaryKey = isUnfinished ? 'stats.flossing.runningRate' : 'stats.flossing.rate';
+    const summaryKey =
+      period.status === 'running' ? 'stats.flossing.runningRate' : 'stats.flossing.rate';
     return {
       axisLabel: formatAxisLabel(period, periodIndex),
       value: percent,
-      isUnfinished,
+      isUnfinished: period.status !== 'whole',
       summary:
         percent !== null &&
         t(summaryKey, { period: formatPeriodName(period), part: flossDayCount, count: dayCount }),

@@ -58,7 +58,7 @@ export function TimeOfDayExtras({ statistics, page: { range } }) {
     listSessionsInRange(statistics, range),
   );
 
-  const [span, otherSpan] = hours
+  const peakSpans = hours
     .filter(({ sessionCount }) => sessionCount === peak.sessionCount)
     .map(({ hour }) => formatHourSpan(hour));
 
@@ -84,12 +84,16 @@ export function TimeOfDayExtras({ statistics, page: { range } }) {
       </TitledCard>
       <InsightCard
         hasData={hasInsightData(statistics, range, completedSessions)}
-        title={t(otherSpan ? 'stats.timeOfDay.tiedPattern' : 'stats.timeOfDay.pattern', {
-          span,
-          otherSpan,
-        })}
+        title={
+          peakSpans.length === 1
+            ? t('stats.timeOfDay.pattern', { span: peakSpans[0] })
+            : t('stats.timeOfDay.tiedPattern', {
+                span: peakSpans.slice(0, -1).join(', '),
+                otherSpan: peakSpans.at(-1),
+              })
+        }
         message={t('common.sessionsOfTotal', {
-          part: peak.sessionCount,
+          part: peak.sessionCount * peakSpans.length,
           count: completedSessions.length,
         })}
       />

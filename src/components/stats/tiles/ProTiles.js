@@ -80,8 +80,8 @@ export function TimeOfDayTile({ statId, statistics }) {
 
 export function FlossingTile({ statId, statistics }) {
   const percents = getRecentWeeks(statistics)
-    .periods.map((week) => getFlossRate(statistics, week).percent)
-    .filter((percent) => percent !== null);
+    .periods.filter((week) => week.status === 'whole')
+    .map((week) => getFlossRate(statistics, week).percent);
   return (
     <CountTile
       statId={statId}

@@ -1,5 +1,7 @@
+import * as fc from 'fast-check';
 import moment from 'moment';
 
+import { BADGE_FAMILIES } from '../../../src/domain/badges';
 import {
   getMonthHighlight,
   getPeriodSummary,
@@ -12,6 +14,7 @@ import {
   sumField,
 } from '../../utils/periodProperties';
 import { listRecentDates } from '../../utils/randomHistory';
+import { buildSession, buildStatistics } from '../../utils/sessions';
 
 function computeReferenceSummary(reference, rangeDates) {
   const { completedSessions, firstRecordDate, firstSessionDate, flossDates, today } = reference;
@@ -71,4 +74,21 @@ test('getMonthHighlight equals the reference for each month', () => {
 
     expect(page.periods.map((month) => getMonthHighlight(statistics, month))).toEqual(expected);
   });
+});
+
+test('the count of perfect months equals the reference', () => {
+  const dates = listRecentDates('2026-12-31', 184);
+  fc.assert(
+    fc.property(fc.subarray(dates, { maxLength: 8 }), (missedDates) => {
+      const statistics = buildStatistics(
+        dates
+          .filter((date) => !missedDates.includes(date))
+          .map((date) => buildSession(`${date}T08:00`)),
+      );
+      const missedMonths = new Set(missedDates.map((date) => date.slice(0, 7)));
+
+      expect(BADGE_FAMILIES.perfectMonth.getCount(statistics)).toBe(6 - missedMonths.size);
+    }),
+    { seed: 7, numRuns: 40 },
+  );
 });

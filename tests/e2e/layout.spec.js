@@ -38,3 +38,18 @@ test('Session Complete with two unlocks shows both switches without scrolling at
     ratio: 1,
   });
 });
+
+test('History scrolls a selected day into view at 320 by 568', async ({
+  page,
+  context,
+  openScenario,
+  pressControl,
+}) => {
+  await emulatePhone({ page, context }, PHONES.narrow);
+  await openScenario('free');
+  await pressControl('button', /^History$/);
+
+  await pressControl('button', /January 10, 2027/);
+
+  await expect(page.getByText('Nothing logged on this day')).toBeInViewport({ ratio: 1 });
+});

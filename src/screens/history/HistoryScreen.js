@@ -43,6 +43,11 @@ export function HistoryScreen({ navigation, route }) {
   const hasSelection = view.selectedDayIndex !== null;
   const canJumpToToday = hasRecords && (hasSelection || view.monthStartIndex !== null);
 
+  // On a short screen, the selected day is out of view below the calendar.
+  function scrollToSelectedDay(_contentWidth, contentHeight) {
+    if (hasSelection) listRef.current.scrollToOffset({ offset: contentHeight });
+  }
+
   function jumpToToday() {
     setView(INITIAL_VIEW);
     listRef.current.scrollToOffset({ offset: 0 });
@@ -79,8 +84,7 @@ export function HistoryScreen({ navigation, route }) {
           initialNumToRender={3}
           maxToRenderPerBatch={3}
           windowSize={3}
-          // On a short screen, the selected day is below the calendar.
-          onContentSizeChange={() => hasSelection && listRef.current?.scrollToEnd()}
+          onContentSizeChange={scrollToSelectedDay}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <MonthCalendar statistics={statistics} view={view} onViewChange={setView} />
